@@ -1,0 +1,16 @@
+"""Runs migrations against `DATABASE_URL`, or the `database_url` attribute of the config."""
+
+import os
+
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+import whenabouts.application.api  # noqa: F401 (importing the routers registers every model)
+from whenabouts.core.database import Base, build_engine_url
+
+database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
+
+with create_engine(build_engine_url(database_url), poolclass=NullPool).connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()
