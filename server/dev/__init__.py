@@ -1,0 +1,1 @@
+"""Development entry point, stand-ins for providers, demo data and test logins."""

@@ -1,0 +1,22 @@
+"""Development entry: `uvicorn dev.main:api` and `celery --app dev.main:worker`."""
+
+import logging
+
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.providers import create_development_providers
+from dev.settings import DevelopmentSettings
+from whenabouts.application.api import create_api
+from whenabouts.application.worker import create_worker
+from whenabouts.core.logging import configure_logging
+from whenabouts.runtime.runtime import create_runtime
+
+configure_logging(logging.WARNING)
+settings = DevelopmentSettings()
+runtime = create_runtime(settings, create_development_providers(settings))
+
+api = create_api(runtime)
+api.add_middleware(
+    CORSMiddleware, allow_origins=[settings.preview_url], allow_methods=["*"], allow_headers=["*"]
+)
+worker = create_worker(runtime)

@@ -1,0 +1,65 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from whenabouts.core.database import Base, Entity
+from whenabouts.providers.channels.protocol import ChannelType
+
+
+class User(Entity):
+    __tablename__ = "users"
+
+    display_name: Mapped[str] = mapped_column(default="")
+    phone: Mapped[str | None] = mapped_column(unique=True)
+    email: Mapped[str | None] = mapped_column(unique=True)
+    photo_id: Mapped[UUID | None] = mapped_column(unique=True)
+    default_profile_id: Mapped[UUID | None]
+    """Null until onboarding has created the first profile."""
+    holiday_region: Mapped[str | None]
+    """An ISO 3166 country code, optionally with a subdivision: "US" or "GB-SCT"."""
+    created_at: Mapped[datetime]
+    deletion_requested_at: Mapped[datetime | None]
+
+    @property
+    def photo_path(self) -> str | None:
+        return f"/photos/{self.photo_id}" if self.photo_id else None
+
+
+class AuthSession(Entity):
+    """One signed-in device. A token is valid only while its session exists."""
+
+    __tablename__ = "auth_sessions"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime]
+
+
+class ChannelLink(Entity):
+    """A handle that its user has proved to own. Unverified handles are never stored."""
+
+    __tablename__ = "channel_links"
+    __table_args__ = (
+        UniqueConstraint("type", "external_handle"),
+        UniqueConstraint("user_id", "type"),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    type: Mapped[ChannelType]
+    external_handle: Mapped[str]
+    label: Mapped[str]
+    """How the user knows this handle: the number, or their name on Slack or Discord."""
+    connected_at: Mapped[datetime]
+
+
+class Block(Base):
+    __tablename__ = "blocks"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    blocked_user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    created_at: Mapped[datetime]

@@ -1,0 +1,57 @@
+"""Bearer tokens: signed JWTs that each name a revocable session."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import select
+
+from whenabouts.accounts.models import AuthSession, User
+from whenabouts.core.errors import UnauthenticatedError
+from whenabouts.runtime.unit_of_work import UnitOfWork
+
+TOKEN_LIFETIME = timedelta(days=60)
+SIGNING_ALGORITHM = "HS256"
+
+
+def _load_signing_key(unit_of_work: UnitOfWork) -> jwt.Key:
+    return jwt.Key.load(unit_of_work.settings.secret_key.get_secret_value(), SIGNING_ALGORITHM)
+
+
+def start_session(unit_of_work: UnitOfWork, user: User) -> str:
+    auth_session = AuthSession(user_id=user.id, expires_at=unit_of_work.now)
+    unit_of_work.session.add(auth_session)
+    unit_of_work.session.flush()
+    return renew_token(unit_of_work, auth_session)
+
+
+def renew_token(unit_of_work: UnitOfWork, auth_session: AuthSession) -> str:
+    auth_session.expires_at = unit_of_work.now + TOKEN_LIFETIME
+    claims = {
+        "sub": str(auth_session.user_id),
+        "sid": str(auth_session.id),
+        "iat": unit_of_work.now,
+        "exp": auth_session.expires_at,
+    }
+    return jwt.encode(claims, _load_signing_key(unit_of_work), SIGNING_ALGORITHM)
+
+
+def authenticate_token(unit_of_work: UnitOfWork, token: str) -> tuple[User, AuthSession]:
+    try:
+        # PyJWT would compare the times with the system clock instead of the injected one.
+        claims = jwt.decode(
+            token,
+            _load_signing_key(unit_of_work),
+            algorithms=[SIGNING_ALGORITHM],
+            options={"verify_exp": False, "verify_iat": False, "require": ["sid", "exp"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError(f"error_type={type(error).__name__}") from None
+    if claims["exp"] <= unit_of_work.now.timestamp():
+        raise UnauthenticatedError(f"exp={claims['exp']} has passed")
+    row = unit_of_work.session.execute(
+        select(User, AuthSession).join(AuthSession).where(AuthSession.id == UUID(claims["sid"]))
+    ).one_or_none()
+    if row is None:
+        raise UnauthenticatedError(f"sid={claims['sid']} is revoked")
+    return row.User, row.AuthSession

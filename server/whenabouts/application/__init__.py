@@ -1,0 +1,1 @@
+"""Factories that assemble the features into the API and the Celery app."""

@@ -1,0 +1,32 @@
+"""Assembles the features' routers into the HTTP API."""
+
+import asyncio
+
+from fastapi import FastAPI
+
+from whenabouts.application import health
+from whenabouts.application.error_handlers import register_error_handlers
+from whenabouts.core.schemas import ErrorResponse
+from whenabouts.runtime.runtime import Runtime
+
+ROUTERS = [
+    health.router,
+]
+
+
+def create_api(runtime: Runtime) -> FastAPI:
+    api = FastAPI(
+        title="Whenabouts",
+        version="1.0.0",
+        openapi_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
+    )
+    api.state.runtime = runtime
+    api.state.transaction_semaphore = asyncio.Semaphore(
+        runtime.settings.max_concurrent_transactions
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api

@@ -1,0 +1,33 @@
+"""Assembles the features' tasks into the Celery app that workers and beat run."""
+
+from celery import Celery
+
+from whenabouts.runtime.runtime import Runtime, TaskDefinition
+from whenabouts.runtime.task_queue import create_celery
+
+TASKS: list[TaskDefinition] = [
+    # feature tasks
+]
+
+
+def _register_task(celery: Celery, runtime: Runtime, task: TaskDefinition) -> None:
+    @celery.task(name=task.name.value, shared=False)
+    def run_task(*arguments: str) -> None:
+        task.run(runtime, *arguments)
+
+
+def create_worker(runtime: Runtime) -> Celery:
+    celery = create_celery(runtime.settings)
+    for task in TASKS:
+        _register_task(celery, runtime, task)
+    celery.conf.beat_schedule = {
+        task.name.value: {
+            "task": task.name.value,
+            "schedule": task.interval,
+            # A run that waited for a whole interval is superseded by the next one.
+            "options": {"expires": task.interval.total_seconds()},
+        }
+        for task in TASKS
+        if task.interval
+    }
+    return celery

@@ -1,0 +1,1 @@
+"""Calendar connections and their busy blocks."""

@@ -1,0 +1,1 @@
+"""Names and handles that an organizer has used."""

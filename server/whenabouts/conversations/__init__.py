@@ -1,0 +1,1 @@
+"""Inbound messages and the replies to them."""

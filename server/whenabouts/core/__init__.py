@@ -1,0 +1,1 @@
+"""Settings, database, errors and other parts that every feature uses."""

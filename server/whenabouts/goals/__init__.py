@@ -1,0 +1,1 @@
+"""Monthly targets for time spent with others."""

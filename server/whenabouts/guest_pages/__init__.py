@@ -1,0 +1,1 @@
+"""The web page behind a participant's personal link."""

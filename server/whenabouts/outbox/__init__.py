@@ -1,0 +1,1 @@
+"""Outbound messages, their delivery, and opt-outs."""

@@ -1,0 +1,1 @@
+"""Preferences for when a user is willing to meet."""

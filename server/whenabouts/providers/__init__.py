@@ -1,0 +1,1 @@
+"""Protocols and adapters for everything outside this service."""

@@ -1,0 +1,1 @@
+"""SMS, Slack and Discord."""

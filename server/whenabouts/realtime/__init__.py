@@ -1,0 +1,1 @@
+"""The WebSocket that forwards events to the app."""

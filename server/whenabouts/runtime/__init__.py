@@ -1,0 +1,1 @@
+"""The connections of one process, and the unit of work that routes and tasks run in."""

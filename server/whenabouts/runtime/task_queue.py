@@ -1,0 +1,48 @@
+"""The names of the background tasks, and the queue that carries them."""
+
+from collections.abc import Sequence
+from enum import StrEnum
+from typing import Protocol
+
+from celery import Celery
+
+from whenabouts.core.settings import Settings
+
+DEFAULT_QUEUE = "default"
+SEARCH_QUEUE = "search"
+
+
+class TaskName(StrEnum):
+    DELIVER_MESSAGES = "outbox.deliver_messages"
+    SEARCH_SLOTS = "scheduling.search_slots"
+    CLAIM_PARTICIPATIONS = "scheduling.claim_participations"
+    HANDLE_INBOUND_MESSAGES = "conversations.handle_inbound_messages"
+
+
+class TaskQueue(Protocol):
+    def enqueue(self, name: TaskName, arguments: Sequence[str], delay_seconds: float) -> None: ...
+
+
+class CeleryTaskQueue:
+    def __init__(self, celery: Celery) -> None:
+        self._celery = celery
+
+    def enqueue(self, name: TaskName, arguments: Sequence[str], delay_seconds: float) -> None:
+        self._celery.send_task(name, tuple(arguments), countdown=delay_seconds or None, retry=False)
+
+
+def create_celery(settings: Settings) -> Celery:
+    celery = Celery("whenabouts", broker=settings.redis_url, set_as_current=False)
+    celery.conf.update(
+        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
+        broker_connection_max_retries=None,
+        task_default_queue=DEFAULT_QUEUE,
+        task_routes={TaskName.SEARCH_SLOTS.value: {"queue": SEARCH_QUEUE}},
+        task_annotations={
+            TaskName.SEARCH_SLOTS.value: {"soft_time_limit": settings.search_timeout_seconds}
+        },
+        task_ignore_result=True,
+        worker_hijack_root_logger=False,
+        worker_prefetch_multiplier=1,
+    )
+    return celery
