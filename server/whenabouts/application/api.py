@@ -5,7 +5,10 @@ import asyncio
 from fastapi import FastAPI
 
 from whenabouts.application import health
+from whenabouts.application.body_limit import BodyLimitMiddleware
 from whenabouts.application.error_handlers import register_error_handlers
+from whenabouts.application.request_logging import RequestLoggingMiddleware
+from whenabouts.application.security_headers import SecurityHeadersMiddleware
 from whenabouts.core.schemas import ErrorResponse
 from whenabouts.runtime.runtime import Runtime
 
@@ -26,6 +29,9 @@ def create_api(runtime: Runtime) -> FastAPI:
     api.state.transaction_semaphore = asyncio.Semaphore(
         runtime.settings.max_concurrent_transactions
     )
+    api.add_middleware(BodyLimitMiddleware, settings=runtime.settings)
+    api.add_middleware(SecurityHeadersMiddleware)
+    api.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(api)
     for router in ROUTERS:
         api.include_router(router)
