@@ -10,6 +10,46 @@ down_revision: str | None = None
 
 def upgrade() -> None:
     op.create_table(
+        "inbound_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "slack", "discord", name="channeltype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("from_handle", sa.Text(), nullable=False),
+        sa.Column("provider_message_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("handled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("parsed_request_id", sa.Uuid(), nullable=True),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inbound_messages")),
+        sa.UniqueConstraint(
+            "channel",
+            "provider_message_id",
+            name=op.f("uq_inbound_messages_channel_provider_message_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_inbound_messages_channel_from_handle_received_at"),
+        "inbound_messages",
+        ["channel", "from_handle", "received_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inbound_messages_received_at"), "inbound_messages", ["received_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_inbound_messages_sequence_number"),
+        "inbound_messages",
+        ["sequence_number"],
+        unique=False,
+        postgresql_where="handled_at IS NULL",
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
