@@ -5,7 +5,9 @@ import os
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-import whenabouts.application.api  # noqa: F401 (importing the routers registers every model)
+# Importing the routers and the tasks registers every model.
+import whenabouts.application.api
+import whenabouts.application.worker  # noqa: F401
 from whenabouts.core.database import Base, build_engine_url
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]

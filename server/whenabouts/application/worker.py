@@ -2,10 +2,12 @@
 
 from celery import Celery
 
+from whenabouts.outbox import tasks as outbox_tasks
 from whenabouts.runtime.runtime import Runtime, TaskDefinition
 from whenabouts.runtime.task_queue import create_celery
 
 TASKS: list[TaskDefinition] = [
+    *outbox_tasks.TASKS,
     # feature tasks
 ]
 

@@ -14,7 +14,10 @@ SEARCH_QUEUE = "search"
 
 class TaskName(StrEnum):
     DELIVER_MESSAGES = "outbox.deliver_messages"
+    RECOVER_DELIVERIES = "outbox.recover_deliveries"
+    ERASE_OUTBOUND_MESSAGES = "outbox.erase_outbound_messages"
     SEARCH_SLOTS = "scheduling.search_slots"
+    HANDLE_DELIVERY_FAILURE = "scheduling.handle_delivery_failure"
     CLAIM_PARTICIPATIONS = "scheduling.claim_participations"
     HANDLE_INBOUND_MESSAGES = "conversations.handle_inbound_messages"
 
