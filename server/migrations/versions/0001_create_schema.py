@@ -50,6 +50,91 @@ def upgrade() -> None:
         postgresql_where="handled_at IS NULL",
     )
     op.create_table(
+        "opt_outs",
+        sa.Column("recipient_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("recipient_hash", name=op.f("pk_opt_outs")),
+    )
+    op.create_table(
+        "outbound_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "slack", "discord", name="channeltype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("handle", sa.Text(), nullable=False),
+        sa.Column("recipient_hash", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("supersede_key", sa.Text(), nullable=True),
+        sa.Column("reference_id", sa.Uuid(), nullable=True),
+        sa.Column("bypasses_opt_out", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "sent",
+                "failed",
+                "dropped",
+                name="deliverystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "opted_out",
+                "unreachable",
+                "country_not_supported",
+                name="deliveryfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("provider_message_id", sa.Text(), nullable=True),
+        sa.Column("failure_report_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbound_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbound_messages_created_at"),
+        "outbound_messages",
+        ["created_at"],
+        unique=False,
+        postgresql_where="handle <> ''",
+    )
+    op.create_index(
+        op.f("ix_outbound_messages_provider_message_id"),
+        "outbound_messages",
+        ["provider_message_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outbound_messages_recipient_hash"),
+        "outbound_messages",
+        ["recipient_hash"],
+        unique=False,
+        postgresql_where="status = 'pending'",
+    )
+    op.create_index(
+        op.f("ix_outbound_messages_recipient_hash_sequence_number"),
+        "outbound_messages",
+        ["recipient_hash", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outbound_messages_reference_id"),
+        "outbound_messages",
+        ["reference_id"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
