@@ -2,12 +2,14 @@
 
 from celery import Celery
 
+from whenabouts.calendars import tasks as calendar_tasks
 from whenabouts.outbox import tasks as outbox_tasks
 from whenabouts.runtime.runtime import Runtime, TaskDefinition
 from whenabouts.runtime.task_queue import create_celery
 
 TASKS: list[TaskDefinition] = [
     *outbox_tasks.TASKS,
+    *calendar_tasks.TASKS,
     # feature tasks
 ]
 

@@ -25,6 +25,8 @@ class Settings(BaseSettings):
 
     max_concurrent_transactions: int = 16
     search_timeout_seconds: float = 10
+    calendar_refresh_timeout_seconds: float = 3
+    """How long a search or a choice waits for calendars before it uses the stored blocks."""
 
     codes_per_destination_limit: str = "5/hour"
     codes_per_ip_address_limit: str = "30/hour"

@@ -16,6 +16,8 @@ class TaskName(StrEnum):
     DELIVER_MESSAGES = "outbox.deliver_messages"
     RECOVER_DELIVERIES = "outbox.recover_deliveries"
     ERASE_OUTBOUND_MESSAGES = "outbox.erase_outbound_messages"
+    SYNC_CALENDAR = "calendars.sync_calendar"
+    ENQUEUE_CALENDAR_SYNCS = "calendars.enqueue_syncs"
     SEARCH_SLOTS = "scheduling.search_slots"
     HANDLE_DELIVERY_FAILURE = "scheduling.handle_delivery_failure"
     CLAIM_PARTICIPATIONS = "scheduling.claim_participations"
