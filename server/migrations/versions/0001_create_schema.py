@@ -179,6 +179,55 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_user_id"), "blocks", ["blocked_user_id"], unique=False)
     op.create_table(
+        "calendar_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("google", "outlook", name="calendarprovidertype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("account_label", sa.Text(), nullable=False),
+        sa.Column("calendars", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("included", sa.Boolean(), nullable=False),
+        sa.Column("device_time_zone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("encrypted_refresh_token", sa.LargeBinary(), nullable=False),
+        sa.Column("encrypted_access_token", sa.LargeBinary(), nullable=False),
+        sa.Column("access_token_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("needs_reauth", sa.Boolean(), nullable=False),
+        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("synced_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("required_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "sync_state",
+            sa.Enum(
+                "running", "succeeded", "failed", name="syncstate", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("sync_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_sync_number", sa.Integer(), nullable=False),
+        sa.Column("stored_sync_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_calendar_connections_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_connections")),
+        sa.UniqueConstraint(
+            "provider",
+            "account_id",
+            "user_id",
+            name=op.f("uq_calendar_connections_provider_account_id_user_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_calendar_connections_user_id"), "calendar_connections", ["user_id"], unique=False
+    )
+    op.create_table(
         "channel_links",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -217,3 +266,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_profiles")),
     )
     op.create_index(op.f("ix_profiles_user_id"), "profiles", ["user_id"], unique=False)
+    op.create_table(
+        "busy_blocks",
+        sa.Column("calendar_connection_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["calendar_connection_id"],
+            ["calendar_connections.id"],
+            name=op.f("fk_busy_blocks_calendar_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_busy_blocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("calendar_connection_id", "start", name=op.f("pk_busy_blocks")),
+    )
+    op.create_index(op.f("ix_busy_blocks_user_id"), "busy_blocks", ["user_id"], unique=False)
