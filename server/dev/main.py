@@ -4,6 +4,7 @@ import logging
 
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.console.routes import install_console
 from dev.providers import create_development_providers
 from dev.settings import DevelopmentSettings
 from whenabouts.application.api import create_api
@@ -16,6 +17,7 @@ settings = DevelopmentSettings()
 runtime = create_runtime(settings, create_development_providers(settings))
 
 api = create_api(runtime)
+install_console(api, runtime)
 api.add_middleware(
     CORSMiddleware, allow_origins=[settings.preview_url], allow_methods=["*"], allow_headers=["*"]
 )

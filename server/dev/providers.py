@@ -1,7 +1,10 @@
 """The stand-ins that the development entry hands to the factories."""
 
 from dev.clock import OffsetClock
+from dev.console.providers import ConsoleAuthorizer, ConsoleChannel, ConsoleMailer
+from dev.console.threads import ThreadStore
 from dev.settings import DevelopmentSettings
+from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.providers.file_storage import DirectoryFileStorage
 from whenabouts.providers.registry import Providers
 
@@ -9,12 +12,17 @@ SERVICE_PHONE_NUMBER = "+12125550100"
 
 
 def create_development_providers(settings: DevelopmentSettings) -> Providers:
+    clock = OffsetClock(settings.clock_offset_seconds)
+    threads = ThreadStore(settings, clock)
     return Providers(
-        clock=OffsetClock(settings.clock_offset_seconds),
+        clock=clock,
         file_storage=DirectoryFileStorage(settings.upload_directory),
-        mailer=None,
-        channels={},
-        channel_authorizers={},
+        mailer=ConsoleMailer(threads),
+        channels={channel: ConsoleChannel(channel, threads) for channel in ChannelType},
+        channel_authorizers={
+            channel: ConsoleAuthorizer(channel, settings.public_url)
+            for channel in (ChannelType.SLACK, ChannelType.DISCORD)
+        },
         calendars={},
         service_phone_number=SERVICE_PHONE_NUMBER,
     )
