@@ -284,3 +284,227 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("calendar_connection_id", "start", name=op.f("pk_busy_blocks")),
     )
     op.create_index(op.f("ix_busy_blocks_user_id"), "busy_blocks", ["user_id"], unique=False)
+    op.create_table(
+        "scheduling_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organizer_id", sa.Uuid(), nullable=True),
+        sa.Column("profile_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("range_start", sa.Date(), nullable=False),
+        sa.Column("range_end", sa.Date(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("earliest_start_time", sa.Time(), nullable=True),
+        sa.Column("latest_start_time", sa.Time(), nullable=True),
+        sa.Column("weekdays", sa.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.Column("is_any_time", sa.Boolean(), nullable=False),
+        sa.Column("is_implied_filter_dropped", sa.Boolean(), nullable=False),
+        sa.Column("ignores_usual_hours", sa.Boolean(), nullable=False),
+        sa.Column(
+            "source_channel",
+            sa.Enum(
+                "app", "sms", "slack", "discord", name="sourcechannel", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reply_channel",
+            sa.Enum("sms", "slack", "discord", name="channeltype", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "searching",
+                "open",
+                "scheduled",
+                "expired",
+                "cancelled",
+                "failed",
+                name="requeststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "no_free_time", "timed_out", name="failurereason", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("are_handles_erased", sa.Boolean(), nullable=False),
+        sa.Column("search_id", sa.Uuid(), nullable=False),
+        sa.Column("search_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("search_enqueued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("searched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("options_version", sa.Integer(), nullable=False),
+        sa.Column("options_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_tally_sent", sa.Boolean(), nullable=False),
+        sa.Column("is_passed_notice_sent", sa.Boolean(), nullable=False),
+        sa.Column("chosen_slot_id", sa.Uuid(), nullable=True),
+        sa.Column("scheduled_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("scheduled_end", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("event_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"],
+            ["users.id"],
+            name=op.f("fk_scheduling_requests_organizer_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profiles.id"],
+            name=op.f("fk_scheduling_requests_profile_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scheduling_requests")),
+    )
+    op.create_index(
+        op.f("ix_scheduling_requests_ends_at"),
+        "scheduling_requests",
+        ["ends_at"],
+        unique=False,
+        postgresql_where="NOT are_handles_erased",
+    )
+    op.create_index(
+        op.f("ix_scheduling_requests_organizer_id"),
+        "scheduling_requests",
+        ["organizer_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_scheduling_requests_profile_id"),
+        "scheduling_requests",
+        ["profile_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_scheduling_requests_status_ends_at"),
+        "scheduling_requests",
+        ["status", "ends_at"],
+        unique=False,
+    )
+    op.create_table(
+        "candidate_slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("option_number", sa.Integer(), nullable=False),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.Column("score", sa.Double(), nullable=False),
+        sa.Column("states", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("unavailable_ids_at_search", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("busy_ids_at_search", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["scheduling_requests.id"],
+            name=op.f("fk_candidate_slots_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_candidate_slots")),
+    )
+    op.create_index(
+        op.f("ix_candidate_slots_request_id"), "candidate_slots", ["request_id"], unique=False
+    )
+    op.create_table(
+        "participants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "slack", "discord", name="channeltype", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("handle", sa.Text(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=True),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("letter", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "invited",
+                "responded",
+                "declined",
+                name="participantstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attends", sa.Boolean(), nullable=False),
+        sa.Column(
+            "calendar_state",
+            sa.Enum(
+                "connected",
+                "not_connected",
+                "not_checked",
+                name="participantcalendarstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("options_version", sa.Integer(), nullable=False),
+        sa.Column("options_message_id", sa.Uuid(), nullable=True),
+        sa.Column("is_reminded", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["options_message_id"],
+            ["outbound_messages.id"],
+            name=op.f("fk_participants_options_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["scheduling_requests.id"],
+            name=op.f("fk_participants_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_participants_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_participants")),
+        sa.UniqueConstraint(
+            "request_id", "user_id", name=op.f("uq_participants_request_id_user_id")
+        ),
+        sa.UniqueConstraint("token", name=op.f("uq_participants_token")),
+    )
+    op.create_index(
+        op.f("ix_participants_channel_handle"),
+        "participants",
+        ["channel", "handle"],
+        unique=False,
+        postgresql_where="user_id IS NULL AND handle IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_participants_options_message_id"),
+        "participants",
+        ["options_message_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_participants_user_id"), "participants", ["user_id"], unique=False)
+    op.create_table(
+        "slot_responses",
+        sa.Column("participant_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_available", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["participant_id"],
+            ["participants.id"],
+            name=op.f("fk_slot_responses_participant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("participant_id", "start", "end", name=op.f("pk_slot_responses")),
+    )
