@@ -20,6 +20,11 @@ class TaskName(StrEnum):
     ENQUEUE_CALENDAR_SYNCS = "calendars.enqueue_syncs"
     SEARCH_SLOTS = "scheduling.search_slots"
     HANDLE_DELIVERY_FAILURE = "scheduling.handle_delivery_failure"
+    RECOVER_SEARCHES = "scheduling.recover_searches"
+    EXPIRE_REQUESTS = "scheduling.expire_requests"
+    SEND_NOTICES = "scheduling.send_notices"
+    SWEEP_PARTICIPATIONS = "scheduling.sweep_participations"
+    ERASE_GUEST_HANDLES = "scheduling.erase_guest_handles"
     CLAIM_PARTICIPATIONS = "scheduling.claim_participations"
     HANDLE_INBOUND_MESSAGES = "conversations.handle_inbound_messages"
 

@@ -1,0 +1,289 @@
+import secrets
+from collections.abc import Sequence
+from datetime import date, datetime, time
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ForeignKey, Index, SmallInteger, UniqueConstraint, Uuid, exists
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+
+from whenabouts.accounts.models import Block, User
+from whenabouts.core.database import Base, Entity
+from whenabouts.providers.channels.protocol import ChannelType
+from whenabouts.slot_search import ParticipantState
+
+TOKEN_BYTE_COUNT = 16
+
+
+class RequestStatus(StrEnum):
+    SEARCHING = "searching"
+    OPEN = "open"
+    SCHEDULED = "scheduled"
+    EXPIRED = "expired"
+    CANCELLED = "cancelled"
+    FAILED = "failed"
+
+
+UNDECIDED_STATUSES = (RequestStatus.SEARCHING, RequestStatus.OPEN, RequestStatus.FAILED)
+
+
+class SourceChannel(StrEnum):
+    APP = "app"
+    SMS = "sms"
+    SLACK = "slack"
+    DISCORD = "discord"
+
+
+class FailureReason(StrEnum):
+    NO_FREE_TIME = "no_free_time"
+    TIMED_OUT = "timed_out"
+
+
+class ParticipantStatus(StrEnum):
+    INVITED = "invited"
+    RESPONDED = "responded"
+    DECLINED = "declined"
+
+
+class ParticipantCalendarState(StrEnum):
+    CONNECTED = "connected"
+    NOT_CONNECTED = "not_connected"
+    NOT_CHECKED = "not_checked"
+
+
+class SchedulingRequest(Entity):
+    """Every writer locks this row first, also to change only a participant or a slot."""
+
+    __tablename__ = "scheduling_requests"
+    __table_args__ = (
+        Index(None, "status", "ends_at"),
+        Index(None, "ends_at", postgresql_where="NOT are_handles_erased"),
+    )
+
+    organizer_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    profile_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("profiles.id", ondelete="SET NULL"), index=True
+    )
+    title: Mapped[str]
+    location: Mapped[str | None]
+    note: Mapped[str | None]
+    duration_minutes: Mapped[int]
+    range_start: Mapped[date]
+    range_end: Mapped[date]
+    time_zone: Mapped[str]
+    earliest_start_time: Mapped[time | None]
+    latest_start_time: Mapped[time | None]
+    weekdays: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
+    is_any_time: Mapped[bool]
+    """The organizer chose "Any time", so the title implies no filter."""
+    is_implied_filter_dropped: Mapped[bool] = mapped_column(default=False)
+    ignores_usual_hours: Mapped[bool]
+    source_channel: Mapped[SourceChannel]
+    reply_channel: Mapped[ChannelType | None]
+    """Where the organizer last messaged about this request. They get options and outcomes there."""
+    created_at: Mapped[datetime]
+
+    status: Mapped[RequestStatus]
+    """Read it through `get_status`, since the expiry job runs only periodically."""
+    failure_reason: Mapped[FailureReason | None]
+    expires_at: Mapped[datetime]
+    ends_at: Mapped[datetime]
+    """`expires_at` while undecided; otherwise the meeting's end or the time of cancellation."""
+    are_handles_erased: Mapped[bool] = mapped_column(default=False)
+
+    search_id: Mapped[UUID]
+    """Changes with each rerun, which makes the tasks of earlier runs stale."""
+    search_attempt_count: Mapped[int]
+    search_enqueued_at: Mapped[datetime]
+    searched_at: Mapped[datetime | None]
+
+    options_version: Mapped[int] = mapped_column(default=0)
+    """Increases whenever the list of options changes."""
+    options_changed_at: Mapped[datetime | None]
+    is_tally_sent: Mapped[bool] = mapped_column(default=False)
+    is_passed_notice_sent: Mapped[bool] = mapped_column(default=False)
+
+    chosen_slot_id: Mapped[UUID | None]
+    scheduled_start: Mapped[datetime | None]
+    scheduled_end: Mapped[datetime | None]
+    """The last chosen time. It outlives cancelling and reopening, for the cancelled event."""
+    event_sequence: Mapped[int] = mapped_column(default=0)
+
+    participants: Mapped[list["Participant"]] = relationship(
+        lazy="raise",
+        order_by="Participant.position",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+    )
+    """The organizer is first."""
+    slots: Mapped[list["CandidateSlot"]] = relationship(
+        lazy="raise",
+        order_by="CandidateSlot.option_number",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+    )
+
+    @property
+    def organizer(self) -> "Participant":
+        return self.participants[0]
+
+    @property
+    def invitees(self) -> list["Participant"]:
+        return self.participants[1:]
+
+    @property
+    def chosen_slot(self) -> "CandidateSlot | None":
+        return next((slot for slot in self.slots if slot.id == self.chosen_slot_id), None)
+
+    def get_status(self, now: datetime) -> RequestStatus:
+        if self.status in UNDECIDED_STATUSES and self.expires_at <= now:
+            return RequestStatus.EXPIRED
+        return self.status
+
+    def list_offered_slots(self, now: datetime) -> list["CandidateSlot"]:
+        """Return the options that have not started, by option number."""
+        return sorted(
+            (slot for slot in self.slots if slot.start > now), key=lambda slot: slot.option_number
+        )
+
+    def list_ranked_slots(self, now: datetime) -> list["CandidateSlot"]:
+        """Return the options that have not started, best first."""
+        return sorted(self.list_offered_slots(now), key=lambda slot: slot.rank)
+
+
+class Participant(Entity):
+    __tablename__ = "participants"
+    __table_args__ = (
+        UniqueConstraint("request_id", "user_id"),
+        Index(None, "channel", "handle", postgresql_where="user_id IS NULL AND handle IS NOT NULL"),
+    )
+
+    request_id: Mapped[UUID] = mapped_column(
+        ForeignKey("scheduling_requests.id", ondelete="CASCADE")
+    )
+    user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    position: Mapped[int]
+    """0 for the organizer."""
+    name: Mapped[str]
+    """What the organizer entered or the guest gave; may be empty. See `names.get_name`."""
+    channel: Mapped[ChannelType | None]
+    handle: Mapped[str | None]
+    """As the organizer entered it. A member is messaged on their linked channel instead."""
+    time_zone: Mapped[str | None]
+    """From the member's profile, from Slack or from the guest page."""
+    token: Mapped[str] = mapped_column(
+        unique=True, default=lambda: secrets.token_urlsafe(TOKEN_BYTE_COUNT)
+    )
+    letter: Mapped[str]
+    """Distinguishes this request from the same person's other active requests in messages."""
+
+    status: Mapped[ParticipantStatus]
+    """Show `visible_status` to other people."""
+    attends: Mapped[bool] = mapped_column(default=False)
+    """True only while the request is scheduled."""
+    calendar_state: Mapped[ParticipantCalendarState | None]
+    """As of the last ranking. Null for a guest."""
+
+    invited_at: Mapped[datetime | None]
+    """When the latest list of options was queued. An invitee has no access until it is set."""
+    options_version: Mapped[int] = mapped_column(default=0)
+    options_message_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("outbound_messages.id", ondelete="SET NULL"), index=True
+    )
+    is_reminded: Mapped[bool] = mapped_column(default=False)
+
+    has_blocked_organizer: Mapped[bool] = column_property(
+        exists()
+        .where(
+            Block.user_id == user_id,
+            Block.blocked_user_id == SchedulingRequest.organizer_id,
+            SchedulingRequest.id == request_id,
+        )
+        .correlate_except(Block, SchedulingRequest),
+        expire_on_flush=False,
+    )
+    user: Mapped[User | None] = relationship(lazy="raise")
+    responses: Mapped[list["SlotResponse"]] = relationship(
+        lazy="raise", cascade="all, delete-orphan", passive_deletes=True
+    )
+
+    @property
+    def is_organizer(self) -> bool:
+        return self.position == 0
+
+    @property
+    def is_muted(self) -> bool:
+        """Whether the participant must get no message and no event."""
+        is_being_deleted = self.user is not None and self.user.deletion_requested_at is not None
+        return is_being_deleted or self.has_blocked_organizer
+
+    @property
+    def visible_user(self) -> User | None:
+        """The account that other people may see, or None if they must see a guest."""
+        return None if self.is_muted else self.user
+
+    @property
+    def is_member(self) -> bool:
+        user = self.visible_user
+        return user is not None and user.default_profile_id is not None
+
+    @property
+    def visible_status(self) -> ParticipantStatus:
+        return ParticipantStatus.INVITED if self.has_blocked_organizer else self.status
+
+    @property
+    def has_declined(self) -> bool:
+        return self.visible_status is ParticipantStatus.DECLINED
+
+    def get_response(self, slot: "CandidateSlot") -> "SlotResponse | None":
+        interval = (slot.start, slot.end)
+        return next((item for item in self.responses if (item.start, item.end) == interval), None)
+
+    def has_picked(self, slot: "CandidateSlot") -> bool:
+        response = self.get_response(slot)
+        return response is not None and response.is_available
+
+
+class CandidateSlot(Entity):
+    __tablename__ = "candidate_slots"
+
+    request_id: Mapped[UUID] = mapped_column(
+        ForeignKey("scheduling_requests.id", ondelete="CASCADE"), index=True
+    )
+    start: Mapped[datetime]
+    end: Mapped[datetime]
+    option_number: Mapped[int]
+    rank: Mapped[int]
+    score: Mapped[float]
+    states: Mapped[dict[str, str]] = mapped_column(JSONB)
+    """A `ParticipantState` by participant id. Read it through `get_state`."""
+    # The baseline at the last search, against which choosing detects new conflicts.
+    unavailable_ids_at_search: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    busy_ids_at_search: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+
+    def get_state(self, participant: Participant) -> ParticipantState:
+        if participant.has_blocked_organizer:
+            return ParticipantState.PENDING
+        return ParticipantState(self.states.get(str(participant.id), ParticipantState.PENDING))
+
+    def list_states(self, participants: Sequence[Participant]) -> list[ParticipantState]:
+        """Return the states of those `participants` who have not declined."""
+        return [self.get_state(item) for item in participants if not item.has_declined]
+
+
+class SlotResponse(Base):
+    """Stored by interval, so that it outlives the slot across reruns."""
+
+    __tablename__ = "slot_responses"
+
+    participant_id: Mapped[UUID] = mapped_column(
+        ForeignKey("participants.id", ondelete="CASCADE"), primary_key=True
+    )
+    start: Mapped[datetime] = mapped_column(primary_key=True)
+    end: Mapped[datetime] = mapped_column(primary_key=True)
+    is_available: Mapped[bool]
