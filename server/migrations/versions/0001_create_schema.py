@@ -151,6 +151,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("photo_id", name=op.f("uq_users_photo_id")),
     )
     op.create_table(
+        "verification_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("destination_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_codes")),
+    )
+    op.create_index(
+        op.f("ix_verification_codes_destination_hash"),
+        "verification_codes",
+        ["destination_hash"],
+        unique=False,
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -249,6 +264,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "type", name=op.f("uq_channel_links_user_id_type")),
     )
     op.create_table(
+        "oauth_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("state_hash", sa.Text(), nullable=False),
+        sa.Column("encrypted_code_verifier", sa.LargeBinary(), nullable=False),
+        sa.Column("return_url", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_oauth_attempts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_oauth_attempts")),
+        sa.UniqueConstraint("state_hash", name=op.f("uq_oauth_attempts_state_hash")),
+    )
+    op.create_index(op.f("ix_oauth_attempts_user_id"), "oauth_attempts", ["user_id"], unique=False)
+    op.create_table(
         "profiles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -266,6 +297,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_profiles")),
     )
     op.create_index(op.f("ix_profiles_user_id"), "profiles", ["user_id"], unique=False)
+    op.create_table(
+        "saved_contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "slack", "discord", name="channeltype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("handle", sa.Text(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_saved_contacts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_contacts")),
+        sa.UniqueConstraint(
+            "user_id", "channel", "handle", name=op.f("uq_saved_contacts_user_id_channel_handle")
+        ),
+    )
+    op.create_index(op.f("ix_saved_contacts_handle"), "saved_contacts", ["handle"], unique=False)
     op.create_table(
         "busy_blocks",
         sa.Column("calendar_connection_id", sa.Uuid(), nullable=False),
