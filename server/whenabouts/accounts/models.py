@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
@@ -7,12 +7,16 @@ from sqlalchemy.orm import Mapped, mapped_column
 from whenabouts.core.database import Base, Entity
 from whenabouts.providers.channels.protocol import ChannelType
 
+# The margin below the promised 30 days covers an outage of the workers.
+ERASURE_DELAY = timedelta(days=28)
+
 
 class User(Entity):
     __tablename__ = "users"
 
     display_name: Mapped[str] = mapped_column(default="")
     phone: Mapped[str | None] = mapped_column(unique=True)
+    """Signs the user in, and is the handle of their SMS link if they have one."""
     email: Mapped[str | None] = mapped_column(unique=True)
     photo_id: Mapped[UUID | None] = mapped_column(unique=True)
     default_profile_id: Mapped[UUID | None]
@@ -25,6 +29,14 @@ class User(Entity):
     @property
     def photo_path(self) -> str | None:
         return f"/photos/{self.photo_id}" if self.photo_id else None
+
+    @property
+    def is_onboarded(self) -> bool:
+        return self.default_profile_id is not None
+
+    @property
+    def erasure_date(self) -> datetime | None:
+        return self.deletion_requested_at + ERASURE_DELAY if self.deletion_requested_at else None
 
 
 class AuthSession(Entity):
@@ -63,3 +75,27 @@ class Block(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     created_at: Mapped[datetime]
+
+
+class VerificationCode(Entity):
+    """A code that was sent to a phone number or email address. The row identifies nobody."""
+
+    __tablename__ = "verification_codes"
+
+    destination_hash: Mapped[str] = mapped_column(index=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]
+
+
+class OAuthAttempt(Entity):
+    """An authorization that a user has started at a provider and not yet completed."""
+
+    __tablename__ = "oauth_attempts"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    purpose: Mapped[str]
+    state_hash: Mapped[str] = mapped_column(unique=True)
+    encrypted_code_verifier: Mapped[bytes]
+    return_url: Mapped[str]
+    expires_at: Mapped[datetime]

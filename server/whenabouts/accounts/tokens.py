@@ -1,10 +1,11 @@
 """Bearer tokens: signed JWTs that each name a revocable session."""
 
+from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from whenabouts.accounts.models import AuthSession, User
 from whenabouts.core.errors import UnauthenticatedError
@@ -55,3 +56,20 @@ def authenticate_token(unit_of_work: UnitOfWork, token: str) -> tuple[User, Auth
     if row is None:
         raise UnauthenticatedError(f"sid={claims['sid']} is revoked")
     return row.User, row.AuthSession
+
+
+def revoke_session(unit_of_work: UnitOfWork, auth_session: AuthSession) -> None:
+    unit_of_work.session.execute(delete(AuthSession).where(AuthSession.id == auth_session.id))
+
+
+def revoke_all_sessions(unit_of_work: UnitOfWork, user_id: UUID) -> None:
+    """Sign the user out on every device. Their sockets receive no further event."""
+    unit_of_work.session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
+
+
+def load_active_session_ids(unit_of_work: UnitOfWork, session_ids: Iterable[UUID]) -> set[UUID]:
+    """Return those of `session_ids` that are neither revoked nor expired."""
+    query = select(AuthSession.id).where(
+        AuthSession.id.in_(list(session_ids)), AuthSession.expires_at > unit_of_work.now
+    )
+    return set(unit_of_work.session.scalars(query))

@@ -1,0 +1,68 @@
+"""Saving, finding and editing an organizer's contacts."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from whenabouts.contacts.models import SavedContact
+from whenabouts.contacts.names import matches_name
+from whenabouts.core.errors import NotFoundError
+from whenabouts.providers.channels.protocol import ChannelType
+from whenabouts.runtime.unit_of_work import UnitOfWork
+
+
+def save_contact(
+    unit_of_work: UnitOfWork, user_id: UUID, *, name: str | None, channel: ChannelType, handle: str
+) -> None:
+    """Save the contact and mark it as just used.
+
+    The saved name stays if `name` is empty or only its first words: "Sam" keeps "Sam Rivera".
+    """
+    session = unit_of_work.session
+    contact = session.scalars(
+        insert(SavedContact)
+        .values(
+            user_id=user_id,
+            name=name or "",
+            channel=channel,
+            handle=handle,
+            last_used_at=unit_of_work.now,
+        )
+        .on_conflict_do_update(
+            index_elements=["user_id", "channel", "handle"],
+            set_={"last_used_at": unit_of_work.now},
+        )
+        .returning(SavedContact),
+        execution_options={"populate_existing": True},
+    ).one()
+    if name and not matches_name(name, contact.name):
+        contact.name = name
+
+
+def load_contacts(unit_of_work: UnitOfWork, user_id: UUID) -> Sequence[SavedContact]:
+    """Return the user's contacts, the most recently used first."""
+    return unit_of_work.session.scalars(
+        select(SavedContact)
+        .where(SavedContact.user_id == user_id)
+        .order_by(SavedContact.last_used_at.desc(), SavedContact.name, SavedContact.id)
+    ).all()
+
+
+def find_contacts_by_name(unit_of_work: UnitOfWork, user_id: UUID, name: str) -> list[SavedContact]:
+    contacts = load_contacts(unit_of_work, user_id)
+    return [contact for contact in contacts if matches_name(name, contact.name)]
+
+
+def get_contact(unit_of_work: UnitOfWork, user_id: UUID, contact_id: UUID) -> SavedContact:
+    contact = unit_of_work.session.get(SavedContact, contact_id)
+    if contact is None or contact.user_id != user_id:
+        raise NotFoundError(f"contact_id={contact_id} user_id={user_id}")
+    return contact
+
+
+def remove_contact(unit_of_work: UnitOfWork, user_id: UUID, contact_id: UUID) -> None:
+    unit_of_work.session.execute(
+        delete(SavedContact).where(SavedContact.id == contact_id, SavedContact.user_id == user_id)
+    )
