@@ -15,10 +15,12 @@ from dev.database import (
     replace_database_name,
 )
 from dev.settings import DevelopmentSettings
+from tests.support.calendars import CalendarFactory, FakeCalendarProvider
 from tests.support.fakes import FakeChannel, FakeClock, FakeMailer, FakeTaskQueue
 from tests.support.users import UserFactory
 from whenabouts.application.api import create_api
 from whenabouts.core.database import Base, create_session_factory
+from whenabouts.providers.calendars.protocol import CalendarProviderType
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.providers.file_storage import DirectoryFileStorage
 from whenabouts.providers.registry import Providers
@@ -126,3 +128,15 @@ def client(api):
 @pytest.fixture
 def create_user(runtime, api):
     return UserFactory(runtime, api)
+
+
+@pytest.fixture
+def calendar_provider(providers):
+    """A fake Google. Without this fixture, no calendar provider is available."""
+    providers.calendars[CalendarProviderType.GOOGLE] = FakeCalendarProvider()
+    return providers.calendars[CalendarProviderType.GOOGLE]
+
+
+@pytest.fixture
+def connect_calendar(runtime, calendar_provider):
+    return CalendarFactory(runtime, calendar_provider)

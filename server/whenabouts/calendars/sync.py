@@ -76,6 +76,14 @@ def refresh_stale_calendars(
     )
 
 
+def sync_calendar_now(unit_of_work: UnitOfWork, connection_id: UUID) -> None:
+    """Sync a committed connection. The wait is bounded as in `refresh_stale_calendars`."""
+    run_in_parallel(
+        [partial(sync_calendar, unit_of_work.runtime, connection_id)],
+        timeout_seconds=unit_of_work.settings.calendar_refresh_timeout_seconds,
+    )
+
+
 def sync_calendar(
     runtime: Runtime, connection_id: UUID, required_until: datetime | None = None
 ) -> None:
@@ -97,12 +105,6 @@ def sync_calendar(
         with UnitOfWork(runtime) as unit_of_work:
             _store_result(unit_of_work, attempt, result)
             _finish_attempt(unit_of_work, attempt, SyncState.SUCCEEDED)
-
-
-def invalidate_blocks(connection: CalendarConnection) -> None:
-    """Outdate the stored blocks and every running sync. The caller has locked `connection`."""
-    connection.synced_until = None
-    connection.stored_sync_number = connection.started_sync_number
 
 
 def _start_attempt(
