@@ -135,6 +135,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "slack_installations",
+        sa.Column("team_id", sa.Text(), nullable=False),
+        sa.Column("encrypted_bot_token", sa.LargeBinary(), nullable=False),
+        sa.Column("installed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("team_id", name=op.f("pk_slack_installations")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
