@@ -1,0 +1,1 @@
+"""The routes on which the SMS gateway and Slack deliver messages and events."""

@@ -1,0 +1,1 @@
+"""SMS through a gateway that implements the Twilio Messages API."""
