@@ -9,6 +9,7 @@ from whenabouts.application.body_limit import BodyLimitMiddleware
 from whenabouts.application.error_handlers import register_error_handlers
 from whenabouts.application.request_logging import RequestLoggingMiddleware
 from whenabouts.application.security_headers import SecurityHeadersMiddleware
+from whenabouts.calendars import routes as calendar_routes
 from whenabouts.conversations.webhooks import slack as slack_webhooks
 from whenabouts.conversations.webhooks import sms as sms_webhooks
 from whenabouts.core.schemas import ErrorResponse
@@ -16,6 +17,7 @@ from whenabouts.runtime.runtime import Runtime
 
 ROUTERS = [
     health.router,
+    calendar_routes.router,
     sms_webhooks.router,
     slack_webhooks.router,
 ]

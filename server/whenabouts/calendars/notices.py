@@ -1,8 +1,6 @@
 """Tells a user that one of their calendars has to be reconnected."""
 
-from sqlalchemy import select
-
-from whenabouts.accounts.models import ChannelLink
+from whenabouts.accounts.handles import load_message_links
 from whenabouts.calendars.models import CalendarConnection
 from whenabouts.core.events import Event, EventNotification, EventType
 from whenabouts.outbox.service import queue_message
@@ -27,9 +25,7 @@ def notify_needs_reauth(unit_of_work: UnitOfWork, connection: CalendarConnection
         ),
     )
 
-    link = unit_of_work.session.scalar(
-        select(ChannelLink).where(ChannelLink.user_id == connection.user_id)
-    )
+    link = load_message_links(unit_of_work, [connection.user_id]).get(connection.user_id)
     if link is not None:
         queue_message(
             unit_of_work,

@@ -17,17 +17,19 @@ REVOCATION_TIMEOUT_SECONDS = 2
 logger = structlog.get_logger()
 
 
-def remove_connection(unit_of_work: UnitOfWork, connection_id: UUID) -> None:
-    _remove_connections(unit_of_work, CalendarConnection.id == connection_id)
+def remove_connection(unit_of_work: UnitOfWork, user_id: UUID, connection_id: UUID) -> None:
+    _remove_connections(
+        unit_of_work, CalendarConnection.user_id == user_id, CalendarConnection.id == connection_id
+    )
 
 
 def remove_user_calendars(unit_of_work: UnitOfWork, user_id: UUID) -> None:
     _remove_connections(unit_of_work, CalendarConnection.user_id == user_id)
 
 
-def _remove_connections(unit_of_work: UnitOfWork, condition: ColumnElement[bool]) -> None:
+def _remove_connections(unit_of_work: UnitOfWork, *conditions: ColumnElement[bool]) -> None:
     connections = unit_of_work.session.scalars(
-        delete(CalendarConnection).where(condition).returning(CalendarConnection)
+        delete(CalendarConnection).where(*conditions).returning(CalendarConnection)
     ).all()
     run_in_parallel(
         [

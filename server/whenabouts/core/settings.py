@@ -33,6 +33,7 @@ class Settings(BaseSettings):
     invitations_per_organizer_limit: str = "200/day"
     searches_per_pair_limit: str = "20/day"
     inbound_messages_per_sender_limit: str = "30/minute"
+    calendar_syncs_per_connection_limit: str = "10/minute"
     max_inbound_message_length: int = 1600
     max_body_bytes: int = 64 * 1024
     max_photo_bytes: int = 15 * 1024 * 1024
