@@ -4,6 +4,7 @@ import logging
 
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.calendars import routes as calendar_routes
 from dev.console.routes import install_console
 from dev.providers import create_development_providers
 from dev.settings import DevelopmentSettings
@@ -18,6 +19,7 @@ runtime = create_runtime(settings, create_development_providers(settings))
 
 api = create_api(runtime)
 install_console(api, runtime)
+api.include_router(calendar_routes.router)
 api.add_middleware(
     CORSMiddleware, allow_origins=[settings.preview_url], allow_methods=["*"], allow_headers=["*"]
 )

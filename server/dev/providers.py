@@ -1,9 +1,11 @@
 """The stand-ins that the development entry hands to the factories."""
 
+from dev.calendars.provider import StandInCalendarProvider
 from dev.clock import OffsetClock
 from dev.console.providers import ConsoleAuthorizer, ConsoleChannel, ConsoleMailer
 from dev.console.threads import ThreadStore
 from dev.settings import DevelopmentSettings
+from whenabouts.providers.calendars.protocol import CalendarProviderType
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.providers.file_storage import DirectoryFileStorage
 from whenabouts.providers.registry import Providers
@@ -23,6 +25,9 @@ def create_development_providers(settings: DevelopmentSettings) -> Providers:
             channel: ConsoleAuthorizer(channel, settings.public_url)
             for channel in (ChannelType.SLACK, ChannelType.DISCORD)
         },
-        calendars={},
+        calendars={
+            provider: StandInCalendarProvider(provider, settings)
+            for provider in CalendarProviderType
+        },
         service_phone_number=SERVICE_PHONE_NUMBER,
     )

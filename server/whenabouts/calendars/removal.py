@@ -33,7 +33,7 @@ def _remove_connections(unit_of_work: UnitOfWork, *conditions: ColumnElement[boo
     ).all()
     run_in_parallel(
         [
-            partial(_revoke_grant, unit_of_work.runtime, connection)
+            partial(revoke_grant, unit_of_work.runtime, connection)
             for connection in connections
             if not _is_account_connected(unit_of_work, connection)
         ],
@@ -51,7 +51,7 @@ def _is_account_connected(unit_of_work: UnitOfWork, removed: CalendarConnection)
     return unit_of_work.session.execute(select(has_connection)).scalar_one()
 
 
-def _revoke_grant(runtime: Runtime, connection: CalendarConnection) -> None:
+def revoke_grant(runtime: Runtime, connection: CalendarConnection) -> None:
     provider = runtime.providers.calendars.get(connection.provider)
     if provider is None:
         return
