@@ -39,11 +39,13 @@ class ParsedRequest:
     `participants` holds names as typed, `@handle`s and E.164 numbers. `weekdays` counts from
     Monday as 0. `missing_parts` lists who, when and duration, in that order. A rejected duration
     or range is None and is reported in `error_code` instead. A result is complete only if
-    `missing_parts`, `error_code` and `unclear_phrases` are all empty.
+    `missing_parts`, `error_code` and `unclear_phrases` are all empty. `names_by_phone_number`
+    holds the names that were typed beside a number, as in "with Sam 212 555 0142".
     """
 
     title: str | None
     participants: list[str]
+    names_by_phone_number: dict[str, str]
     duration_minutes: int | None
     range_start: date | None
     range_end: date | None
