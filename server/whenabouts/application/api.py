@@ -4,19 +4,27 @@ import asyncio
 
 from fastapi import FastAPI
 
+from whenabouts.accounts import routes as account_routes
 from whenabouts.application import health
 from whenabouts.application.body_limit import BodyLimitMiddleware
 from whenabouts.application.error_handlers import register_error_handlers
 from whenabouts.application.request_logging import RequestLoggingMiddleware
 from whenabouts.application.security_headers import SecurityHeadersMiddleware
 from whenabouts.calendars import routes as calendar_routes
+from whenabouts.contacts import routes as contact_routes
 from whenabouts.conversations.webhooks import slack as slack_webhooks
 from whenabouts.conversations.webhooks import sms as sms_webhooks
 from whenabouts.core.schemas import ErrorResponse
+from whenabouts.profiles import routes as profile_routes
+from whenabouts.realtime import routes as realtime_routes
 from whenabouts.runtime.runtime import Runtime
 
 ROUTERS = [
     health.router,
+    account_routes.router,
+    profile_routes.router,
+    contact_routes.router,
+    realtime_routes.router,
     calendar_routes.router,
     sms_webhooks.router,
     slack_webhooks.router,

@@ -2,6 +2,7 @@
 
 from celery import Celery
 
+from whenabouts.accounts import tasks as account_tasks
 from whenabouts.calendars import tasks as calendar_tasks
 from whenabouts.outbox import tasks as outbox_tasks
 from whenabouts.runtime.runtime import Runtime, TaskDefinition
@@ -9,6 +10,7 @@ from whenabouts.runtime.task_queue import create_celery
 
 TASKS: list[TaskDefinition] = [
     *outbox_tasks.TASKS,
+    *account_tasks.TASKS,
     *calendar_tasks.TASKS,
     # feature tasks
 ]

@@ -23,3 +23,10 @@ def normalize_phone_number(text: str, *, region_code: str | None, field: str | N
 
 def get_region_code(phone_number: str) -> str | None:
     return phonenumbers.region_code_for_number(phonenumbers.parse(phone_number))
+
+
+def format_phone_number(phone_number: str) -> str:
+    """Write an E.164 number as people do in its own country: "(212) 555-0142"."""
+    return phonenumbers.format_number(
+        phonenumbers.parse(phone_number), phonenumbers.PhoneNumberFormat.NATIONAL
+    )

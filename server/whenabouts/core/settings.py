@@ -27,6 +27,9 @@ class Settings(BaseSettings):
     search_timeout_seconds: float = 10
     calendar_refresh_timeout_seconds: float = 3
     """How long a search or a choice waits for calendars before it uses the stored blocks."""
+    socket_handshake_timeout_seconds: float = 5
+    socket_check_interval_seconds: float = 10
+    """How often an API process pings Redis and closes the idle sockets of ended sessions."""
 
     codes_per_destination_limit: str = "5/hour"
     codes_per_ip_address_limit: str = "30/hour"

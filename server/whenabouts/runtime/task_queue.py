@@ -16,6 +16,7 @@ class TaskName(StrEnum):
     DELIVER_MESSAGES = "outbox.deliver_messages"
     RECOVER_DELIVERIES = "outbox.recover_deliveries"
     ERASE_OUTBOUND_MESSAGES = "outbox.erase_outbound_messages"
+    DELETE_EXPIRED_CREDENTIALS = "accounts.delete_expired_credentials"
     SYNC_CALENDAR = "calendars.sync_calendar"
     ENQUEUE_CALENDAR_SYNCS = "calendars.enqueue_syncs"
     SEARCH_SLOTS = "scheduling.search_slots"
