@@ -1,0 +1,54 @@
+from types import SimpleNamespace
+
+import pytest
+
+from tests.support.calendar_apis.google import FakeGoogleApi
+from tests.support.calendar_apis.microsoft import FakeMicrosoftApi
+from tests.support.loopback import serve_on_loopback
+from whenabouts.providers.calendars.factory import create_calendar_providers
+
+
+@pytest.fixture
+def maya(create_user, settings):
+    # A loaded machine must not make a sync outlast the call that waits for it.
+    settings.calendar_refresh_timeout_seconds = 30
+    return create_user("Maya")
+
+
+@pytest.fixture(scope="session")
+def loopback_server():
+    """One server for all tests, each of which sets its `app`."""
+    server = SimpleNamespace(app=None)
+
+    async def forward_request(scope, receive, send):
+        await server.app(scope, receive, send)
+
+    with serve_on_loopback(forward_request) as server.base_url:
+        yield server
+
+
+@pytest.fixture
+def install_fake_api(loopback_server, providers, monkeypatch):
+    """Build the production adapter from the environment, pointed at the fake."""
+
+    def install(fake_api, **overrides):
+        loopback_server.app = fake_api.app
+        monkeypatch.delenv("GOOGLE_CLIENT_ID", raising=False)
+        monkeypatch.delenv("MICROSOFT_CLIENT_ID", raising=False)
+        environment = fake_api.build_environment(loopback_server.base_url) | overrides
+        for name, value in environment.items():
+            monkeypatch.setenv(name, value)
+        providers.calendars.update(create_calendar_providers())
+        return fake_api
+
+    return install
+
+
+@pytest.fixture
+def google(install_fake_api):
+    return install_fake_api(FakeGoogleApi())
+
+
+@pytest.fixture
+def microsoft(install_fake_api):
+    return install_fake_api(FakeMicrosoftApi())

@@ -1,0 +1,1 @@
+"""Fakes of the Google and Microsoft HTTP APIs, as ASGI apps."""
