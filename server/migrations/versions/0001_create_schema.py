@@ -502,13 +502,14 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("attends", sa.Boolean(), nullable=False),
+        sa.Column("has_dropped_out", sa.Boolean(), nullable=False),
         sa.Column(
             "calendar_state",
             sa.Enum(
                 "connected",
                 "not_connected",
                 "not_checked",
-                name="participantcalendarstate",
+                name="calendarstate",
                 native_enum=False,
                 length=32,
             ),
