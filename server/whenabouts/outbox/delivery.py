@@ -56,6 +56,7 @@ def record_failure_report(
             OutboundMessage.channel == channel,
             OutboundMessage.provider_message_id == provider_message_id,
             OutboundMessage.status == DeliveryStatus.SENT,
+            OutboundMessage.handle != "",
         )
         .with_for_update()
     )

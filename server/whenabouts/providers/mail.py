@@ -1,10 +1,11 @@
 """Outbound email."""
 
 from email.message import EmailMessage
-from typing import Protocol
+from email.utils import formatdate, make_msgid, parseaddr
+from typing import Protocol, Self
 
 import aiosmtplib
-from pydantic import SecretStr
+from pydantic import SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 IMPLICIT_TLS_PORT = 465
@@ -30,6 +31,12 @@ class SmtpSettings(BaseSettings):
     sender: str
     ca_file: str | None = None
 
+    @model_validator(mode="after")
+    def validate_credentials(self) -> Self:
+        if (self.username is None) != (self.password is None):
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
+        return self
+
 
 class SmtpMailer:
     """Always uses TLS: implicit on port 465, and mandatory STARTTLS on any other."""
@@ -43,6 +50,9 @@ class SmtpMailer:
         message["From"] = settings.sender
         message["To"] = address
         message["Subject"] = subject
+        # Large mail providers refuse a message that lacks these two headers.
+        message["Date"] = formatdate(usegmt=True)
+        message["Message-ID"] = make_msgid(domain=parseaddr(settings.sender)[1].rpartition("@")[2])
         message.set_content(text)
         try:
             await aiosmtplib.send(

@@ -101,7 +101,9 @@ class SlackApi:
 def _classify_response(
     method: str, response: SlackResponse
 ) -> TransientChannelError | PermanentChannelError:
-    if response.status_code != HTTPStatus.OK:
+    # For a body that is not JSON, the SDK puts a sentence in place of the error code.
+    has_error_code = str(response.get("error", "")).isidentifier()
+    if response.status_code != HTTPStatus.OK or not has_error_code:
         headers = {name.lower(): value for name, value in response.headers.items()}
         return TransientChannelError(
             f"method={method} status_code={response.status_code}",
