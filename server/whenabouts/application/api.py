@@ -12,6 +12,7 @@ from whenabouts.application.request_logging import RequestLoggingMiddleware
 from whenabouts.application.security_headers import SecurityHeadersMiddleware
 from whenabouts.calendars import routes as calendar_routes
 from whenabouts.contacts import routes as contact_routes
+from whenabouts.conversations import routes as conversation_routes
 from whenabouts.conversations.webhooks import slack as slack_webhooks
 from whenabouts.conversations.webhooks import sms as sms_webhooks
 from whenabouts.core.schemas import ErrorResponse
@@ -26,6 +27,7 @@ ROUTERS = [
     contact_routes.router,
     realtime_routes.router,
     calendar_routes.router,
+    conversation_routes.router,
     sms_webhooks.router,
     slack_webhooks.router,
 ]

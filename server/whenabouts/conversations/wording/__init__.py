@@ -1,0 +1,1 @@
+"""The text of every reply to an inbound message."""
