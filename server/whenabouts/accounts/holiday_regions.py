@@ -1,5 +1,7 @@
 """The countries and subdivisions whose public holidays are known."""
 
+import unicodedata
+from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cache
 
@@ -15,28 +17,26 @@ class Region:
     subdivisions: tuple["Region", ...] = ()
 
 
-def _list_subdivisions(country_code: str, subdivision_codes: list[str]) -> tuple[Region, ...]:
-    regions = (
-        Region(subdivision.code, subdivision.name.partition(" [")[0])
-        for code in subdivision_codes
-        if (subdivision := pycountry.subdivisions.get(code=f"{country_code}-{code}"))
-    )
-    return tuple(sorted(regions, key=lambda region: region.name))
+def _sort_by_name(regions: Iterable[Region]) -> tuple[Region, ...]:
+    """Decomposition sorts "Åland" under A."""
+    return tuple(sorted(regions, key=lambda region: unicodedata.normalize("NFD", region.name)))
 
 
 @cache
-def load_holiday_regions() -> list[Region]:
+def load_holiday_regions() -> tuple[Region, ...]:
     """Return the countries in name order."""
-    regions = (
-        Region(
-            code,
-            getattr(country, "common_name", country.name),
-            _list_subdivisions(code, subdivision_codes),
-        )
-        for code, subdivision_codes in holidays.list_supported_countries(False).items()
-        if (country := pycountry.countries.get(alpha_2=code))
-    )
-    return sorted(regions, key=lambda region: region.name)
+    # ISO appends the name in a second language: "Wales [Cymru GB-CYM]".
+    subdivisions_by_code = {
+        subdivision.code: Region(subdivision.code, subdivision.name.partition(" [")[0])
+        for subdivision in pycountry.subdivisions
+    }
+    countries = []
+    for code, suffixes in holidays.list_supported_countries(include_aliases=False).items():
+        if country := pycountry.countries.get(alpha_2=code):
+            subdivisions = (subdivisions_by_code.get(f"{code}-{suffix}") for suffix in suffixes)
+            name = getattr(country, "common_name", country.name)
+            countries.append(Region(code, name, _sort_by_name(filter(None, subdivisions))))
+    return _sort_by_name(countries)
 
 
 def is_holiday_region(code: str) -> bool:

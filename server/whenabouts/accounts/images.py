@@ -1,5 +1,6 @@
 """Turns an uploaded photo into a small, upright JPEG without metadata."""
 
+import threading
 from io import BytesIO
 from typing import BinaryIO
 
@@ -11,6 +12,9 @@ from whenabouts.core.errors import InvalidInputError
 PHOTO_SIZE = (512, 512)
 JPEG_QUALITY = 85
 ACCEPTED_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP", "AVIF")
+
+# A decoded 50-megapixel image takes 200 MB, so a process holds one at a time.
+_decoding_lock = threading.Lock()
 
 register_heif_opener()
 
@@ -46,7 +50,8 @@ def _decode_square(file: BinaryIO, max_pixels: int) -> Image.Image:
 
 def convert_photo(file: BinaryIO, *, max_pixels: int) -> bytes:
     try:
-        square = _decode_square(file, max_pixels)
+        with _decoding_lock:
+            square = _decode_square(file, max_pixels)
     except Image.DecompressionBombError:
         raise PhotoResolutionError(max_pixels) from None
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:

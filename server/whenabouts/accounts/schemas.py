@@ -4,7 +4,6 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, AwareDatetime, Field
-from pydantic.json_schema import SkipJsonSchema
 
 from whenabouts.accounts.codes import CODE_LENGTH
 from whenabouts.accounts.destinations import SignInMethod
@@ -68,7 +67,7 @@ class Account(ApiModel):
 class AccountUpdate(ApiModel):
     """An omitted field keeps its value. A null `holidayRegion` clears it."""
 
-    display_name: DisplayName | SkipJsonSchema[None] = None
+    display_name: DisplayName | None = None
     holiday_region: HolidayRegionCode | None = None
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from whenabouts.contacts.models import SavedContact
@@ -63,6 +63,6 @@ def get_contact(unit_of_work: UnitOfWork, user_id: UUID, contact_id: UUID) -> Sa
 
 
 def remove_contact(unit_of_work: UnitOfWork, user_id: UUID, contact_id: UUID) -> None:
-    unit_of_work.session.execute(
-        delete(SavedContact).where(SavedContact.id == contact_id, SavedContact.user_id == user_id)
-    )
+    """Do nothing if the contact does not exist, so that the call can be repeated."""
+    if unit_of_work.session.get(SavedContact, contact_id, with_for_update=True) is not None:
+        unit_of_work.session.delete(get_contact(unit_of_work, user_id, contact_id))

@@ -77,14 +77,14 @@ def change_default_profile(unit_of_work: UnitOfWork, user: User, profile_id: UUI
 
 
 def remove_profile(unit_of_work: UnitOfWork, user: User, profile_id: UUID) -> None:
-    """Do nothing if the user has no such profile, so that the call can be repeated."""
+    """Do nothing if the profile does not exist, so that the call can be repeated."""
     lock_user(unit_of_work, user)
-    profiles_by_id = {profile.id: profile for profile in load_profiles(unit_of_work, user.id)}
-    profile = profiles_by_id.pop(profile_id, None)
-    if profile is None:
+    if unit_of_work.session.get(Profile, profile_id) is None:
         return
-    if not profiles_by_id:
+    profile = get_profile(unit_of_work, user.id, profile_id)
+    other_ids = [other.id for other in load_profiles(unit_of_work, user.id) if other is not profile]
+    if not other_ids:
         raise LastProfileError(f"profile_id={profile_id}")
     if user.default_profile_id == profile_id:
-        user.default_profile_id = next(iter(profiles_by_id))
+        user.default_profile_id = other_ids[0]
     unit_of_work.session.delete(profile)

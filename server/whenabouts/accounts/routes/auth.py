@@ -13,17 +13,20 @@ from whenabouts.accounts.schemas import (
 )
 from whenabouts.accounts.tokens import renew_token, revoke_session, start_session
 from whenabouts.accounts.verification import verify_sign_in
-from whenabouts.runtime.dependencies import UnitOfWorkDependency
+from whenabouts.runtime.dependencies import RuntimeDependency, UnitOfWorkDependency
+from whenabouts.runtime.unit_of_work import UnitOfWork
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/code")
 def send_sign_in_code(
-    body: CodeRequest, ip_address: IpAddress, unit_of_work: UnitOfWorkDependency
+    body: CodeRequest, ip_address: IpAddress, runtime: RuntimeDependency
 ) -> SentCode:
-    destination = read_destination(unit_of_work, body)
-    expires_at = send_code(unit_of_work, destination, user_id=None, ip_address=ip_address)
+    # `UnitOfWorkDependency` would let a slow provider hold the transaction semaphore.
+    with UnitOfWork(runtime) as unit_of_work:
+        destination = read_destination(unit_of_work, body)
+        expires_at = send_code(unit_of_work, destination, user_id=None, ip_address=ip_address)
     return SentCode(destination=destination.address, expires_at=expires_at)
 
 
