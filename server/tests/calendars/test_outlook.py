@@ -139,10 +139,17 @@ def test_second_calendar_on_a_later_page_counts(sync_events, microsoft):
 
 
 def test_calendar_shared_by_someone_else_does_not_block_by_default(sync_events, microsoft):
-    shared_calendar = OutlookCalendar("lee", [OutlookEvent(*MEETING)], "lee@work.example")
-    microsoft.calendars.append(shared_calendar)
+    events = [OutlookEvent(*MEETING)]
+    microsoft.calendars.append(OutlookCalendar("lee", events, "lee@work.example", can_share=False))
 
     assert sync_events() == []
+
+
+def test_own_calendar_under_another_alias_blocks(sync_events, microsoft):
+    events = [OutlookEvent(*MEETING)]
+    microsoft.calendars.append(OutlookCalendar("choir", events, "m.chen@work.example"))
+
+    assert sync_events() == [MEETING]
 
 
 def test_range_200_days_ahead_sees_its_conflicts(runtime, connected_maya, microsoft):

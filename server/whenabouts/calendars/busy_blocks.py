@@ -11,6 +11,8 @@ from whenabouts.calendars.models import BusyBlock, CalendarConnection
 from whenabouts.runtime.unit_of_work import UnitOfWork
 
 MAX_BLOCK_AGE = timedelta(minutes=5)
+SEARCH_GRACE_PERIOD = timedelta(seconds=30)
+"""Blocks that were fresh when a search began still count as checked when it ends."""
 RANGE_MARGIN = timedelta(hours=6)
 """Widens every range, since a slot and its buffer can reach beyond the range of its start."""
 
@@ -63,7 +65,8 @@ def load_calendar_states(
 
     The result describes this moment, so call it right after `refresh_stale_calendars`.
     """
-    is_checked = and_(IS_ACTIVE, build_freshness_condition(unit_of_work.now, end))
+    search_start = unit_of_work.now - SEARCH_GRACE_PERIOD
+    is_checked = and_(IS_ACTIVE, build_freshness_condition(search_start, end))
     rows = unit_of_work.session.execute(
         select(CalendarConnection.user_id, func.bool_and(is_checked))
         .where(CalendarConnection.user_id.in_(user_ids), CalendarConnection.included)

@@ -29,6 +29,7 @@ class OutlookCalendar:
     id: str
     events: list = field(default_factory=list)
     owner_address: str = ADDRESS
+    can_share: bool = True
 
 
 def build_graph_error(status_code, code, retry_after=None):
@@ -74,6 +75,7 @@ class FakeMicrosoftApi(FakeOAuthApi):
                 "name": calendar.id,
                 "isDefaultCalendar": calendar is self.default_calendar,
                 "canEdit": True,
+                "canShare": calendar.can_share,
                 "owner": {"name": "Owner", "address": calendar.owner_address},
             }
             for calendar in self.calendars

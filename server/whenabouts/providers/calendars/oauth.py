@@ -65,7 +65,7 @@ class OAuthFlow:
                 redirect_uri=redirect_uri,
                 **self._authorization_parameters,
             )
-        return url
+        return str(url)
 
     def exchange_code(self, *, code: str, redirect_uri: str, code_verifier: str) -> Tokens:
         return self._request_tokens(

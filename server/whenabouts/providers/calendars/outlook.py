@@ -32,6 +32,7 @@ MAX_CONCURRENT_REQUESTS = 3
 ALL_DAY_MARGIN = timedelta(days=1)
 """Graph filters all-day events by their unconverted dates, and can miss one at a range's edge."""
 NON_BLOCKING_STATUSES = {"free", "workingElsewhere"}
+"""Graph's own availability view reports both as free."""
 
 Item = TypeVar("Item", bound=ProviderModel)
 
@@ -57,6 +58,8 @@ class _Calendar(ProviderModel):
     id: str
     name: str
     is_default_calendar: bool = False
+    can_share: bool = False
+    """True only for its creator, whose address can appear as another alias in `owner`."""
     owner: _Owner | None = None
 
     @property
@@ -106,7 +109,7 @@ class OutlookCalendarProvider(OAuthFlow):
         )
 
     def fetch_account(self, access_token: str) -> CalendarAccount:
-        parameters = {"$select": "id,name,isDefaultCalendar,owner"}
+        parameters = {"$select": "id,name,isDefaultCalendar,canShare,owner"}
         calendars = sorted(
             self._list_items(_Page[_Calendar], CALENDAR_LIST_PATH, access_token, parameters),
             key=lambda calendar: not calendar.is_default_calendar,
@@ -115,6 +118,7 @@ class OutlookCalendarProvider(OAuthFlow):
             raise ProviderUnavailableError("the calendar list has no default calendar")
         # The default calendar identifies the mailbox, so the `User.Read` scope is not needed.
         default_calendar = calendars[0]
+        own_addresses = (None, default_calendar.owner_address)
         return CalendarAccount(
             id=default_calendar.id,
             label=default_calendar.owner_address or "Outlook",
@@ -122,7 +126,7 @@ class OutlookCalendarProvider(OAuthFlow):
                 ProviderCalendar(
                     id=calendar.id,
                     name=normalize_line(calendar.name),
-                    is_owned=calendar.owner_address in (None, default_calendar.owner_address),
+                    is_owned=calendar.can_share or calendar.owner_address in own_addresses,
                 )
                 for calendar in calendars
             ],
