@@ -17,6 +17,7 @@ from dev.database import (
 from dev.settings import DevelopmentSettings
 from tests.support.calendars import CalendarFactory, FakeCalendarProvider
 from tests.support.fakes import FakeChannel, FakeClock, FakeMailer, FakeTaskQueue
+from tests.support.requests import RequestFactory
 from tests.support.users import UserFactory
 from whenabouts.application.api import create_api
 from whenabouts.core.database import Base, create_session_factory
@@ -140,3 +141,8 @@ def calendar_provider(providers):
 @pytest.fixture
 def connect_calendar(runtime, calendar_provider):
     return CalendarFactory(runtime, calendar_provider)
+
+
+@pytest.fixture
+def create_request(runtime, run_tasks):
+    return RequestFactory(runtime, run_tasks)

@@ -19,6 +19,7 @@ from whenabouts.core.schemas import ErrorResponse
 from whenabouts.profiles import routes as profile_routes
 from whenabouts.realtime import routes as realtime_routes
 from whenabouts.runtime.runtime import Runtime
+from whenabouts.scheduling import routes as scheduling_routes
 
 ROUTERS = [
     health.router,
@@ -27,6 +28,7 @@ ROUTERS = [
     contact_routes.router,
     realtime_routes.router,
     calendar_routes.router,
+    scheduling_routes.router,
     conversation_routes.router,
     sms_webhooks.router,
     slack_webhooks.router,

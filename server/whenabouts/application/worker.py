@@ -7,11 +7,13 @@ from whenabouts.calendars import tasks as calendar_tasks
 from whenabouts.outbox import tasks as outbox_tasks
 from whenabouts.runtime.runtime import Runtime, TaskDefinition
 from whenabouts.runtime.task_queue import create_celery
+from whenabouts.scheduling import tasks as scheduling_tasks
 
 TASKS: list[TaskDefinition] = [
     *outbox_tasks.TASKS,
     *account_tasks.TASKS,
     *calendar_tasks.TASKS,
+    *scheduling_tasks.TASKS,
     # feature tasks
 ]
 

@@ -9,11 +9,16 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from whenabouts.accounts.models import Block, User
+from whenabouts.calendars.busy_blocks import CalendarState
 from whenabouts.core.database import Base, Entity
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.slot_search import ParticipantState
 
 TOKEN_BYTE_COUNT = 16
+
+
+def generate_token() -> str:
+    return secrets.token_urlsafe(TOKEN_BYTE_COUNT)
 
 
 class RequestStatus(StrEnum):
@@ -44,12 +49,6 @@ class ParticipantStatus(StrEnum):
     INVITED = "invited"
     RESPONDED = "responded"
     DECLINED = "declined"
-
-
-class ParticipantCalendarState(StrEnum):
-    CONNECTED = "connected"
-    NOT_CONNECTED = "not_connected"
-    NOT_CHECKED = "not_checked"
 
 
 class SchedulingRequest(Entity):
@@ -176,9 +175,7 @@ class Participant(Entity):
     """As the organizer entered it. A member is messaged on their linked channel instead."""
     time_zone: Mapped[str | None]
     """From the member's profile, from Slack or from the guest page."""
-    token: Mapped[str] = mapped_column(
-        unique=True, default=lambda: secrets.token_urlsafe(TOKEN_BYTE_COUNT)
-    )
+    token: Mapped[str] = mapped_column(unique=True, default=generate_token)
     letter: Mapped[str]
     """Distinguishes this request from the same person's other active requests in messages."""
 
@@ -186,8 +183,10 @@ class Participant(Entity):
     """Show `visible_status` to other people."""
     attends: Mapped[bool] = mapped_column(default=False)
     """True only while the request is scheduled."""
-    calendar_state: Mapped[ParticipantCalendarState | None]
-    """As of the last ranking. Null for a guest."""
+    has_dropped_out: Mapped[bool] = mapped_column(default=False)
+    """They declined only the chosen time, so reopening invites them again."""
+    calendar_state: Mapped[CalendarState | None]
+    """As of the last calendar refresh. Null for a guest."""
 
     invited_at: Mapped[datetime | None]
     """When the latest list of options was queued. An invitee has no access until it is set."""
@@ -221,6 +220,10 @@ class Participant(Entity):
         """Whether the participant must get no message and no event."""
         is_being_deleted = self.user is not None and self.user.deletion_requested_at is not None
         return is_being_deleted or self.has_blocked_organizer
+
+    @property
+    def has_access(self) -> bool:
+        return (self.is_organizer or self.invited_at is not None) and not self.has_blocked_organizer
 
     @property
     def visible_user(self) -> User | None:

@@ -6,11 +6,11 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field
 
+from whenabouts.calendars.busy_blocks import CalendarState
 from whenabouts.core.schemas import ApiModel
 from whenabouts.providers.channels.protocol import ChannelType, DeliveryFailure
 from whenabouts.scheduling.models import (
     FailureReason,
-    ParticipantCalendarState,
     ParticipantStatus,
     RequestStatus,
     SourceChannel,
@@ -85,7 +85,7 @@ class ParticipantDetail(PersonSummary):
     is_organizer: bool
     channel: ChannelType | None
     status: ParticipantStatus
-    calendar_state: ParticipantCalendarState | None
+    calendar_state: CalendarState | None
     attends: bool
     handle: str | None = Field(description="Only for the organizer who entered it.")
     delivery_failure: DeliveryFailure | None = Field(description="Only for the organizer.")

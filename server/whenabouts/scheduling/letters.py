@@ -1,0 +1,78 @@
+"""Plan letters, which tell one person's active requests apart in messages."""
+
+from collections import Counter, defaultdict
+from collections.abc import Sequence
+from string import ascii_uppercase
+from typing import NamedTuple
+
+from sqlalchemy import and_, or_, select
+
+from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.loading import HAS_ACCESS, build_active_condition
+from whenabouts.scheduling.locks import acquire_locks
+from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
+from whenabouts.scheduling.names import build_person_key, get_person_key
+
+
+class _OtherPlan(NamedTuple):
+    letter: str
+    is_open: bool
+
+
+def assign_letters(
+    unit_of_work: UnitOfWork, request: SchedulingRequest, participants: Sequence[Participant]
+) -> None:
+    """Give each participant the first letter that none of their other active requests has.
+
+    A participant keeps a letter that is still unused. Beyond 26 requests, letters repeat.
+    """
+    acquire_locks(unit_of_work, map(get_person_key, participants))
+    other_plans = _load_other_plans(unit_of_work, request, participants)
+    for participant in participants:
+        use_counts = Counter(plan.letter for plan in other_plans[get_person_key(participant)])
+        if not participant.letter or use_counts[participant.letter]:
+            participant.letter = min(ascii_uppercase, key=use_counts.__getitem__)
+
+
+def list_participants_with_other_open_plans(
+    unit_of_work: UnitOfWork, request: SchedulingRequest, participants: Sequence[Participant]
+) -> list[Participant]:
+    other_plans = _load_other_plans(unit_of_work, request, participants)
+    return [
+        participant
+        for participant in participants
+        if any(plan.is_open for plan in other_plans[get_person_key(participant)])
+    ]
+
+
+def _load_other_plans(
+    unit_of_work: UnitOfWork, request: SchedulingRequest, participants: Sequence[Participant]
+) -> dict[str, list[_OtherPlan]]:
+    user_ids = [item.user_id for item in participants if item.user_id]
+    guests = [item for item in participants if item.user_id is None and item.handle]
+    rows = unit_of_work.session.execute(
+        select(
+            Participant.user_id,
+            Participant.channel,
+            Participant.handle,
+            Participant.letter,
+            and_(HAS_ACCESS, SchedulingRequest.status != RequestStatus.SCHEDULED),
+        )
+        .join(SchedulingRequest)
+        .where(
+            or_(
+                Participant.user_id.in_(user_ids),
+                and_(
+                    Participant.user_id.is_(None),
+                    Participant.channel.in_({guest.channel for guest in guests}),
+                    Participant.handle.in_([guest.handle for guest in guests]),
+                ),
+            ),
+            SchedulingRequest.id != request.id,
+            build_active_condition(unit_of_work.now),
+        )
+    )
+    other_plans = defaultdict(list)
+    for user_id, channel, handle, letter, is_open in rows:
+        other_plans[build_person_key(user_id, channel, handle)].append(_OtherPlan(letter, is_open))
+    return other_plans

@@ -1,0 +1,74 @@
+"""Lists a user's requests for Home, in a constant number of queries."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, or_, select, tuple_
+from sqlalchemy.orm import aliased, joinedload, selectinload
+
+from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.loading import HAS_ACCESS, build_active_condition
+from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
+from whenabouts.scheduling.response_schemas import EndedRequestPage, RequestSummary
+from whenabouts.scheduling.summaries import build_summary
+
+PAGE_SIZE = 20
+
+
+def load_active_summaries(unit_of_work: UnitOfWork, user_id: UUID) -> list[RequestSummary]:
+    """Return the undecided requests, newest first, and then the upcoming ones, soonest first."""
+    query = (
+        _build_query(user_id)
+        .where(
+            build_active_condition(unit_of_work.now),
+            or_(SchedulingRequest.status != RequestStatus.FAILED, Participant.position == 0),
+        )
+        .order_by(SchedulingRequest.created_at.desc(), SchedulingRequest.id)
+    )
+    summaries = _load_summaries(unit_of_work, query, user_id)
+    return sorted(
+        summaries, key=lambda item: item.chosen_slot.start.timestamp() if item.chosen_slot else 0
+    )
+
+
+def load_ended_page(
+    unit_of_work: UnitOfWork, user_id: UUID, cursor: UUID | None
+) -> EndedRequestPage:
+    """Return the requests that ended before the one whose id is `cursor`, latest first."""
+    query = (
+        _build_query(user_id)
+        .where(~build_active_condition(unit_of_work.now))
+        .order_by(SchedulingRequest.ends_at.desc(), SchedulingRequest.id.desc())
+        .limit(PAGE_SIZE + 1)
+    )
+    if cursor:
+        last = aliased(SchedulingRequest)
+        last_key = select(last.ends_at, last.id).where(last.id == cursor).scalar_subquery()
+        query = query.where(tuple_(SchedulingRequest.ends_at, SchedulingRequest.id) < last_key)
+    summaries = _load_summaries(unit_of_work, query, user_id)
+    items = summaries[:PAGE_SIZE]
+    return EndedRequestPage(
+        items=items, next_cursor=items[-1].id if len(summaries) > PAGE_SIZE else None
+    )
+
+
+def _build_query(user_id: UUID) -> Select[SchedulingRequest]:
+    return (
+        select(SchedulingRequest)
+        .join(SchedulingRequest.participants)
+        .where(Participant.user_id == user_id, HAS_ACCESS)
+        .options(
+            selectinload(SchedulingRequest.slots),
+            selectinload(SchedulingRequest.participants).options(joinedload(Participant.user)),
+        )
+    )
+
+
+def _load_summaries(
+    unit_of_work: UnitOfWork, query: Select[SchedulingRequest], user_id: UUID
+) -> list[RequestSummary]:
+    return [
+        build_summary(request, participant, unit_of_work.now)
+        for request in unit_of_work.session.scalars(query)
+        for participant in request.participants
+        if participant.user_id == user_id
+    ]

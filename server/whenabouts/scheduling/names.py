@@ -1,0 +1,35 @@
+"""How a participant is identified, named and located in time."""
+
+from uuid import UUID
+
+from whenabouts.providers.channels.protocol import ChannelType
+from whenabouts.scheduling.models import Participant, SchedulingRequest
+
+UNNAMED_GUEST = "Guest"
+
+
+def build_person_key(user_id: UUID | None, channel: ChannelType | None, handle: str | None) -> str:
+    """Return a value that is equal for the same person in different requests."""
+    return str(user_id) if user_id else f"{channel}:{handle}"
+
+
+def get_person_key(participant: Participant) -> str:
+    return build_person_key(participant.user_id, participant.channel, participant.handle)
+
+
+def get_name(participant: Participant) -> str:
+    """Return the name that everyone in the request may see. It is never a handle."""
+    user = participant.visible_user
+    return (user.display_name if user else "") or participant.name or UNNAMED_GUEST
+
+
+def get_name_for_organizer(participant: Participant) -> str:
+    """Like `get_name`, but an unnamed guest is the phone number that the organizer entered."""
+    name = get_name(participant)
+    if name == UNNAMED_GUEST and participant.channel is ChannelType.SMS and participant.handle:
+        return participant.handle
+    return name
+
+
+def get_time_zone(request: SchedulingRequest, participant: Participant) -> str:
+    return participant.time_zone or request.time_zone

@@ -1,0 +1,109 @@
+"""Background tasks. Each reads a request's current state under its lock, so it can be repeated."""
+
+from collections.abc import Callable
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, select
+
+from whenabouts.accounts.handles import load_user_handles
+from whenabouts.accounts.models import User
+from whenabouts.runtime.runtime import Runtime, TaskDefinition
+from whenabouts.runtime.task_queue import TaskName
+from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.claims import (
+    build_guest_condition,
+    build_unclaimed_condition,
+    claim_guests,
+)
+from whenabouts.scheduling.erasure import erase_guest_handles
+from whenabouts.scheduling.events import publish_change
+from whenabouts.scheduling.loading import find_request, load_request
+from whenabouts.scheduling.models import (
+    UNDECIDED_STATUSES,
+    Participant,
+    RequestStatus,
+    SchedulingRequest,
+)
+from whenabouts.scheduling.notices import (
+    build_notice_condition,
+    send_due_notices,
+    send_passed_notice,
+)
+from whenabouts.scheduling.search import RECOVERY_INTERVAL, recover_searches, search_slots
+from whenabouts.scheduling.wording import notifications
+
+
+def expire_requests(runtime: Runtime) -> None:
+    now = runtime.providers.clock.get_current_time()
+    is_due = and_(
+        SchedulingRequest.status.in_(UNDECIDED_STATUSES), SchedulingRequest.ends_at <= now
+    )
+    _process_requests(runtime, is_due, _expire_request)
+
+
+def send_notices(runtime: Runtime) -> None:
+    now = runtime.providers.clock.get_current_time()
+    _process_requests(runtime, build_notice_condition(now), send_due_notices)
+
+
+def claim_participations(runtime: Runtime, user_id: str) -> None:
+    with UnitOfWork(runtime) as unit_of_work:
+        user = unit_of_work.session.get(User, UUID(user_id))
+        handles = load_user_handles(unit_of_work, user) if user else set()
+    if handles:
+        _process_requests(runtime, build_guest_condition(handles), claim_guests)
+
+
+def sweep_participations(runtime: Runtime) -> None:
+    _process_requests(runtime, build_unclaimed_condition(), claim_guests)
+
+
+def handle_delivery_failure(runtime: Runtime, participant_id: str) -> None:
+    with UnitOfWork(runtime) as unit_of_work:
+        participant = unit_of_work.session.get(Participant, UUID(participant_id))
+        if participant is None or participant.is_organizer:
+            return
+        request = load_request(unit_of_work, participant.request_id)
+        texts = {}
+        if participant.user_id is None and request.ends_at > unit_of_work.now:
+            texts[request.organizer] = notifications.describe_delivery_failure(participant)
+        publish_change(unit_of_work, request, notification_texts=texts)
+
+
+def _expire_request(unit_of_work: UnitOfWork, request: SchedulingRequest) -> None:
+    if request.get_status(unit_of_work.now) is not RequestStatus.EXPIRED:
+        return
+    if request.status is RequestStatus.OPEN:
+        send_passed_notice(unit_of_work, request)
+    request.status = RequestStatus.EXPIRED
+    request.failure_reason = None
+    publish_change(unit_of_work, request)
+
+
+def _process_requests(
+    runtime: Runtime,
+    condition: ColumnElement[bool],
+    process: Callable[[UnitOfWork, SchedulingRequest], None],
+) -> None:
+    """Lock and process each matching request in a transaction of its own."""
+    with UnitOfWork(runtime) as unit_of_work:
+        request_ids = unit_of_work.session.scalars(
+            select(SchedulingRequest.id).where(condition)
+        ).all()
+    for request_id in request_ids:
+        with UnitOfWork(runtime) as unit_of_work:
+            if request := find_request(unit_of_work, request_id, lock=True):
+                process(unit_of_work, request)
+
+
+TASKS = [
+    TaskDefinition(TaskName.SEARCH_SLOTS, search_slots),
+    TaskDefinition(TaskName.CLAIM_PARTICIPATIONS, claim_participations),
+    TaskDefinition(TaskName.HANDLE_DELIVERY_FAILURE, handle_delivery_failure),
+    TaskDefinition(TaskName.RECOVER_SEARCHES, recover_searches, RECOVERY_INTERVAL),
+    TaskDefinition(TaskName.EXPIRE_REQUESTS, expire_requests, timedelta(minutes=5)),
+    TaskDefinition(TaskName.SEND_NOTICES, send_notices, timedelta(minutes=5)),
+    TaskDefinition(TaskName.SWEEP_PARTICIPATIONS, sweep_participations, timedelta(minutes=10)),
+    TaskDefinition(TaskName.ERASE_GUEST_HANDLES, erase_guest_handles, timedelta(hours=1)),
+]

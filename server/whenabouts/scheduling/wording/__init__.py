@@ -1,0 +1,1 @@
+"""Everything that scheduling says to people: messages, notifications and times in words."""
