@@ -128,6 +128,15 @@ def test_larger_group_on_a_used_date_is_taken_before_a_smaller_group_on_a_new_da
     assert starts == ["Sun 18:00", "Sun 19:00", "Sun 20:00", "Mon 18:00", "Tue 18:00"]
 
 
+def test_later_slot_inside_more_windows_is_the_best_of_its_date():
+    busy_member = build_member(
+        windows=build_windows("20:00", "21:00"),
+        busy_blocks=[build_interval("Mon 00:00", "Sun 23:00")],
+    )
+
+    assert find_starts(build_member(windows=EVENINGS), busy_member)[0] == "Mon 20:00"
+
+
 def test_rerun_retains_the_two_best_confirmed_options():
     guest = Guest(
         responses=[build_yes(f"{day} 20:00", f"{day} 21:00") for day in ["Fri", "Sat", "Sun"]]
@@ -148,6 +157,24 @@ def test_rerun_does_not_retain_an_unconfirmed_option():
     assert "Sun 20:00" not in starts
 
 
+def test_rerun_does_not_retain_a_confirmed_slot_that_is_no_current_option():
+    organizer = build_member(responses=[build_yes("Sun 20:00", "Sun 21:00")])
+
+    starts = find_starts(organizer, current_slot_starts=parse_instants("Mon 00:00"))
+
+    assert "Sun 20:00" not in starts
+
+
+def test_rerun_drops_a_past_option_that_the_organizer_confirmed():
+    starts = find_starts(
+        build_member(responses=[build_yes("Tue 20:00", "Tue 21:00")]),
+        now=parse_instant("Tue 20:01"),
+        current_slot_starts=parse_instants("Tue 20:00"),
+    )
+
+    assert "Tue 20:00" not in starts
+
+
 def test_rerun_retains_a_confirmed_option_with_an_unavailable_member():
     starts = find_starts(
         build_member(responses=[build_yes("Sun 20:00", "Sun 21:00")]),
@@ -162,10 +189,9 @@ def test_rerun_retains_a_confirmed_option_with_an_unavailable_member():
     ("busy_blocks", "overrides"),
     [
         ([build_interval("Tue 20:00", "Tue 21:00")], {}),
-        ([], {"now": parse_instant("Wed 00:00")}),
         ([], {"latest_start_time": time(19)}),
     ],
-    ids=["organizer busy", "past", "outside the filters"],
+    ids=["organizer busy", "outside the filters"],
 )
 def test_rerun_drops_a_confirmed_option_that_is_no_candidate(busy_blocks, overrides):
     starts = find_starts(

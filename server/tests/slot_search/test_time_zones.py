@@ -160,3 +160,11 @@ def test_range_and_weekday_filter_are_local_to_the_requests_zone():
     assert [slot.start.isoformat() for slot in find_slots(search_input)] == [
         "2027-02-15T09:00:00+00:00"
     ]
+
+
+def test_one_option_per_date_uses_the_dates_of_the_requests_zone():
+    member = build_member(time_zone="Asia/Tokyo", windows=build_windows("08:00", "12:00"))
+
+    starts = format_starts(find_slots(build_search(member, time_zone="Asia/Tokyo")), "Asia/Tokyo")
+
+    assert starts == ["Mon 08:00", "Tue 08:00", "Wed 08:00", "Thu 08:00", "Fri 08:00"]
