@@ -10,12 +10,11 @@
   <ul class="card">
     {% for grant in grants %}
     <li class="thread">
-      <span class="avatar {{ grant.connection.provider }}">
-        {{ grant.connection.provider[0] | upper }}
-      </span>
       <span class="thread-text">
         <span class="thread-name">{{ grant.connection.account_label }}</span>
-        <span class="thread-detail">Connected by {{ grant.user_name or "a new user" }}</span>
+        <span class="thread-detail">
+          {{ grant.connection.provider | title }} · {{ grant.user_name or "New user" }}
+        </span>
       </span>
       {% if grant.is_revoked %}
       <span class="badge error">Revoked</span>
