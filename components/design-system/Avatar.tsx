@@ -1,0 +1,123 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { avatarColors, radii, sizes, type ToneColors } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { getApiUrl } from '@/lib/api/client';
+import { formatList } from '@/lib/format';
+
+import { Text } from './Text';
+
+export interface AvatarPerson {
+  id: string;
+  /** Selects the tint in preference to `id`, so that a member has the same one everywhere. */
+  userId?: string | null;
+  name: string;
+  photoPath?: string | null;
+}
+
+const RING_WIDTH = 2;
+
+function selectAvatarColors(id: string): ToneColors {
+  const checksum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return avatarColors[checksum % avatarColors.length] ?? avatarColors[0];
+}
+
+/** The first letter of `name`, or "#" for a name without one, such as a phone number. */
+function getInitial(name: string): string {
+  return name.match(/\p{L}/u)?.[0].toUpperCase() ?? '#';
+}
+
+interface CircleProps {
+  text: string;
+  colors: ToneColors;
+  size: number;
+  photoPath?: string | null;
+}
+
+function Circle({ text, colors, size, photoPath }: CircleProps) {
+  const fontSize = Math.round(size * (text.length > 2 ? 0.36 : 0.42));
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors.tint }]}
+    >
+      <Text
+        variant="heading"
+        allowFontScaling={false}
+        style={{ color: colors.text, fontSize, lineHeight: fontSize * 1.3 }}
+      >
+        {text}
+      </Text>
+      {photoPath ? (
+        <Image
+          source={getApiUrl(photoPath)}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+export function Avatar(props: AvatarPerson & { size?: number }) {
+  const { id, userId, name, photoPath, size = sizes.iconCircle } = props;
+  return (
+    <Circle
+      text={getInitial(name)}
+      colors={selectAvatarColors(userId ?? id)}
+      {...{ size, photoPath }}
+    />
+  );
+}
+
+interface AvatarStackProps {
+  people: AvatarPerson[];
+  size?: number;
+  /** The number of circles, including the "+n" circle. */
+  maxCount?: number;
+  /** The color behind the stack. Defaults to the card color. */
+  ringColor?: string;
+}
+
+export function AvatarStack({ people, size = 30, maxCount = 4, ringColor }: AvatarStackProps) {
+  const { colors, tones } = useTheme();
+  const visiblePeople = people.length > maxCount ? people.slice(0, maxCount - 1) : people;
+  const hiddenCount = people.length - visiblePeople.length;
+  const overlap = Math.round(size * 0.3);
+  const ringStyle = [
+    styles.ring,
+    { backgroundColor: ringColor ?? colors.card, marginLeft: -overlap },
+  ];
+  if (people.length === 0) return null;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatList(people.map((person) => person.name))}
+      style={[styles.stack, { paddingLeft: overlap }]}
+    >
+      {visiblePeople.map((person) => (
+        <View key={person.id} style={ringStyle}>
+          <Avatar {...person} size={size} />
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <View style={ringStyle}>
+          <Circle text={`+${hiddenCount}`} colors={tones.neutral} size={size} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
+  stack: { flexDirection: 'row' },
+  ring: { padding: RING_WIDTH, borderRadius: radii.pill },
+});

@@ -1,0 +1,39 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type Theme, type Tone, typography } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+export type TextColor = Tone | 'default' | 'secondary' | 'muted' | 'onPrimary';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: TextColor;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function resolveTextColor({ colors, tones }: Theme, color: TextColor): string {
+  switch (color) {
+    case 'default':
+      return colors.text;
+    case 'secondary':
+      return colors.textSecondary;
+    case 'muted':
+      return colors.textMuted;
+    case 'onPrimary':
+      return colors.onPrimary;
+    default:
+      return tones[color].text;
+  }
+}
+
+export function Text({ variant = 'body', color = 'default', align, style, ...props }: TextProps) {
+  const theme = useTheme();
+  const colorStyle = { color: resolveTextColor(theme, color), textAlign: align };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[typography[variant], colorStyle, style]}
+      {...props}
+    />
+  );
+}

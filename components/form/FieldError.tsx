@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text } from '@/components/design-system';
+
+/** Renders nothing if `message` is undefined. */
+export function FieldError({ message }: { message?: string }) {
+  if (!message) return null;
+  return (
+    <View role="alert" aria-live="polite" style={styles.row}>
+      <View style={styles.icon}>
+        <Icon name="alert-circle" size={14} color="error" />
+      </View>
+      <Text variant="caption" color="error" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  icon: { paddingTop: 2 },
+  message: { flex: 1 },
+});

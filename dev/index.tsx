@@ -1,0 +1,33 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { Root } from '@/components/Root';
+import type { DeviceServices } from '@/services/types';
+
+const API_PORT = 8000;
+const isBrowser = Platform.OS === 'web';
+
+/** A phone reaches the API on the host that serves its bundle. */
+function getApiUrl(): string {
+  const hostname = isBrowser ? 'localhost' : Constants.expoConfig?.hostUri?.split(':')[0];
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${API_PORT}`;
+}
+
+/** Loads one set only, because each throws at import on the other's platform. */
+function loadServices(): DeviceServices {
+  /* eslint-disable @typescript-eslint/no-require-imports */
+  return Platform.OS === 'web'
+    ? require('./services/browserServices').browserServices
+    : require('@/services/deviceServices').deviceServices;
+  /* eslint-enable @typescript-eslint/no-require-imports */
+}
+
+const services = loadServices();
+const routeContext = require.context('../app');
+
+registerRootComponent(() => (
+  <Root services={services} apiUrl={getApiUrl()} routeContext={routeContext} />
+));

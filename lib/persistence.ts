@@ -1,0 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydrateOptions, QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+
+import { shouldPersistMutation } from './mutationQueue';
+
+// Two entries, so that an unreadable or outdated cache never takes the queue with it.
+const CACHE_KEY = 'whenabouts.cache';
+const QUEUE_KEY = 'whenabouts.queue';
+
+interface StoreOptions {
+  key: string;
+  /** Stored data with another buster is discarded. */
+  buster: string;
+  throttleTime: number;
+  dehydrateOptions: DehydrateOptions;
+}
+
+export interface Persistence {
+  /** Resolves when the stored data is in `queryClient`. */
+  restored: Promise<unknown>;
+  stop(): void;
+}
+
+function persistStore(queryClient: QueryClient, options: StoreOptions): Persistence {
+  const { key, throttleTime, ...persistOptions } = options;
+  let isStopped = false;
+  const storage = {
+    getItem: (name: string) => AsyncStorage.getItem(name),
+    removeItem: (name: string) => AsyncStorage.removeItem(name),
+    // A throttled write can fire after sign-out has erased the entry.
+    setItem: async (name: string, value: string) => {
+      if (!isStopped) await AsyncStorage.setItem(name, value);
+    },
+  };
+  const [unsubscribe, restored] = persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key, throttleTime }),
+    maxAge: Infinity,
+    ...persistOptions,
+  });
+  return {
+    restored,
+    stop() {
+      isStopped = true;
+      unsubscribe();
+    },
+  };
+}
+
+/** Restores the cache and the queue of `userId`, and stores every later change. */
+export function persistAccountData(queryClient: QueryClient, userId: string): Persistence {
+  const stores = [
+    persistStore(queryClient, {
+      key: CACHE_KEY,
+      // Another release may expect other response shapes.
+      buster: `${userId}:${Constants.expoConfig?.version}`,
+      throttleTime: 250,
+      dehydrateOptions: {
+        // The default would drop cached data after one failed refetch.
+        shouldDehydrateQuery: (query) => query.state.data !== undefined,
+        shouldDehydrateMutation: () => false,
+      },
+    }),
+    persistStore(queryClient, {
+      key: QUEUE_KEY,
+      buster: userId,
+      throttleTime: 0,
+      dehydrateOptions: {
+        shouldDehydrateQuery: () => false,
+        shouldDehydrateMutation: shouldPersistMutation,
+      },
+    }),
+  ];
+  return {
+    // persistQueryClient discards an unreadable entry, and then rejects.
+    restored: Promise.allSettled(stores.map((store) => store.restored)),
+    stop: () => stores.forEach((store) => store.stop()),
+  };
+}
+
+export function eraseAccountData(): Promise<void> {
+  return AsyncStorage.multiRemove([CACHE_KEY, QUEUE_KEY]);
+}
