@@ -1,6 +1,6 @@
 """Organizers whom a user has blocked."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -23,16 +23,6 @@ def load_blocked_users(unit_of_work: UnitOfWork, user_id: UUID) -> Sequence[User
         .where(Block.user_id == user_id)
         .order_by(Block.created_at.desc(), User.id)
     ).all()
-
-
-def load_blocker_ids(
-    unit_of_work: UnitOfWork, blocked_user_id: UUID, user_ids: Iterable[UUID]
-) -> set[UUID]:
-    """Return those of `user_ids` who have blocked `blocked_user_id`."""
-    query = select(Block.user_id).where(
-        Block.blocked_user_id == blocked_user_id, Block.user_id.in_(list(user_ids))
-    )
-    return set(unit_of_work.session.scalars(query))
 
 
 def add_block(unit_of_work: UnitOfWork, user_id: UUID, blocked_user_id: UUID) -> None:

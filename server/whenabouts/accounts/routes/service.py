@@ -1,4 +1,7 @@
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, FastAPI
 
 from whenabouts.accounts.channel_links import is_channel_available
 from whenabouts.accounts.destinations import list_available_methods
@@ -7,7 +10,15 @@ from whenabouts.accounts.schemas import HolidayRegion, ServiceInfo
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.dependencies import RuntimeDependency
 
-router = APIRouter(tags=["service"])
+
+@asynccontextmanager
+async def preload_holiday_regions(_: FastAPI) -> AsyncIterator[None]:
+    """The first load takes about a second, for which validation would block the event loop."""
+    load_holiday_regions()
+    yield
+
+
+router = APIRouter(tags=["service"], lifespan=preload_holiday_regions)
 
 
 @router.get("/service")
