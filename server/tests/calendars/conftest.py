@@ -5,7 +5,7 @@ import pytest
 from tests.support.calendar_apis.google import FakeGoogleApi
 from tests.support.calendar_apis.microsoft import FakeMicrosoftApi
 from tests.support.loopback import serve_on_loopback
-from whenabouts.providers.calendars.factory import create_calendar_providers
+from whenabouts.application.production_providers import create_production_providers
 
 
 @pytest.fixture
@@ -28,17 +28,15 @@ def loopback_server():
 
 
 @pytest.fixture
-def install_fake_api(loopback_server, providers, monkeypatch):
+def install_fake_api(loopback_server, settings, providers, monkeypatch):
     """Build the production adapter from the environment, pointed at the fake."""
 
     def install(fake_api, **overrides):
         loopback_server.app = fake_api.app
-        monkeypatch.delenv("GOOGLE_CLIENT_ID", raising=False)
-        monkeypatch.delenv("MICROSOFT_CLIENT_ID", raising=False)
         environment = fake_api.build_environment(loopback_server.base_url) | overrides
         for name, value in environment.items():
             monkeypatch.setenv(name, value)
-        providers.calendars.update(create_calendar_providers())
+        providers.calendars.update(create_production_providers(settings).calendars)
         return fake_api
 
     return install
