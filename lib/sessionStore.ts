@@ -72,7 +72,8 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
 
   async function renewTokenIfDue(): Promise<void> {
     const { token } = state;
-    if (!token || !onlineManager.isOnline() || !isRenewalDue(token, new Date())) return;
+    const isActive = onlineManager.isOnline() && focusManager.isFocused();
+    if (!token || !isActive || !isRenewalDue(token, new Date())) return;
     // After a failure, the next foreground or reconnection tries again.
     const { data } = await renewAuthToken({ throwOnError: false });
     if (!data || state.token !== token) return;
