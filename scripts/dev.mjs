@@ -3,7 +3,7 @@ import concurrently from 'concurrently';
 
 import { listServerCommands, runServerModule } from './server-processes.mjs';
 
-runServerModule('dev.prepare');
+runServerModule('dev.prepare', process.argv.slice(2));
 
 const { result } = concurrently(
   [

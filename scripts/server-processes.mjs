@@ -6,8 +6,8 @@ const serverDirectory = fileURLToPath(new URL('../server', import.meta.url));
 const celery = 'poetry run celery --quiet --app dev.main:worker';
 
 /** Runs a module of `server/`, and exits with its status if it fails. */
-export function runServerModule(moduleName) {
-  const { status, error } = spawnSync('poetry', ['run', 'python', '-m', moduleName], {
+export function runServerModule(moduleName, options = []) {
+  const { status, error } = spawnSync('poetry', ['run', 'python', '-m', moduleName, ...options], {
     cwd: serverDirectory,
     stdio: 'inherit',
   });

@@ -1,0 +1,1 @@
+"""Test logins and the demo data behind them."""

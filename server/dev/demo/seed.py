@@ -1,0 +1,120 @@
+"""Fills an empty database by running the demo plans through the real services."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from datetime import date, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from dev.clock import OffsetClock
+from dev.demo.people import TIME_ZONE, Person, connect_calendars, create_test_logins
+from dev.demo.plans import CURRENT_PLANS, DemoPlan, list_past_plans
+from dev.providers import create_development_providers
+from dev.settings import DevelopmentSettings
+from whenabouts.accounts.models import User
+from whenabouts.application.worker import TASKS
+from whenabouts.runtime.runtime import Runtime, create_runtime
+from whenabouts.runtime.task_queue import TaskName
+from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.creation import create_request
+from whenabouts.scheduling.inputs import RequestFields
+from whenabouts.scheduling.loading import lock_request
+from whenabouts.scheduling.models import RequestStatus
+from whenabouts.scheduling.outcomes import cancel_request, choose_slot
+from whenabouts.scheduling.responses import record_response
+from whenabouts.scheduling.validation import get_local_date
+
+SEARCH_DELAY = timedelta(minutes=2)
+"""How long the plan that shows "Finding times…" waits for its search."""
+
+
+class ManualTaskQueue:
+    """Holds tasks until `run_tasks`, since no worker runs yet."""
+
+    def __init__(self) -> None:
+        self._tasks: list[tuple[TaskName, Sequence[str]]] = []
+
+    def enqueue(self, name: TaskName, arguments: Sequence[str], delay_seconds: float) -> None:
+        self._tasks.append((name, arguments))
+
+    def run_tasks(self, runtime: Runtime) -> None:
+        definitions = {task.name: task for task in TASKS}
+        while self._tasks:
+            name, arguments = self._tasks.pop(0)
+            definitions[name].run(runtime, *arguments)
+
+
+def _create_request(runtime: Runtime, plan: DemoPlan, organizer_id: UUID, today: date) -> UUID:
+    range_start = today + timedelta(days=plan.first_day)
+    fields = RequestFields(
+        title=plan.title,
+        duration_minutes=plan.duration_minutes,
+        range_start=range_start,
+        range_end=range_start + timedelta(days=plan.day_count - 1),
+        latest_start_time=plan.latest_start_time,
+        location=plan.location,
+        note=plan.note,
+    )
+    with UnitOfWork(runtime) as unit_of_work:
+        organizer = unit_of_work.session.get_one(User, organizer_id)
+        invitees = [person.to_invitee() for person in plan.invitees]
+        return create_request(unit_of_work, organizer, fields, invitees).id
+
+
+def _apply_replies_and_status(runtime: Runtime, plan: DemoPlan, request_id: UUID) -> None:
+    with UnitOfWork(runtime) as unit_of_work:
+        request = lock_request(unit_of_work, request_id)
+        for person, participant in zip(plan.invitees, request.invitees, strict=True):
+            if option_numbers := plan.replies.get(person):
+                ids = [slot.id for slot in request.slots if slot.option_number in option_numbers]
+                record_response(unit_of_work, request, participant, ids)
+        if plan.status is RequestStatus.SCHEDULED:
+            choose_slot(unit_of_work, request, request.list_ranked_slots(unit_of_work.now)[0].id)
+        elif plan.status is RequestStatus.CANCELLED:
+            cancel_request(unit_of_work, request)
+
+
+def _add_plan(runtime: Runtime, plan: DemoPlan, user_ids: dict[Person, UUID], today: date) -> None:
+    task_queue = ManualTaskQueue()
+    manual_runtime = replace(runtime, task_queue=task_queue)
+    request_id = _create_request(manual_runtime, plan, user_ids[plan.organizer], today)
+    if plan.status is RequestStatus.SEARCHING:
+        # Beat finds the search without a task, and enqueues it.
+        with UnitOfWork(runtime) as unit_of_work:
+            lock_request(unit_of_work, request_id).search_enqueued_at += SEARCH_DELAY
+        return
+    task_queue.run_tasks(manual_runtime)
+    _apply_replies_and_status(manual_runtime, plan, request_id)
+    task_queue.run_tasks(manual_runtime)
+
+
+def _add_past_plans(
+    settings: DevelopmentSettings, user_ids: dict[Person, UUID], today: date
+) -> None:
+    # Its own Redis keys keep a year of messages out of the console and the rate limits.
+    past_settings = settings.model_copy(
+        update={
+            "redis_key_prefix": f"{settings.redis_key_prefix}:seed",
+            "searches_per_pair_limit": "1000/day",
+        }
+    )
+    runtime = create_runtime(past_settings, create_development_providers(past_settings))
+    for plan in list_past_plans():
+        offset = timedelta(days=plan.first_day - 1, seconds=settings.clock_offset_seconds)
+        providers = replace(runtime.providers, clock=OffsetClock(offset.total_seconds()))
+        _add_plan(replace(runtime, providers=providers), plan, user_ids, today)
+
+
+def seed_empty_database(settings: DevelopmentSettings) -> None:
+    """Add the demo data, unless the database already has a user."""
+    runtime = create_runtime(settings, create_development_providers(settings))
+    with UnitOfWork(runtime) as unit_of_work:
+        if unit_of_work.session.scalar(select(User.id).limit(1)):
+            return
+        today = get_local_date(unit_of_work.now, TIME_ZONE)
+    user_ids = create_test_logins(runtime)
+    _add_past_plans(settings, user_ids, today)
+    connect_calendars(runtime, user_ids)
+    for plan in CURRENT_PLANS:
+        _add_plan(runtime, plan, user_ids, today)
