@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from whenabouts.message_parser.cursor import Cursor
-from whenabouts.message_parser.handles import read_handle
+from whenabouts.message_parser.handles import read_handle, skip_phone_digits
 from whenabouts.message_parser.results import ContactAnswer
 from whenabouts.message_parser.tokens import Token, join_tokens, tokenize_text
 from whenabouts.message_parser.vocabulary import COURTESY_WORDS, create_word_set
@@ -40,6 +40,8 @@ def parse_contact_answer(text: str, *, region_code: str) -> list[ContactAnswer]:
             if follows_unnamed_handle:
                 answers[-1], name = replace(answers[-1], name=name), None
             pending_name, segment, follows_unnamed_handle = name, [], False
+        elif skip_phone_digits(cursor):
+            pending_name, segment, follows_unnamed_handle = None, [], False
         else:
             segment.append(cursor.advance())
     return answers

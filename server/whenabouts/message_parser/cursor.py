@@ -51,8 +51,9 @@ class Cursor:
     def accept(self, alternatives: str) -> str | None:
         """Consume and return the longest matching alternative of, for example, "by|up to"."""
         for values in _index_alternatives(alternatives).get(self.peek().value, ()):
-            if all(self.peek(offset).value == value for offset, value in enumerate(values)):
-                self.index += len(values)
+            end_index = self.index + len(values)
+            if [token.value for token in self.tokens[self.index : end_index]] == values:
+                self.index = end_index
                 return " ".join(values)
         return None
 

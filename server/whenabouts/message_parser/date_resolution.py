@@ -9,6 +9,7 @@ from whenabouts.message_parser.results import MAX_RANGE_DAYS, RequestErrorCode
 
 _ALL_WEEKDAYS = frozenset(range(7))
 _CONJUNCTIONS = frozenset({"or", "and", "&", "/", "+"})
+_CONNECTING_WORDS = frozenset({",", "(", "maybe", "possibly", "else", "even", "sometime", "the"})
 
 
 @dataclass(frozen=True)
@@ -30,7 +31,8 @@ def merge_alternatives(first: DateTerm, second: DateTerm, separators: set[str]) 
     are_weekdays = bool(first.weekdays and second.weekdays)
     is_listed = separators == {","} and (are_weekdays or len(first.dates) == len(second.dates) == 1)
     is_ascending = are_weekdays and not separators and max(first.weekdays) < min(second.weekdays)
-    if not (separators & _CONJUNCTIONS or is_listed or is_ascending):
+    is_joined = separators & _CONJUNCTIONS and separators <= _CONJUNCTIONS | _CONNECTING_WORDS
+    if not (is_joined or is_listed or is_ascending):
         return None
     if are_weekdays:
         return replace(

@@ -36,21 +36,26 @@ def read_date_term(cursor: Cursor, context: DateContext) -> DateTerm | None:
         term = _read_dates(cursor, context)
     if term is None:
         return None
+    # The "but" of "not this week but next week" introduces no further exclusion.
+    if is_excluded and not cursor.is_at(_EXCLUSIONS):
+        cursor.accept("but|, but")
     return replace(term, is_excluded=is_excluded, is_recurring=is_recurring)
 
 
 @restore_on_failure
 def read_listed_day_number(cursor: Cursor, previous_term: DateTerm) -> DateTerm | None:
     """Read the "or 21" of "April 20 or 21", which is in the month of `previous_term`."""
-    if len(previous_term.dates) != 1 or previous_term.weekdays:
+    is_after_day_number = cursor.peek(-1).is_digits or cursor.copy(-1).is_at("st|nd|rd|th")
+    if not (is_after_day_number and previous_term.dates):
         return None
-    has_conjunction = cursor.accept("or|and|&|, or|, and")
-    pattern = (has_conjunction or cursor.accept(",")) and read_day_number(cursor)
-    if not pattern or (cursor.peek(-1).is_word and not has_conjunction):
+    pattern = cursor.accept("or|and|&|,|, or|, and") and read_day_number(cursor)
+    if not pattern:
         return None
-    day = pattern.find_date(min(previous_term.dates))
-    dates = previous_term.dates | {day} if day else frozenset()
-    return replace(previous_term, dates=dates)
+    previous_day = max(previous_term.dates)
+    day = pattern.find_date(previous_day)
+    if day is None or day.month != previous_day.month:
+        return None
+    return replace(previous_term, dates=previous_term.dates | {day})
 
 
 def _read_dates(cursor: Cursor, context: DateContext) -> DateTerm | None:
@@ -127,7 +132,7 @@ def _read_range(cursor: Cursor, context: DateContext) -> DateTerm | None:
 
 @restore_on_failure
 def read_day_numbers_in_month(cursor: Cursor, context: DateContext) -> DateTerm | None:
-    """Read "3-7 May" or "from 4-23 next month", whose first part also resembles a date."""
+    """Read "3-7 May" or "3 or 4 May", whose start also resembles a time or a numeric date."""
     cursor.accept("from|between|on")
     start = read_day_number(cursor)
     conjunction = start and cursor.accept("-|or")
@@ -135,8 +140,7 @@ def read_day_numbers_in_month(cursor: Cursor, context: DateContext) -> DateTerm 
     month = end and read_month_reference(cursor, context)
     if not (start and end and month):
         return None
-    start, end = replace(month, day=start.day), replace(month, day=end.day)
-    term = _create_range(start, end, context)
+    term = _create_range(start, replace(month, day=end.day), context)
     if conjunction == "or" and term.dates:
         return DateTerm(frozenset({min(term.dates), max(term.dates)}))
     return term
@@ -158,6 +162,10 @@ def _create_range(start: DayPattern, end: DayPattern, context: DateContext) -> D
         start = replace(start, month=end.month, year=end.year)
     elif start.day and end.month and not start.month:
         start = replace(start, month=(end.month - 2) % 12 + 1)
+    is_reversed = start.day and end.day and not end.month and 0 < start.day - end.day < 15
+    if is_reversed:
+        # "March 20 to 18" is a mistake, while "March 30 to 2" ends in April.
+        return INVALID_DATE_TERM
     if end.year and start.month and end.month and not start.year and start.month <= end.month:
         start = replace(start, year=end.year)
     # A range that is in progress, such as "March 8-12" on March 10, is not next year's.

@@ -28,18 +28,17 @@ def read_handle(cursor: Cursor, region_code: str) -> str | None:
 
 
 def read_phone_number(cursor: Cursor, region_code: str) -> str | None:
-    """Read the longest valid number, or else the longest one of a possible length."""
-    candidates = [
-        (end_index, number)
-        for end_index in _find_phone_end_indexes(cursor)
-        if (number := _parse_number(cursor.tokens[cursor.index : end_index], region_code))
-    ]
-    if not candidates:
-        return None
-    cursor.index, number = max(
-        candidates, key=lambda candidate: (phonenumbers.is_valid_number(candidate[1]), candidate[0])
-    )
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+    """Read the longest valid phone number, as E.164."""
+    for end_index in reversed(_find_phone_end_indexes(cursor)):
+        text = join_tokens(cursor.tokens[cursor.index : end_index])
+        try:
+            number = phonenumbers.parse(text, region_code.upper())
+        except phonenumbers.NumberParseException:
+            continue
+        if phonenumbers.is_valid_number(number):
+            cursor.index = end_index
+            return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+    return None
 
 
 def skip_phone_digits(cursor: Cursor) -> bool:
@@ -73,12 +72,3 @@ def _find_phone_end_indexes(start: Cursor) -> list[int]:
 
 def _is_at_date_slash(cursor: Cursor) -> bool:
     return cursor.is_at("/") and len(cursor.peek(-1).text) <= 2
-
-
-def _parse_number(tokens: list[Token], region_code: str) -> phonenumbers.PhoneNumber | None:
-    try:
-        number = phonenumbers.parse(join_tokens(tokens), region_code.upper())
-    except phonenumbers.NumberParseException:
-        return None
-    reason = phonenumbers.is_possible_number_with_reason(number)
-    return number if reason == phonenumbers.ValidationResult.IS_POSSIBLE else None

@@ -1,19 +1,19 @@
 """Cardinal and ordinal numbers, in digits or in words."""
 
 from whenabouts.message_parser.cursor import Cursor, restore_on_failure
-from whenabouts.message_parser.vocabulary import number_words
+from whenabouts.message_parser.vocabulary import index_words
 
-CARDINALS = number_words(
+CARDINALS = index_words(
     "zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen"
     " fifteen sixteen seventeen eighteen nineteen",
     start=0,
 )
-ORDINALS = number_words(
+ORDINALS = index_words(
     "first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth"
     " fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth",
     start=1,
 ) | {"thirtieth": 30}
-_TENS = number_words("twenty thirty forty/fourty fifty sixty seventy eighty ninety", start=2)
+_TENS = index_words("twenty thirty forty/fourty fifty sixty seventy eighty ninety", start=2)
 
 
 def read_digits(cursor: Cursor) -> int | None:

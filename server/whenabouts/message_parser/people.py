@@ -6,9 +6,10 @@ from whenabouts.message_parser.cursor import Cursor, restore_on_failure
 from whenabouts.message_parser.dates import read_date_term
 from whenabouts.message_parser.days import DateContext
 from whenabouts.message_parser.duration import read_duration
-from whenabouts.message_parser.handles import read_handle, read_phone_number, skip_phone_digits
+from whenabouts.message_parser.handles import read_phone_number, skip_phone_digits
+from whenabouts.message_parser.numerals import CARDINALS
 from whenabouts.message_parser.time_of_day import read_time_term
-from whenabouts.message_parser.tokens import join_tokens
+from whenabouts.message_parser.tokens import TokenType, join_tokens
 from whenabouts.message_parser.vocabulary import (
     ACTIVITY_WORDS,
     CALENDAR_WORDS,
@@ -18,12 +19,27 @@ from whenabouts.message_parser.vocabulary import (
 )
 
 _MAX_NAME_WORDS = 4
-_CONJUNCTIONS = "and|&|+|plus|n|and also"
+_INTRODUCERS = "with|with :|with \n|with : \n|invite|inviting|invite :|when is|when are"
+_CONJUNCTIONS = "and|&|+|plus|n"
 _SEPARATORS = f"{_CONJUNCTIONS}|,|/|;|, and|, &|, +|, plus|, \n"
 _SENDER = "me|myself|i|us"
 _RELATIONSHIPS = "my friend|my friends|my buddy|my coworker|my colleague|both"
 _HONORIFICS = create_word_set("dr mr mrs ms prof st")
-_NON_NAME_WORDS = FUNCTION_WORDS | CALENDAR_WORDS | ACTIVITY_WORDS | DATE_MODIFIERS
+_LOCATION_WORDS = create_word_set(
+    "near nearby downtown online outside here there somewhere together"
+)
+_CONVERSATION_WORDS = create_word_set(
+    "who what how why where huh idk dunno actually make wait nevermind nobody none"
+)
+_NON_NAME_WORDS = (
+    FUNCTION_WORDS
+    | CALENDAR_WORDS
+    | ACTIVITY_WORDS
+    | DATE_MODIFIERS
+    | _LOCATION_WORDS
+    | _CONVERSATION_WORDS
+    | CARDINALS.keys()
+)
 # Given names that are also grammar words. They are names directly after "with" or "and".
 _AMBIGUOUS_NAMES = create_word_set("sun mon thu can yo")
 
@@ -37,10 +53,19 @@ class PeopleTerm:
     unclear_texts: list[str] = field(default_factory=list)
 
 
+@dataclass(frozen=True)
+class _Person:
+    """`name` is set only beside a phone number. All fields are empty for the sender."""
+
+    participant: str = ""
+    name: str = ""
+    unclear_text: str = ""
+
+
 @restore_on_failure
 def read_introduced_people(cursor: Cursor, context: DateContext) -> PeopleTerm | None:
     """Read "with" or "invite" and the list after it, which can be empty."""
-    if not cursor.accept("with|with :|with \n|with : \n|invite|inviting|invite :"):
+    if not cursor.accept(_INTRODUCERS):
         return None
     term = read_people(cursor, context)
     # In "help with math with Sam", the first "with" belongs to the title.
@@ -52,60 +77,87 @@ def read_additional_people(cursor: Cursor, context: DateContext) -> PeopleTerm |
     """Read the "and Lee" of "with Sam tomorrow and Lee"."""
     if not cursor.accept(f"{_CONJUNCTIONS}|also") or cursor.peek().text.islower():
         return None
+    return None if _is_at_other_part(cursor, context) else read_people(cursor, context)
+
+
+@restore_on_failure
+def read_expected_people(cursor: Cursor, context: DateContext) -> PeopleTerm | None:
+    """Read the answer to a question for the people, which needs no "with"."""
+    cursor.accept("actually|just|only|it's|oh|um|ok|sorry")
+    cursor.accept(",")
     return read_people(cursor, context)
 
 
 @restore_on_failure
 def read_people(cursor: Cursor, context: DateContext) -> PeopleTerm | None:
-    term = PeopleTerm()
+    people: list[_Person] = []
     start_index = cursor.index
-    if not _read_person(cursor, context, term):
+    person = _read_person(cursor, context)
+    while person:
+        if _read_alternative_person(cursor, context):
+            person = _Person(unclear_text=join_tokens(cursor.tokens[start_index : cursor.index]))
+        people.append(person)
+        following = cursor.copy()
+        # Handles need no separator, as in "@ana @ben".
+        is_beside_handle = not (cursor.peek().is_word and cursor.peek(-1).is_word)
+        if not (_accept_separator(following) or is_beside_handle):
+            break
+        start_index = following.index
+        if person := _read_person(following, context):
+            cursor.index = following.index
+    if not people:
         return None
-    while True:
-        end_index = cursor.index
-        is_choice = cursor.accept("or|, or") is not None
-        has_separator = is_choice or _accept_separator(cursor)
-        is_possible = has_separator or not cursor.peek().is_word or not cursor.peek(-1).is_word
-        if not (is_possible and _read_person(cursor, context, term)):
-            cursor.index = end_index
-            return term
-        if is_choice and not term.unclear_texts:
-            term.unclear_texts.append(join_tokens(cursor.tokens[start_index : cursor.index]))
+    return PeopleTerm(
+        [person.participant for person in people if person.participant],
+        {person.participant: person.name for person in people if person.name},
+        [person.unclear_text for person in people if person.unclear_text],
+    )
+
+
+@restore_on_failure
+def _read_alternative_person(cursor: Cursor, context: DateContext) -> _Person | None:
+    return _read_person(cursor, context) if cursor.accept("or|, or") else None
 
 
 def _accept_separator(cursor: Cursor) -> bool:
     is_country_prefix = cursor.is_at("+") and cursor.peek(1).is_digits
-    return not is_country_prefix and cursor.accept(_SEPARATORS) is not None
-
-
-def _read_person(cursor: Cursor, context: DateContext, term: PeopleTerm) -> bool:
-    """Append the person at `cursor` to `term`, and return whether there was one."""
-    start_index = cursor.index
-    if cursor.accept(_SENDER):
-        return True
-    if _is_at_other_part(cursor, context) and not _is_at_ambiguous_name(cursor):
+    if is_country_prefix:
         return False
-    if handle := read_handle(cursor, context.region_code):
-        term.participants.append(handle)
-    elif skip_phone_digits(cursor):
-        term.unclear_texts.append(join_tokens(cursor.tokens[start_index : cursor.index]))
-    elif name := _read_name(cursor, context):
-        # "Sam 212 555 0142" is one person, whom the number identifies.
-        phone_number = _read_phone_number_after_name(cursor, context)
-        term.participants.append(phone_number or name)
-        if phone_number:
-            term.names_by_phone_number[phone_number] = name
-    return cursor.index > start_index
+    if cursor.is_at("\n") and not cursor.peek(1).text.islower():
+        cursor.advance()
+        return True
+    if not cursor.accept(_SEPARATORS):
+        return False
+    cursor.accept("also|maybe|possibly")
+    return True
+
+
+def _read_person(cursor: Cursor, context: DateContext) -> _Person | None:
+    if cursor.accept(_SENDER):
+        return _Person()
+    if cursor.peek().token_type is TokenType.HANDLE:
+        return _Person(cursor.advance().text)
+    name = _read_name(cursor, context)
+    if name is None:
+        return _read_phone_person(cursor, context)
+    # "Sam 212 555 0142" is one person, whom the number identifies.
+    return _read_phone_person(cursor, context, name) or _Person(name)
 
 
 @restore_on_failure
-def _read_phone_number_after_name(cursor: Cursor, context: DateContext) -> str | None:
-    cursor.accept("at|:")
+def _read_phone_person(cursor: Cursor, context: DateContext, name: str = "") -> _Person | None:
+    if name:
+        cursor.accept("at|:")
     if _is_at_other_part(cursor, context):
         return None
+    start_index = cursor.index
     phone_number = read_phone_number(cursor, context.region_code)
+    if not (phone_number or skip_phone_digits(cursor)):
+        return None
     cursor.accept_attached(")")
-    return phone_number
+    if phone_number:
+        return _Person(phone_number, name)
+    return _Person(unclear_text=join_tokens(cursor.tokens[start_index : cursor.index]))
 
 
 @restore_on_failure
@@ -115,6 +167,8 @@ def _read_name(cursor: Cursor, context: DateContext) -> str | None:
     for word_index in range(_MAX_NAME_WORDS):
         is_ambiguous_name = word_index == 0 and _is_at_ambiguous_name(cursor)
         if not (is_ambiguous_name or _is_at_name_word(cursor, context)):
+            break
+        if word_index > 0 and cursor.is_at("the|my|our"):
             break
         _skip_name_word(cursor, context)
     return join_tokens(cursor.tokens[start_index : cursor.index]) or None

@@ -11,12 +11,17 @@ from whenabouts.message_parser.dates import (
 )
 from whenabouts.message_parser.days import DateContext
 from whenabouts.message_parser.duration import DurationTerm, read_duration
-from whenabouts.message_parser.handles import is_mention, read_handle, read_phone_number
+from whenabouts.message_parser.handles import (
+    is_mention,
+    read_handle,
+    read_phone_number,
+    skip_phone_digits,
+)
 from whenabouts.message_parser.people import (
     PeopleTerm,
     read_additional_people,
+    read_expected_people,
     read_introduced_people,
-    read_people,
 )
 from whenabouts.message_parser.time_of_day import (
     ClockTerm,
@@ -64,7 +69,11 @@ def _scan_phrases(
     with_index = next((index for index, token in enumerate(tokens) if token.value == "with"), 0)
     phrases: list[Phrase] = []
     has_people = False
-    if expects_participants and not with_index and (people := read_people(cursor, context)):
+    if (
+        expects_participants
+        and not with_index
+        and (people := read_expected_people(cursor, context))
+    ):
         phrases.append(Phrase(tokens[: cursor.index], people))
         has_people = True
     while not cursor.is_at_end:
@@ -75,7 +84,7 @@ def _scan_phrases(
             or _read_schedule_term(cursor, context)
             or _read_unintroduced_handle(cursor, context, allows_any=start_index >= with_index)
         )
-        if term is None:
+        if term is None and not skip_phone_digits(cursor):
             cursor.advance()
         has_people = has_people or isinstance(term, PeopleTerm)
         phrases.append(Phrase(tokens[start_index : cursor.index], term))
@@ -84,7 +93,8 @@ def _scan_phrases(
 
 @restore_on_failure
 def _read_schedule_term(cursor: Cursor, context: DateContext) -> Term | None:
-    if cursor.is_inside_word or _is_inside_number(cursor):
+    is_punctuation = cursor.peek().is_symbol and not cursor.is_at("@|~|.")
+    if is_punctuation or cursor.is_inside_word or _is_inside_number(cursor):
         return None
     term: Term | None = (
         read_duration(cursor)
@@ -134,11 +144,16 @@ def _is_ordinary_text(phrase: Phrase, previous: Phrase | None, following: Phrase
         return term.is_tentative and is_before_noun
     if isinstance(term, ClockTerm):
         return term.clock_time.is_bare and is_before_noun
-    if isinstance(term, DayPartTerm) and phrase.tokens[0].value == "night":
+    if not isinstance(term, DayPartTerm):
+        return False
+    if phrase.tokens[0].value == "night":
         is_after_date = previous is not None and isinstance(previous.term, DateTerm)
         is_after_noun = previous is not None and _is_noun(previous, previous.tokens[-1])
         return is_after_noun or (is_before_noun and not is_after_date)
-    return False
+    # "Good morning" and "Morning!" are greetings.
+    if previous is None:
+        return following is not None and following.tokens[0].value == "!"
+    return previous.tokens[-1].value == "good" and len(phrase.tokens) == 1
 
 
 def _is_noun(phrase: Phrase, token: Token) -> bool:

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass, field
 
 from whenabouts.message_parser.cursor import Cursor, restore_on_failure
-from whenabouts.message_parser.numerals import CARDINALS, ORDINALS, read_ordinal
+from whenabouts.message_parser.numerals import CARDINALS, read_ordinal
 from whenabouts.message_parser.results import ParsedReply, ReplyType
 from whenabouts.message_parser.tokens import Token, tokenize_text
 from whenabouts.message_parser.vocabulary import (
@@ -20,10 +20,11 @@ _REACTION_PATTERN = re.compile(
     r"(?:[\"“]|an? (?:image|message|link|attachment)\b)",
     re.IGNORECASE,
 )
+_MAX_SEPARATOR_COUNT = 3
 _CLAUSE_ENDS = frozenset(".!?;\n,-")
 _LIST_SEPARATORS = create_word_set(", . ; / & + - # ) ( and or") | {"\n"}
 _EXCEPTIONS = "but|except|except for|excluding|besides|other than|apart from|minus"
-_IDIOMS = "can't wait|no problem|no prob|no worries|no preference|don't mind|all the best|no ."
+_IDIOMS = "can't wait|no problem|no prob|no worries|no preference|don't mind|all the best|count me in|i'm in"
 _NEGATIONS = NEGATION_WORDS | create_word_set("nope nah out ❌ 👎 🚫 ✖ ✗")
 _ALL_WORDS = create_word_set("all any anything anytime every everything whichever whatever either")
 _REST_WORDS = create_word_set("rest others else otherwise")
@@ -38,8 +39,9 @@ _NEUTRAL_WORDS = COURTESY_WORDS | create_word_set(
     " is are am be would will do make take pick choose vote go going like love let's with and or"
     " option options opt number numbers num choice choices slot slots time times one ones both"
     " only just also too either really actually definitely totally still then so well though"
-    " unfortunately afraid sadly oops change down looks look n x nor"
+    " unfortunately afraid sadly oops change down looks look n x nor above"
 )
+_KNOWN_WORDS = _NEUTRAL_WORDS | _APPROVAL_WORDS | _NEGATIONS
 _HEDGE_WORDS = CALENDAR_WORDS | create_word_set(
     "maybe might perhaps possibly probably unsure if depends tentative tentatively wait"
 )
@@ -66,10 +68,13 @@ class _Clause:
 
 @dataclass
 class _Answer:
+    """`has_reservation` marks a remark such as "not sure", which only a refusal can carry."""
+
     accepted: set[int] = field(default_factory=set)
     rejected: set[int] = field(default_factory=set)
     accepts_all: bool = False
     rejects_all: bool = False
+    has_reservation: bool = False
 
 
 def is_reaction(text: str) -> bool:
@@ -129,7 +134,7 @@ def _read_number_list(cursor: Cursor, option_count: int) -> list[int] | None:
 
 @restore_on_failure
 def _read_separated_numbers(cursor: Cursor, option_count: int) -> list[int] | None:
-    for _ in range(3):
+    for _ in range(_MAX_SEPARATOR_COUNT):
         if cursor.peek().value in _LIST_SEPARATORS - {"-"}:
             cursor.advance()
     return _read_numbers(cursor, option_count)
@@ -144,7 +149,9 @@ def _read_numbers(cursor: Cursor, option_count: int) -> list[int] | None:
         is_date_or_time = cursor.is_at("/|:|-") or cursor.peek(-2).value in ("/", ":", ".")
         return digits if len(set(digits)) == len(digits) and not is_date_or_time else None
     first = _read_number(cursor, option_count)
-    if first is None or (cursor.is_at(":") and cursor.peek(1).is_digits):
+    # "2:30" is a time, and "1...3" could be a range or a list.
+    following = cursor.copy()
+    if first is None or (following.accept(":|. .|. . .") and following.peek().is_digits):
         return None
     following = cursor.copy()
     last = following.accept("-|to|through") and _read_number(following, option_count)
@@ -158,11 +165,14 @@ def _read_numbers(cursor: Cursor, option_count: int) -> list[int] | None:
 @restore_on_failure
 def _read_number(cursor: Cursor, option_count: int) -> int | None:
     token = cursor.peek()
+    has_article = cursor.peek(-1).value == "the"
     ordinal = option_count if cursor.accept("last") else read_ordinal(cursor)
     if ordinal is not None:
         has_noun = cursor.accept("one|ones|option|options|slot|time")
         # "The 3rd" can be a date, and "the first two" is a count.
-        is_unclear = (token.is_digits and not has_noun) or cursor.peek().value in CARDINALS
+        is_unclear = (
+            token.is_digits and has_article and not has_noun
+        ) or cursor.peek().value in CARDINALS
         return None if is_unclear or cursor.peek().is_digits else ordinal
     if token.is_digits:
         return cursor.advance().number if len(token.text) == 1 else None
@@ -174,21 +184,17 @@ def _interpret_clauses(clauses: list[_Clause], option_count: int) -> _Answer | N
     answer = _Answer()
     previous = _Clause()
     for clause in clauses:
-        if clause.words & _HEDGE_WORDS:
-            return None
-        if clause.number_groups:
-            is_understood = _apply_numbers(answer, clause, previous)
-        else:
-            is_understood = _apply_words(answer, clause, option_count)
-        if not is_understood:
+        if not clause.number_groups:
+            _apply_words(answer, clause, option_count)
+        elif not _apply_numbers(answer, clause, previous):
             return None
         previous = clause
     return answer
 
 
 def _apply_numbers(answer: _Answer, clause: _Clause, previous: _Clause) -> bool:
-    known_words = _NEUTRAL_WORDS | _APPROVAL_WORDS | _NEGATIONS | {"all", "any"}
-    if not clause.words <= known_words:
+    """Record the numbers of `clause`, and return whether their meaning is certain."""
+    if not clause.words <= _KNOWN_WORDS | {"all", "any"}:
         return False
     is_mixed = len(clause.number_groups) > 1 or (
         clause.has_negation_before_numbers and clause.has_approval_after_numbers
@@ -197,9 +203,10 @@ def _apply_numbers(answer: _Answer, clause: _Clause, previous: _Clause) -> bool:
         answer.rejected |= clause.numbers
         return not is_mixed
     # "All but 3 work" excludes 3, while "all are fine but 3 is best" does not.
-    is_contrast = clause.exception_word == "but" and bool(
-        clause.words & (_APPROVAL_WORDS | {"also"})
-        and (previous.words & _APPROVAL_WORDS or previous.number_groups)
+    follows_answer = bool(previous.words & _APPROVAL_WORDS or previous.number_groups)
+    is_approved = bool(clause.words & _APPROVAL_WORDS) or "also" in clause.words
+    is_contrast = clause.exception_word == "but" and (
+        previous.is_negated or (follows_answer and is_approved)
     )
     if clause.exception_word and not is_contrast:
         answer.rejected |= clause.numbers
@@ -210,30 +217,33 @@ def _apply_numbers(answer: _Answer, clause: _Clause, previous: _Clause) -> bool:
     return True
 
 
-def _apply_words(answer: _Answer, clause: _Clause, option_count: int) -> bool:
+def _apply_words(answer: _Answer, clause: _Clause, option_count: int) -> None:
     all_words = _ALL_WORDS | _REST_WORDS | ({"both"} if option_count == 2 else set())
-    known_words = _NEUTRAL_WORDS | _APPROVAL_WORDS | _NEGATIONS | _NONE_WORDS | all_words
-    if not clause.words <= known_words:
+    is_refusal = clause.is_negated or bool(clause.words & _NONE_WORDS)
+    if not clause.words <= _KNOWN_WORDS | _NONE_WORDS | all_words:
         # A remark such as "see you there" is ignored, unless it could qualify the answer.
-        is_qualifier = clause.exception_word or clause.words & (ORDINALS.keys() | _NONE_WORDS)
-        return answer.rejects_all or not (clause.is_negated or is_qualifier)
-    if clause.words & _REST_WORDS and (clause.is_negated or clause.words & _NONE_WORDS):
-        return bool(answer.accepted)
-    rejects_any = clause.is_negated and clause.words & {"any", "either", "anything"}
-    if clause.words & _NONE_WORDS or rejects_any:
+        answer.has_reservation |= bool(
+            is_refusal or clause.exception_word or clause.words & _HEDGE_WORDS
+        )
+    elif is_refusal and clause.words & _REST_WORDS:
+        answer.has_reservation |= not answer.accepted
+    elif clause.words & _NONE_WORDS or (
+        is_refusal and clause.words & {"any", "either", "anything"}
+    ):
         answer.rejects_all = True
-    elif clause.is_negated:
-        return answer.rejects_all or answer.accepted == {0}
+    elif is_refusal:
+        answer.has_reservation = True
     elif clause.words & all_words:
         # After numbers, "either works" refers to those numbers.
         answer.accepts_all |= not answer.accepted or bool(clause.words & _REST_WORDS)
-    return True
 
 
 def _select_options(answer: _Answer, option_count: int) -> list[int] | None:
     options = set(range(1, option_count + 1))
     if answer.rejects_all or 0 in answer.accepted:
-        return None if answer.accepts_all or answer.accepted - {0} else []
+        return None if answer.accepts_all or answer.accepted - {0} or answer.rejected else []
+    if answer.has_reservation:
+        return None
     if not answer.accepted | answer.rejected <= options or answer.accepted & answer.rejected:
         return None
     if answer.accepts_all:

@@ -1,6 +1,7 @@
 """The parser for a request, or for a fragment of one such as "2h this week"."""
 
 from datetime import date
+from itertools import pairwise
 
 from whenabouts.message_parser.date_resolution import (
     ResolvedDates,
@@ -48,16 +49,11 @@ def parse_request_text(
         phrases = split_phrases(tokens, context, expects_participants=expects_participants)
     title_indexes = [] if title else find_title_indexes(phrases)
     unclear_text = find_unclear_text(phrases, title_indexes)
-    # Unclear text at the very start of a whole request still holds its title.
+    # Unclear text is no title, except at the start of a text that names people.
     has_people = any(isinstance(phrase.term, PeopleTerm) for phrase in phrases)
-    title = title or build_title(
-        phrases,
-        [
-            index
-            for index in title_indexes
-            if index not in unclear_text or (has_people and not index)
-        ],
-    )
+    rejected_indexes = unclear_text.keys() - ({0} if has_people else set())
+    title_indexes = [index for index in title_indexes if index not in rejected_indexes]
+    title = title or build_title(phrases, title_indexes)
     return _build_request(title, phrases, list(unclear_text.values()), reference_date)
 
 
@@ -106,8 +102,8 @@ def _build_request(
     )
 
 
-# Each `_resolve_*` function appends to `unclear` what it cannot resolve, and returns no value for
-# a part that is already listed there.
+# Each `_resolve_*` function appends to `unclear` what it cannot resolve. A duration, date or time
+# that is listed there has no value, while the people who are clear are kept.
 
 
 def _resolve_participants(phrases: list[Phrase], unclear: list[UnclearPhrase]) -> list[str]:
@@ -119,7 +115,7 @@ def _resolve_participants(phrases: list[Phrase], unclear: list[UnclearPhrase]) -
             )
             for participant in phrase.term.participants:
                 participants_by_key.setdefault(participant.casefold(), participant)
-    return [] if _is_unclear(RequestPart.WHO, unclear) else list(participants_by_key.values())
+    return list(participants_by_key.values())
 
 
 def _resolve_duration(phrases: list[Phrase], unclear: list[UnclearPhrase]) -> int | None:
@@ -168,16 +164,32 @@ def _resolve_times(
     for phrase in phrases:
         if isinstance(phrase.term, TimeTerm):
             terms.append(phrase.term)
-        elif isinstance(phrase.term, DateTerm) and phrase.tokens[-1].value in _EVENING_DATE_WORDS:
-            terms.extend([] if phrase.term.is_excluded else [DayPartTerm(TimeOfDay.EVENING)])
+        elif _is_evening_date(phrase):
+            terms.append(DayPartTerm(TimeOfDay.EVENING))
     times = resolve_time_terms(
         terms,
         duration_minutes=duration_minutes,
         implied_time_of_day=get_implied_time_of_day(title or ""),
     )
-    if times is None:
+    if times is None or _has_day_part_per_date(phrases):
         unclear.append(_quote_part(RequestPart.TIME_OF_DAY, phrases))
-    return times or ResolvedTime()
+        return ResolvedTime()
+    return times
+
+
+def _is_evening_date(phrase: Phrase) -> bool:
+    is_included = isinstance(phrase.term, DateTerm) and not phrase.term.is_excluded
+    return is_included and phrase.tokens[-1].value in _EVENING_DATE_WORDS
+
+
+def _has_day_part_per_date(phrases: list[Phrase]) -> bool:
+    """Whether dates have different day parts, as in "Friday morning or Saturday afternoon"."""
+    day_parts = {
+        phrase.term
+        for previous, phrase in pairwise(phrases)
+        if isinstance(previous.term, DateTerm) and isinstance(phrase.term, DayPartTerm)
+    }
+    return len(day_parts) > 1
 
 
 def _is_unclear(part: RequestPart, unclear: list[UnclearPhrase]) -> bool:

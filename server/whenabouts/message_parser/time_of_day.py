@@ -7,7 +7,7 @@ from whenabouts.message_parser.cursor import Cursor, restore_on_failure
 from whenabouts.message_parser.duration import read_length_minutes
 from whenabouts.message_parser.numerals import read_cardinal
 from whenabouts.message_parser.presets import TimeOfDay
-from whenabouts.message_parser.vocabulary import MONTHS
+from whenabouts.message_parser.vocabulary import MONTHS, WEEKDAYS
 
 DAY_PARTS = {
     word: time_of_day
@@ -104,7 +104,10 @@ def is_at_quantity(cursor: Cursor) -> bool:
 def _read_day_part(cursor: Cursor) -> DayPartTerm | None:
     if phrase := cursor.accept(_DAY_PART_PHRASES):
         return DayPartTerm(_DAY_PARTS_BY_PHRASE[phrase])
-    cursor.accept("in the|during the|at|around|any")
+    is_after_day = cursor.peek(-1).value in WEEKDAYS or cursor.peek(-1).value == "tomorrow"
+    if is_after_day and cursor.accept("am|a . m|a . m ."):
+        return DayPartTerm(TimeOfDay.MORNING)
+    cursor.accept("in the|during the|at|around|any|one|some")
     cursor.accept("early|late|mid|mid -")
     time_of_day = cursor.accept_key(DAY_PARTS)
     return DayPartTerm(time_of_day) if time_of_day else None

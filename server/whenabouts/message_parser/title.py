@@ -6,8 +6,20 @@ from whenabouts.message_parser.handles import is_mention
 from whenabouts.message_parser.people import PeopleTerm
 from whenabouts.message_parser.phrases import Phrase
 from whenabouts.message_parser.time_of_day import DayPartTerm
-from whenabouts.message_parser.tokens import Token, TokenType, join_tokens, tokenize_text
-from whenabouts.message_parser.vocabulary import COURTESY_WORDS, FUNCTION_WORDS
+from whenabouts.message_parser.tokens import (
+    Token,
+    TokenType,
+    join_tokens,
+    restore_closing_symbol,
+    strip_symbols,
+    tokenize_text,
+)
+from whenabouts.message_parser.vocabulary import (
+    ACTIVITY_WORDS,
+    COURTESY_WORDS,
+    FUNCTION_WORDS,
+    create_word_set,
+)
 
 _LEADING_FILLER = "|".join(
     [
@@ -15,22 +27,22 @@ _LEADING_FILLER = "|".join(
         "hi there|hey there|thank you|whenabouts|so|um|actually|just|also|maybe|ideally|sometime",
         "can you|could you|would you|will you|can u|could u|can we|could we|can i|help me|help us",
         "i want|i need|i'd like|id like|i would like|i'd love|we want|we need|we'd like|we should",
-        "i wanna|wanna|want|need|would like|would love|looking|trying|i'm looking|i'm trying",
+        "i wanna|wanna|want|need|would like|would love",
+        "looking|trying|hoping|i'm looking|i'm trying|i'm hoping|i was hoping|slot|timeslot",
         "let's|let's do|how about|what about|make it|try|are you free|when can i|when can we",
         "set up|setup|schedule|arrange|organize|organise|plan a|plan an|book a|book an|book me",
         "find|find me|find us|time|a time|some time|a good time|a slot|a day|times|pick a time",
-        "have|grab|get|do|go for|go to|to|for|a|an|the|some|and|or|but|on|of|about|re|it's|it",
+        "have|grab|get|do|go for|go to|to|for|a|an|the|some|and|or|but|on|of|about|re|it's",
+        "good morning|good afternoon|good evening|morning !|afternoon !|evening !",
     ]
 )
-# These are filler only before another word, and not in "book club" or "get together".
+# These are filler in "book lunch", but not in "book club" or "plan the trip".
 _AMBIGUOUS_VERBS = "book|plan"
-_TITLES_THAT_RESEMBLE_FILLER = "book club|book group|book swap|get together|get - together"
-_TRAILING_FILLER = FUNCTION_WORDS - {"work", "in", "over", "through", "end", "you", "away"} | {
-    "a",
-    "an",
-    "the",
-}
-_CLOSING_SYMBOLS = {")": "(", '"': '"', "]": "[", ">": "<"}
+_TITLES_THAT_RESEMBLE_FILLER = "get together|get - together|time out"
+# These function words can end a title, as in "check in" or "group work".
+_TITLE_ENDINGS = create_word_set("work in over through end you away")
+_TRAILING_FILLER = (FUNCTION_WORDS - _TITLE_ENDINGS) | {"a", "an", "the"}
+_NON_TITLE_WORDS = FUNCTION_WORDS - {"work"}
 
 
 def split_marked_title(tokens: list[Token]) -> tuple[str | None, list[Token]]:
@@ -49,7 +61,7 @@ def split_marked_title(tokens: list[Token]) -> tuple[str | None, list[Token]]:
     )
     if with_index is None:
         return None, tokenize_text(join_tokens(unmarked))
-    return join_tokens(_strip_symbols(unmarked[:with_index])) or None, unmarked[with_index:]
+    return join_tokens(strip_symbols(unmarked[:with_index])) or None, unmarked[with_index:]
 
 
 def find_title_indexes(phrases: list[Phrase]) -> list[int]:
@@ -91,7 +103,7 @@ def _has_title_text(phrase: Phrase) -> bool:
     tokens = _strip_filler(phrase.tokens)
     is_bare_number = len(tokens) == 1 and tokens[0].is_digits
     return not is_bare_number and any(
-        not token.is_symbol and token.value not in FUNCTION_WORDS - {"work"} for token in tokens
+        not token.is_symbol and token.value not in _NON_TITLE_WORDS for token in tokens
     )
 
 
@@ -107,11 +119,11 @@ def _strip_filler(tokens: list[Token]) -> list[Token]:
     end_index = len(tokens)
     while end_index > cursor.index and _is_trailing_filler(tokens, end_index - 1):
         end_index -= 1
-    return _restore_closing_symbol(tokens[cursor.index : end_index], tokens[end_index:])
+    return restore_closing_symbol(tokens[cursor.index : end_index], tokens[end_index:])
 
 
 def _accept_leading_filler(cursor: Cursor) -> bool:
-    is_verb = cursor.peek(1).is_word and cursor.accept(_AMBIGUOUS_VERBS)
+    is_verb = cursor.peek(1).value in ACTIVITY_WORDS and cursor.accept(_AMBIGUOUS_VERBS)
     if not (is_verb or cursor.accept(_LEADING_FILLER)):
         return False
     is_in_compound = (
@@ -127,17 +139,3 @@ def _is_trailing_filler(tokens: list[Token], index: int) -> bool:
     is_in_compound = token.is_attached and tokens[index - 1].value in ("-", "&")
     is_thank_you = token.value == "you" and tokens[index - 1].value == "thank"
     return is_thank_you or (token.value in _TRAILING_FILLER and not is_in_compound)
-
-
-def _strip_symbols(tokens: list[Token]) -> list[Token]:
-    indexes = [index for index, token in enumerate(tokens) if not token.is_symbol]
-    if not indexes:
-        return []
-    end_index = indexes[-1] + 1
-    return _restore_closing_symbol(tokens[indexes[0] : end_index], tokens[end_index:])
-
-
-def _restore_closing_symbol(tokens: list[Token], removed: list[Token]) -> list[Token]:
-    opening_symbol = _CLOSING_SYMBOLS.get(removed[0].value) if removed else None
-    is_open = any(token.value == opening_symbol for token in tokens)
-    return [*tokens, removed[0]] if is_open else tokens

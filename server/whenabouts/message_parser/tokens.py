@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 _MAX_NUMBER_DIGITS = 6
+_OPENING_SYMBOLS = {")": "(", '"': '"', "]": "[", ">": "<"}
 _EMOJI_VARIATION_SELECTOR = "\ufe0f"
 
 # Applied before NFKC, which would turn "1½" into "11⁄2" and leave the others unchanged.
@@ -130,6 +131,22 @@ def join_tokens(tokens: list[Token]) -> str:
     """Return the text of `tokens` as typed, on one line and with single spaces."""
     text = "".join(token.text if token.is_attached else f" {token.text}" for token in tokens)
     return " ".join(text.split())
+
+
+def strip_symbols(tokens: list[Token]) -> list[Token]:
+    """Remove the punctuation and emoji around `tokens`."""
+    indexes = [index for index, token in enumerate(tokens) if not token.is_symbol]
+    if not indexes:
+        return []
+    end_index = indexes[-1] + 1
+    return restore_closing_symbol(tokens[indexes[0] : end_index], tokens[end_index:])
+
+
+def restore_closing_symbol(tokens: list[Token], removed: list[Token]) -> list[Token]:
+    """Append the first of `removed` if it closes a bracket or quote that `tokens` opens."""
+    opening_symbol = _OPENING_SYMBOLS.get(removed[0].value) if removed else None
+    is_open = any(token.value == opening_symbol for token in tokens)
+    return [*tokens, removed[0]] if is_open else tokens
 
 
 def _mask_letter(character: str) -> str:

@@ -11,7 +11,7 @@ from whenabouts.message_parser.people import PeopleTerm
 from whenabouts.message_parser.phrases import Phrase
 from whenabouts.message_parser.results import RequestPart, UnclearPhrase
 from whenabouts.message_parser.time_of_day import AnyTimeTerm, ClockRangeTerm, ClockTerm
-from whenabouts.message_parser.tokens import Token, join_tokens
+from whenabouts.message_parser.tokens import Token, join_tokens, strip_symbols
 from whenabouts.message_parser.vocabulary import (
     CALENDAR_WORDS,
     DATE_MODIFIERS,
@@ -37,6 +37,9 @@ _FOLLOWING_MODIFIERS = {
 }
 _VAGUE_DATE_WORDS = create_word_set("soon asap someday eventually spring summer autumn winter")
 _VAGUE_TIME_WORDS = create_word_set("am pm midnight o'clock eve")
+_SENTENCE_WORDS = create_word_set("i i'm i've we we're he he's she she's they is are has have")
+_TITLE_ADJECTIVES = create_word_set("away bad busy no")
+_DAILY_EVENTS = create_word_set("class school work church practice breakfast dinner dark midnight")
 _TIME_PREPOSITIONS = create_word_set("after before")
 
 
@@ -54,6 +57,7 @@ def get_request_part(phrase: Phrase) -> RequestPart | None:
 def find_unclear_text(phrases: list[Phrase], title_indexes: list[int]) -> dict[int, UnclearPhrase]:
     """Return what is unclear, by the index of the unmatched phrase that causes it."""
     parts = {get_request_part(phrase) for phrase in phrases}
+    date_count = sum(isinstance(phrase.term, DateTerm) for phrase in phrases)
     title_index_set = set(title_indexes)
     unclear_phrases = {}
     for index, phrase in enumerate(phrases):
@@ -62,12 +66,17 @@ def find_unclear_text(phrases: list[Phrase], title_indexes: list[int]) -> dict[i
         previous = phrases[index - 1] if index > 0 else Phrase([])
         following = phrases[index + 1] if index + 1 < len(phrases) else Phrase([])
         is_title = index in title_index_set
-        is_after_people = RequestPart.WHO not in parts or not is_title or previous.term is not None
-        unclear_phrase = (
-            _check_text_before(phrase, following, is_title=is_title)
-            or _check_text_after(phrase, previous, is_title=is_title)
-            or _check_isolated_text(phrase, parts, is_title=is_title, is_free=is_after_people)
+        unclear_phrase = _check_text_before(
+            phrase, following, is_title=is_title
+        ) or _check_text_after(phrase, previous, is_title=is_title)
+        if not unclear_phrase and not is_title and date_count > 1:
+            unclear_phrase = _check_remark_on_date(phrase, previous, following)
+        # Calendar words are allowed in the title of a whole request, as in "year end party".
+        is_established_title = is_title and (
+            RequestPart.WHEN in parts or (index == 0 and RequestPart.WHO in parts)
         )
+        if not (unclear_phrase or is_established_title):
+            unclear_phrase = _check_isolated_text(phrase, parts, is_title=is_title)
         if unclear_phrase:
             unclear_phrases[index] = unclear_phrase
     return unclear_phrases
@@ -80,13 +89,12 @@ def _check_text_before(text: Phrase, phrase: Phrase, *, is_title: bool) -> Uncle
     tokens = text.tokens[:-1] if text.tokens[-1].value == "-" else text.tokens
     neighbors = _take_neighbors(tokens[::-1])
     words = [token.value for token in neighbors if token.value not in ("the", "of")]
-    is_negated = part is not RequestPart.DURATION and not NEGATION_WORDS.isdisjoint(words)
+    is_negated = part is not RequestPart.DURATION and _has_negation(words, is_title=is_title)
     is_modified = bool(words) and words[0] in _PRECEDING_MODIFIERS[part]
     if not (is_negated or is_modified):
         return None
     quoted = neighbors[::-1] if is_negated or not is_title else _take_modifier(neighbors)[::-1]
-    unclear_part = RequestPart.WHEN if part is RequestPart.DURATION else part
-    return UnclearPhrase(unclear_part, join_tokens(quoted + phrase.tokens))
+    return UnclearPhrase(part, join_tokens(quoted + phrase.tokens))
 
 
 def _check_text_after(text: Phrase, phrase: Phrase, *, is_title: bool) -> UnclearPhrase | None:
@@ -97,7 +105,9 @@ def _check_text_after(text: Phrase, phrase: Phrase, *, is_title: bool) -> Unclea
     words = [token.value for token in neighbors]
     if not words:
         return None
-    is_negated = part is not RequestPart.DURATION and not NEGATION_WORDS.isdisjoint(words)
+    if words[0] in _TIME_PREPOSITIONS and _DAILY_EVENTS.intersection(words):
+        return UnclearPhrase(RequestPart.TIME_OF_DAY, join_tokens(neighbors))
+    is_negated = part is not RequestPart.DURATION and _has_negation(words, is_title=is_title)
     is_clock = isinstance(phrase.term, ClockTerm | ClockRangeTerm)
     has_alternative = words[0] in ("or", "to", "until", "through") and (
         len(words) > 1
@@ -110,23 +120,36 @@ def _check_text_after(text: Phrase, phrase: Phrase, *, is_title: bool) -> Unclea
     return UnclearPhrase(part, join_tokens(phrase.tokens + neighbors))
 
 
+def _check_remark_on_date(
+    text: Phrase, previous: Phrase, following: Phrase
+) -> UnclearPhrase | None:
+    """In "next week, I work Saturday", a sentence about a second date may well exclude it."""
+    tokens_after = _take_neighbors(text.tokens)
+    tokens_before = _take_neighbors(text.tokens[::-1])[::-1]
+    for phrase, neighbors, quoted in (
+        (previous, tokens_after, previous.tokens + tokens_after),
+        (following, tokens_before, tokens_before + following.tokens),
+    ):
+        is_sentence = any(token.value in _SENTENCE_WORDS for token in neighbors)
+        if is_sentence and isinstance(phrase.term, DateTerm):
+            return UnclearPhrase(RequestPart.WHEN, join_tokens(quoted))
+    return None
+
+
 def _check_isolated_text(
-    text: Phrase, parts: set[RequestPart | None], *, is_title: bool, is_free: bool
+    text: Phrase, parts: set[RequestPart | None], *, is_title: bool
 ) -> UnclearPhrase | None:
     tokens = [token for token in text.tokens if not token.is_symbol]
     words = {token.value for token in tokens}
     has_date = RequestPart.WHEN in parts
-    if not tokens or (is_title and (has_date or not is_free)):
+    if not tokens:
         return None
-    first_index, last_index = text.tokens.index(tokens[0]), len(text.tokens)
-    while text.tokens[last_index - 1].is_symbol:
-        last_index -= 1
-    quoted = join_tokens(text.tokens[first_index:last_index])
+    quoted = join_tokens(strip_symbols(text.tokens))
     if words & CALENDAR_WORDS or (not has_date and words & _VAGUE_DATE_WORDS):
         return UnclearPhrase(RequestPart.WHEN, quoted)
     if is_title:
         return None
-    if words & (MONTHS.keys() - {"may"}):
+    if words & (MONTHS.keys() - {"may"}) or (not has_date and "day" in words):
         return UnclearPhrase(RequestPart.WHEN, quoted)
     if tokens[-1].value in _VAGUE_TIME_WORDS or tokens[0].value in _TIME_PREPOSITIONS:
         return UnclearPhrase(RequestPart.TIME_OF_DAY, quoted)
@@ -139,6 +162,12 @@ def _check_isolated_text(
         return UnclearPhrase(RequestPart.DURATION, quoted)
     is_hour = has_date and (numbers[0].number or 0) <= _MAX_CLOCK_HOUR
     return UnclearPhrase(RequestPart.TIME_OF_DAY if is_hour else RequestPart.WHEN, quoted)
+
+
+def _has_negation(words: list[str], *, is_title: bool) -> bool:
+    """`words` starts with the nearest word. "Going away party Friday" has no negation."""
+    distant_words = set(words[1:]) - _TITLE_ADJECTIVES if is_title else set(words[1:])
+    return not NEGATION_WORDS.isdisjoint({*words[:1], *distant_words})
 
 
 def _take_neighbors(tokens: list[Token]) -> list[Token]:

@@ -5,7 +5,7 @@ def create_word_set(words: str) -> frozenset[str]:
     return frozenset(words.split())
 
 
-def number_words(groups: str, *, start: int) -> dict[str, int]:
+def index_words(groups: str, *, start: int) -> dict[str, int]:
     """Map each word to the index of its group. "/" separates the spellings within a group."""
     return {
         word: number
@@ -14,15 +14,15 @@ def number_words(groups: str, *, start: int) -> dict[str, int]:
     }
 
 
-WEEKDAYS = number_words(
+WEEKDAYS = index_words(
     "monday/mon tuesday/tue/tues wednesday/wed/weds/wensday thursday/thu/thur/thurs"
     " friday/fri saturday/sat sunday/sun",
     start=0,
 )
-PLURAL_WEEKDAYS = number_words(
+PLURAL_WEEKDAYS = index_words(
     "mondays tuesdays wednesdays thursdays fridays saturdays sundays", start=0
 )
-MONTHS = number_words(
+MONTHS = index_words(
     "january/jan february/feb march/mar april/apr may june/jun july/jul august/aug"
     " september/sep/sept october/oct november/nov december/dec",
     start=1,
@@ -57,7 +57,7 @@ FUNCTION_WORDS = (
         " maybe ideally preferably probably possibly perhaps hopefully asap soon later early"
         " earlier late last again only just too works work would could should can like roughly"
         " approx approximately i i'm i'd we we're us you let's because since via tho though"
-        " coming upcoming following end"
+        " coming upcoming following end free available good fine great enough sure yes yeah"
     )
     | NEGATION_WORDS
     | COURTESY_WORDS
