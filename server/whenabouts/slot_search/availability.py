@@ -9,9 +9,9 @@ from zoneinfo import ZoneInfo
 from whenabouts.slot_search.models import Guest, Member, ParticipantState, Response
 from whenabouts.slot_search.slot_index import Mask, SlotIndex, has_slot
 from whenabouts.slot_search.timestamps import (
-    ONE_DAY,
     SECONDS_PER_HOUR,
     SECONDS_PER_MINUTE,
+    TWO_DAYS,
     expand_windows,
     get_date_span,
     get_local_date,
@@ -97,7 +97,7 @@ def _select_rejected(responses: Sequence[Response], slots: SlotIndex) -> Mask:
 def _select_inside_windows(member: Member, zone: ZoneInfo, slots: SlotIndex) -> Mask:
     # An overnight window reaches into the next date, and a DST gap that ends at midnight can
     # move its end into the date after that.
-    first_date = get_local_date(slots.starts[0], zone) - 2 * ONE_DAY
+    first_date = get_local_date(slots.starts[0], zone) - TWO_DAYS
     last_date = get_local_date(slots.starts[-1] + slots.duration_seconds, zone)
     windows = expand_windows(member.windows, zone, first_date, last_date)
     holidays = [get_date_span(holiday, zone) for holiday in member.holidays]

@@ -81,4 +81,5 @@ def get_first_index(mask: Mask) -> int:
 
 
 def _build_range_mask(start_index: int, end_index: int) -> Mask:
-    return (1 << end_index) - (1 << start_index) if start_index < end_index else 0
+    bit_count = end_index - start_index
+    return ((1 << bit_count) - 1) << start_index if bit_count > 0 else 0

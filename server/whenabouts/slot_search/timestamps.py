@@ -18,10 +18,16 @@ SECONDS_PER_MINUTE = 60
 SECONDS_PER_HOUR = 3600
 SECONDS_PER_DAY = 86400
 ONE_DAY = timedelta(days=1)
+TWO_DAYS = timedelta(days=2)
 
 
 def get_local_date(timestamp: float, zone: ZoneInfo) -> date:
     return datetime.fromtimestamp(timestamp, zone).date()
+
+
+def list_dates(first_date: date, last_date: date) -> list[date]:
+    ordinals = range(first_date.toordinal(), last_date.toordinal() + 1)
+    return [date.fromordinal(ordinal) for ordinal in ordinals]
 
 
 def get_date_span(local_date: date, zone: ZoneInfo) -> Span:
@@ -35,21 +41,35 @@ def expand_windows(
     windows: Iterable[Window], zone: ZoneInfo, first_date: date, last_date: date
 ) -> list[Span]:
     """Return the merged occurrences of `windows` that start on `first_date` to `last_date`."""
-    windows_by_weekday = defaultdict(list)
+    offsets_by_weekday = defaultdict(list)
     for window in windows:
-        windows_by_weekday[window.weekday].append(window)
+        offsets_by_weekday[window.weekday].append(_get_wall_clock_offsets(window))
 
     spans = []
-    local_date = first_date
-    while local_date <= last_date:
-        next_date = local_date + ONE_DAY
-        for window in windows_by_weekday[local_date.weekday()]:
-            end_date = local_date if window.end > window.start else next_date
-            start = datetime.combine(local_date, window.start, zone).timestamp()
-            end = datetime.combine(end_date, window.end, zone).timestamp()
-            spans.append((start, end))
-        local_date = next_date
+    for local_date in list_dates(first_date, last_date):
+        midnight = datetime.combine(local_date, time.min, zone)
+        midnight_timestamp = midnight.timestamp()
+        # Without a DST change, wall-clock time equals elapsed time and needs no slow conversion.
+        has_dst_change = zone.utcoffset(midnight) != zone.utcoffset(midnight + TWO_DAYS)
+        for start, end in offsets_by_weekday[local_date.weekday()]:
+            if has_dst_change:
+                spans.append((_get_timestamp(midnight, start), _get_timestamp(midnight, end)))
+            else:
+                spans.append((midnight_timestamp + start, midnight_timestamp + end))
     return _merge_spans(spans)
+
+
+def _get_wall_clock_offsets(window: Window) -> tuple[int, int]:
+    """Return the start and end of `window` in wall-clock seconds from the preceding midnight."""
+    start, end = (
+        boundary.hour * SECONDS_PER_HOUR + boundary.minute * SECONDS_PER_MINUTE + boundary.second
+        for boundary in (window.start, window.end)
+    )
+    return start, end if end > start else end + SECONDS_PER_DAY
+
+
+def _get_timestamp(midnight: datetime, wall_clock_seconds: int) -> float:
+    return (midnight + timedelta(seconds=wall_clock_seconds)).timestamp()
 
 
 def _merge_spans(spans: Iterable[Span]) -> list[Span]:
