@@ -4,6 +4,8 @@ import { fileURLToPath } from 'node:url';
 
 const serverDirectory = fileURLToPath(new URL('../server', import.meta.url));
 const celery = 'poetry run celery --quiet --app dev.main:worker';
+// Compression costs about 40 KB a socket, and the events are small.
+const socketOptions = '--ws-per-message-deflate false --ws-max-size 4096';
 
 /** Runs a module of `server/`, and exits with its status if it fails. */
 export function runServerModule(moduleName, options = []) {
@@ -18,7 +20,7 @@ export function runServerModule(moduleName, options = []) {
 /** Returns the API, both workers and beat as commands for `concurrently`. */
 export function listServerCommands(uvicornOptions) {
   return [
-    `poetry run uvicorn dev.main:api --log-level warning ${uvicornOptions}`,
+    `poetry run uvicorn dev.main:api --log-level warning ${socketOptions} ${uvicornOptions}`,
     `${celery} worker --hostname default@%h --queues default --pool threads --concurrency 8`,
     `${celery} worker --hostname search@%h --queues search --pool prefork --concurrency 2`,
     `${celery} beat --scheduler celery.beat.Scheduler`,
