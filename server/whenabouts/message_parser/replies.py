@@ -24,7 +24,10 @@ _MAX_SEPARATOR_COUNT = 3
 _CLAUSE_ENDS = frozenset(".!?;\n,-")
 _LIST_SEPARATORS = create_word_set(", . ; / & + - # ) ( and or") | {"\n"}
 _EXCEPTIONS = "but|except|except for|excluding|besides|other than|apart from|minus"
-_IDIOMS = "can't wait|no problem|no prob|no worries|no preference|don't mind|all the best|count me in|i'm in"
+_IDIOMS = (
+    "can't wait|no problem|no prob|no worries|no preference|don't mind|all the best|count me in"
+    "|i'm in"
+)
 _NEGATIONS = NEGATION_WORDS | create_word_set("nope nah out ❌ 👎 🚫 ✖ ✗")
 _ALL_WORDS = create_word_set("all any anything anytime every everything whichever whatever either")
 _REST_WORDS = create_word_set("rest others else otherwise")
