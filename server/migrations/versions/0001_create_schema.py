@@ -10,46 +10,6 @@ down_revision: str | None = None
 
 def upgrade() -> None:
     op.create_table(
-        "inbound_messages",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column(
-            "channel",
-            sa.Enum("sms", "slack", "discord", name="channeltype", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("from_handle", sa.Text(), nullable=False),
-        sa.Column("provider_message_id", sa.Text(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("handled_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
-        sa.Column("parsed_request_id", sa.Uuid(), nullable=True),
-        sa.Column("error", sa.Text(), nullable=True),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_inbound_messages")),
-        sa.UniqueConstraint(
-            "channel",
-            "provider_message_id",
-            name=op.f("uq_inbound_messages_channel_provider_message_id"),
-        ),
-    )
-    op.create_index(
-        op.f("ix_inbound_messages_channel_from_handle_received_at"),
-        "inbound_messages",
-        ["channel", "from_handle", "received_at"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_inbound_messages_received_at"), "inbound_messages", ["received_at"], unique=False
-    )
-    op.create_index(
-        op.f("ix_inbound_messages_sequence_number"),
-        "inbound_messages",
-        ["sequence_number"],
-        unique=False,
-        postgresql_where="handled_at IS NULL",
-    )
-    op.create_table(
         "opt_outs",
         sa.Column("recipient_hash", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -305,6 +265,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_profiles_user_id"), "profiles", ["user_id"], unique=False)
     op.create_table(
+        "request_drafts",
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "slack", "discord", name="channeltype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("handle", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("parts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_request_drafts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("channel", "handle", name=op.f("pk_request_drafts")),
+    )
+    op.create_index(op.f("ix_request_drafts_user_id"), "request_drafts", ["user_id"], unique=False)
+    op.create_table(
         "saved_contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -474,6 +451,58 @@ def upgrade() -> None:
         op.f("ix_candidate_slots_request_id"), "candidate_slots", ["request_id"], unique=False
     )
     op.create_table(
+        "inbound_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "slack", "discord", name="channeltype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("from_handle", sa.Text(), nullable=False),
+        sa.Column("provider_message_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("handled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("parsed_request_id", sa.Uuid(), nullable=True),
+        sa.Column("error", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["parsed_request_id"],
+            ["scheduling_requests.id"],
+            name=op.f("fk_inbound_messages_parsed_request_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inbound_messages")),
+        sa.UniqueConstraint(
+            "channel",
+            "provider_message_id",
+            name=op.f("uq_inbound_messages_channel_provider_message_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_inbound_messages_channel_from_handle_received_at"),
+        "inbound_messages",
+        ["channel", "from_handle", "received_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inbound_messages_parsed_request_id"),
+        "inbound_messages",
+        ["parsed_request_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inbound_messages_received_at"), "inbound_messages", ["received_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_inbound_messages_sequence_number"),
+        "inbound_messages",
+        ["sequence_number"],
+        unique=False,
+        postgresql_where="handled_at IS NULL",
+    )
+    op.create_table(
         "participants",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=False),
@@ -554,6 +583,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_participants_user_id"), "participants", ["user_id"], unique=False)
+    op.create_table(
+        "pending_questions",
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "slack", "discord", name="channeltype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("handle", sa.Text(), nullable=False),
+        sa.Column("prompt", sa.Text(), nullable=False),
+        sa.Column("deferred_text", sa.Text(), nullable=False),
+        sa.Column("deferred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["scheduling_requests.id"],
+            name=op.f("fk_pending_questions_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("channel", "handle", name=op.f("pk_pending_questions")),
+    )
+    op.create_index(
+        op.f("ix_pending_questions_request_id"), "pending_questions", ["request_id"], unique=False
+    )
     op.create_table(
         "slot_responses",
         sa.Column("participant_id", sa.Uuid(), nullable=False),
