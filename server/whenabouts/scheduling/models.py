@@ -145,7 +145,7 @@ class SchedulingRequest(Entity):
     def list_offered_slots(self, now: datetime) -> list["CandidateSlot"]:
         """Return the options that have not started, by option number."""
         return sorted(
-            (slot for slot in self.slots if slot.start > now), key=lambda slot: slot.option_number
+            (slot for slot in self.slots if slot.start >= now), key=lambda slot: slot.option_number
         )
 
     def list_ranked_slots(self, now: datetime) -> list["CandidateSlot"]:

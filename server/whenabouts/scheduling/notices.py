@@ -35,7 +35,7 @@ def build_notice_condition(now: datetime) -> ColumnElement[bool]:
     is_tally_due = and_(
         ~SchedulingRequest.is_tally_sent, SchedulingRequest.options_changed_at <= now - NOTICE_DELAY
     )
-    has_no_offer = ~SchedulingRequest.slots.any(CandidateSlot.start > now)
+    has_no_offer = ~SchedulingRequest.slots.any(CandidateSlot.start >= now)
     return and_(
         SchedulingRequest.status == RequestStatus.OPEN,
         ~SchedulingRequest.is_passed_notice_sent,

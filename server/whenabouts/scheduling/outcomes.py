@@ -56,7 +56,7 @@ def choose_slot(
     slot = next((slot for slot in request.slots if slot.id == slot_id), None)
     if slot is None:
         raise OptionsChangedError(f"slot_id={slot_id} is not an option")
-    if slot.start <= unit_of_work.now:
+    if slot.start < unit_of_work.now:
         raise SlotStartedError(f"slot_id={slot_id}")
 
     # A concurrent choice that shares a member commits first, and its meeting is then seen here.

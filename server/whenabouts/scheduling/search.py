@@ -139,6 +139,9 @@ def _find_options(request: SchedulingRequest, context: SearchContext) -> list[Ra
 
 
 def _run_search(unit_of_work: UnitOfWork, request: SchedulingRequest) -> None:
+    if not request.organizer.is_member:  # They requested deletion while creating the request.
+        _fail_search(unit_of_work, request, FailureReason.NO_FREE_TIME)
+        return
     context = load_search_context(unit_of_work, request, now=unit_of_work.now)
     store_calendar_states(unit_of_work, request, context.members)
     request.searched_at = unit_of_work.now

@@ -91,10 +91,16 @@ def _process_requests(
         request_ids = unit_of_work.session.scalars(
             select(SchedulingRequest.id).where(condition)
         ).all()
+    errors = []
     for request_id in request_ids:
-        with UnitOfWork(runtime) as unit_of_work:
-            if request := find_request(unit_of_work, request_id, lock=True):
-                process(unit_of_work, request)
+        try:
+            with UnitOfWork(runtime) as unit_of_work:
+                if request := find_request(unit_of_work, request_id, lock=True):
+                    process(unit_of_work, request)
+        except Exception as error:  # One failing request must not block the others.
+            errors.append(error)
+    if errors:
+        raise ExceptionGroup(f"{process.__name__} failed for {len(errors)} requests", errors)
 
 
 TASKS = [

@@ -1,0 +1,273 @@
+from uuid import uuid4
+
+from tests.support.requests import (
+    GUEST,
+    GUEST_PHONE,
+    build_local_time,
+    get_option,
+    get_participant,
+    list_starts,
+)
+from whenabouts.accounts.models import User
+from whenabouts.providers.calendars.protocol import ProviderUnavailableError
+from whenabouts.runtime.task_queue import TaskName
+
+ALL_DAY = [{"weekday": weekday, "start": "00:00", "end": "00:00"} for weekday in range(7)]
+MORNINGS = [{"weekday": weekday, "start": "08:00", "end": "11:00"} for weekday in range(7)]
+
+
+def add_profile(user, name, windows):
+    profile = user.client.get("/profiles").json()[0]
+    body = profile | {"id": str(uuid4()), "name": name, "windows": windows, "isDefault": False}
+    user.client.put(f"/profiles/{body['id']}", json=body).raise_for_status()
+    return body["id"]
+
+
+def test_acceptance_3_weekday_evening_profiles_give_five_weekday_evenings(
+    create_request, maya, sam
+):
+    detail = create_request(maya, sam, durationMin=60).get_detail()
+
+    assert detail["status"] == "open"
+    assert list_starts(detail) == ["Mon 18:00", "Tue 18:00", "Wed 18:00", "Thu 18:00", "Fri 18:00"]
+
+
+def test_acceptance_4_busy_block_and_buffer_delay_tuesday_to_19_45(
+    create_request, create_user, connect_calendar, maya
+):
+    sam = create_user("Sam", buffer_minutes=15)
+    connect_calendar(sam, busy=[(build_local_time(9, 18), build_local_time(9, 19, 30))])
+
+    starts = list_starts(create_request(maya, sam).get_detail())
+
+    assert [start for start in starts if start.startswith("Tue")] == ["Tue 19:45"]
+
+
+def test_silent_guest_is_pending_and_not_free(create_request, maya):
+    slot = create_request(maya, GUEST).get_detail()["bestSlot"]
+
+    assert (slot["freeCount"], slot["pendingCount"]) == (1, 1)
+
+
+def test_member_without_a_profile_counts_as_a_guest(create_request, create_user, maya):
+    detail = create_request(maya, create_user("Sam", has_profile=False)).get_detail()
+
+    assert get_participant(detail, "Sam")["type"] == "guest"
+    assert detail["bestSlot"]["pendingCount"] == 1
+
+
+def test_member_profile_with_the_organizers_profile_name_is_used(create_request, maya, sam):
+    profile_id = add_profile(maya, "Work", MORNINGS)
+    add_profile(sam, "WORK", MORNINGS)
+
+    detail = create_request(maya, sam, profileId=profile_id).get_detail()
+
+    assert (list_starts(detail)[0], detail["bestSlot"]["freeCount"]) == ("Mon 09:00", 2)
+
+
+def test_member_without_a_namesake_profile_is_judged_by_their_default(create_request, maya, sam):
+    profile_id = add_profile(maya, "Work", MORNINGS)
+
+    slot = create_request(maya, sam, profileId=profile_id).get_detail()["bestSlot"]
+
+    assert (slot["freeCount"], slot["unavailableCount"]) == (1, 1)
+
+
+def test_rerun_after_the_profile_is_deleted_uses_the_default(create_request, maya, sam):
+    profile_id = add_profile(maya, "Work", MORNINGS)
+    request = create_request(maya, sam, profileId=profile_id)
+    maya.client.delete(f"/profiles/{profile_id}").raise_for_status()
+
+    request.rerun()
+
+    assert list_starts(request.get_detail())[0] == "Mon 18:00"
+
+
+def test_members_public_holiday_is_skipped(create_request, session_factory, maya, sam):
+    with session_factory.begin() as session:
+        session.get(User, sam.id).holiday_region = "US"
+
+    request = create_request(maya, sam, rangeStart="2027-02-15", rangeEnd="2027-02-16")
+
+    assert {start[:3] for start in list_starts(request.get_detail())} == {"Tue"}
+
+
+def test_scheduled_meeting_blocks_a_later_search(create_request, maya, sam):
+    create_request(sam, GUEST).choose(1)
+
+    assert "Mon 19:00" in list_starts(create_request(maya, sam).get_detail())
+
+
+def test_title_implies_a_time_of_day(create_request, create_user):
+    detail = create_request(create_user(windows=ALL_DAY), GUEST, title="Dinner").get_detail()
+
+    assert list_starts(detail)[0] == "Mon 17:00"
+    assert detail["appliedTimeFilter"] == {
+        "timeOfDay": "evening",
+        "earliestStartTime": "17:00",
+        "latestStartTime": "22:00",
+        "isImplied": True,
+    }
+
+
+def test_other_titles_imply_06_00_onward(create_request, create_user):
+    request = create_request(create_user(windows=ALL_DAY), GUEST, title="Walk")
+
+    assert list_starts(request.get_detail())[1] == "Tue 06:00"
+
+
+def test_implied_filter_that_leaves_no_slot_is_dropped(create_request, maya):
+    detail = create_request(maya, GUEST, title="Breakfast").get_detail()
+
+    assert list_starts(detail)[0] == "Mon 18:00"
+    assert detail["appliedTimeFilter"]["timeOfDay"] == "any"
+
+
+def test_any_time_overrides_the_title(create_request, create_user):
+    request = create_request(create_user(windows=ALL_DAY), GUEST, title="Dinner")
+
+    request.rerun(isAnyTime=True)
+
+    assert list_starts(request.get_detail())[0] == "Mon 09:00"
+
+
+def test_stated_filter_that_leaves_no_slot_fails_and_invites_nobody(create_request, sms, maya):
+    detail = create_request(maya, GUEST, timeOfDay="morning").get_detail()
+
+    assert (detail["status"], detail["failureReason"]) == ("failed", "no_free_time")
+    assert sms.texts_by_handle[GUEST_PHONE] == []
+
+
+def test_looking_outside_usual_hours_opens_a_failed_request(create_request, maya):
+    request = create_request(maya, GUEST, rangeStart="2027-02-13", rangeEnd="2027-02-13")
+
+    request.rerun(ignoresUsualHours=True)
+
+    assert list_starts(request.get_detail())[0] == "Sat 08:00"
+
+
+def test_calendar_state_shows_whose_calendar_was_read(
+    create_request, create_user, connect_calendar, clock, maya, sam
+):
+    lee = create_user("Lee")
+    connect_calendar(maya)
+    connect_calendar(lee).error = ProviderUnavailableError()
+    clock.advance(minutes=6)
+
+    detail = create_request(maya, sam, lee, GUEST).get_detail()
+
+    states = [participant["calendarState"] for participant in detail["participants"]]
+    assert states == ["connected", "not_connected", "not_checked", None]
+
+
+def test_search_refreshes_a_stale_calendar(create_request, connect_calendar, clock, maya, sam):
+    account = connect_calendar(sam)
+    account.busy_ranges = [(build_local_time(8, 18), build_local_time(8, 19))]
+    clock.advance(minutes=6)
+
+    assert list_starts(create_request(maya, sam).get_detail())[0] == "Mon 19:00"
+
+
+def test_superseded_search_sends_no_options(create_request, sms, maya):
+    request = create_request(maya, GUEST, runs_search=False)
+
+    request.edit(rangeStart="2027-02-12")
+
+    [invitation] = sms.texts_by_handle[GUEST_PHONE]
+    assert "1) Fri 6:00pm" in invitation
+
+
+def test_search_of_a_cancelled_request_invites_nobody(create_request, sms, maya):
+    request = create_request(maya, GUEST, runs_search=False)
+
+    request.cancel()
+
+    assert request.get_detail()["status"] == "cancelled"
+    assert sms.texts_by_handle[GUEST_PHONE] == []
+
+
+def test_search_task_delivered_twice_invites_once(create_request, task_queue, run_tasks, sms, maya):
+    create_request(maya, GUEST, runs_search=False)
+    task_queue.pending_tasks *= 2
+
+    run_tasks()
+
+    assert len(sms.texts_by_handle[GUEST_PHONE]) == 1
+
+
+def test_recovery_runs_a_search_whose_task_was_lost(
+    create_request, task_queue, clock, run_job, maya
+):
+    request = create_request(maya, GUEST, runs_search=False)
+    task_queue.pending_tasks.clear()
+    clock.advance(seconds=20)
+
+    run_job(TaskName.RECOVER_SEARCHES)
+
+    assert request.get_detail()["status"] == "open"
+
+
+def test_recovery_leaves_a_recent_search_alone(create_request, task_queue, run_job, maya):
+    request = create_request(maya, GUEST, runs_search=False)
+    task_queue.pending_tasks.clear()
+
+    run_job(TaskName.RECOVER_SEARCHES)
+
+    assert request.get_detail()["status"] == "searching"
+
+
+def test_rerun_keeps_the_numbers_of_surviving_options(create_request, clock, maya):
+    request = create_request(maya, GUEST, rangeEnd="2027-02-15")
+    wednesday = get_option(request.get_detail(), 3)
+    clock.advance(days=1)
+
+    request.rerun()
+
+    detail = request.get_detail()
+    assert get_option(detail, 3)["id"] == wednesday["id"]
+    assert [slot["optionNumber"] for slot in detail["slots"]] == [2, 3, 4, 5, 1]
+
+
+def test_rerun_with_fewer_options_renumbers_from_one(create_request, maya):
+    request = create_request(maya, GUEST)
+
+    request.edit(timeOfDay="custom", latestStartTime="18:00", weekdays=[1, 4])
+
+    detail = request.get_detail()
+    numbers = [slot["optionNumber"] for slot in detail["slots"]]
+    assert (list_starts(detail), numbers) == (["Tue 18:00", "Fri 18:00"], [2, 1])
+
+
+def test_rerun_with_the_same_options_keeps_replies_and_sends_nothing(create_request, sms, maya):
+    request = create_request(maya, GUEST)
+    request.record_guest_response(1, 2, 3, 4, 5)
+
+    request.rerun()
+
+    assert get_participant(request.get_detail(), "Raj")["status"] == "responded"
+    assert len(sms.texts_by_handle[GUEST_PHONE]) == 1
+
+
+def test_rerun_with_new_options_invites_again(create_request, sms, maya):
+    request = create_request(maya, GUEST, rangeEnd="2027-02-19")
+    request.record_guest_response()
+
+    request.rerun()
+
+    assert get_participant(request.get_detail(), "Raj")["status"] == "invited"
+    assert "Maya has new times" in sms.texts_by_handle[GUEST_PHONE][-1]
+    assert "1) Mon Feb 15 6:00pm" in sms.texts_by_handle[GUEST_PHONE][-1]
+
+
+def test_slots_ready_notifies_the_invited_member(create_request, read_events, maya, sam):
+    create_request(maya, sam)
+
+    assert read_events(sam) == [("slots.ready", "Maya invited you. Which times work?")]
+
+
+def test_slots_ready_reaches_the_organizer_without_a_notification(
+    create_request, read_events, maya, sam
+):
+    create_request(maya, sam)
+
+    assert read_events(maya) == [("request.updated", None), ("slots.ready", None)]
