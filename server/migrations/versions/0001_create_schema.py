@@ -231,6 +231,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "type", name=op.f("uq_channel_links_user_id_type")),
     )
     op.create_table(
+        "goals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column(
+            "metric",
+            sa.Enum("count", "hours", name="goalmetric", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("target", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_goals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "month", name=op.f("pk_goals")),
+    )
+    op.create_table(
         "oauth_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
