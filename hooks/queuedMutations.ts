@@ -1,4 +1,6 @@
 import type { QueuedMutation } from '@/lib/mutationQueue';
 
+import { createRequestMutation, updateRequestMutation } from './requestFormMutations';
+
 /** Every queued mutation. A persisted write is replayed through the definition with its name. */
-export const queuedMutations: QueuedMutation[] = [];
+export const queuedMutations: QueuedMutation[] = [createRequestMutation, updateRequestMutation];
