@@ -4,6 +4,7 @@ import asyncio
 
 from fastapi import FastAPI
 
+from whenabouts.account_deletion import routes as deletion_routes
 from whenabouts.accounts import routes as account_routes
 from whenabouts.application import health
 from whenabouts.application.body_limit import BodyLimitMiddleware
@@ -16,6 +17,7 @@ from whenabouts.conversations import routes as conversation_routes
 from whenabouts.conversations.webhooks import slack as slack_webhooks
 from whenabouts.conversations.webhooks import sms as sms_webhooks
 from whenabouts.core.schemas import ErrorResponse
+from whenabouts.goals import routes as goal_routes
 from whenabouts.profiles import routes as profile_routes
 from whenabouts.realtime import routes as realtime_routes
 from whenabouts.runtime.runtime import Runtime
@@ -30,6 +32,8 @@ ROUTERS = [
     calendar_routes.router,
     scheduling_routes.router,
     conversation_routes.router,
+    goal_routes.router,
+    deletion_routes.router,
     sms_webhooks.router,
     slack_webhooks.router,
 ]
