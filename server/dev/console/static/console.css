@@ -282,6 +282,8 @@ main {
   border-radius: 16px 16px 16px 4px;
   background: var(--subtle);
   font-weight: 400;
+  font-size: 14px;
+  line-height: 20px;
   overflow-wrap: anywhere;
   white-space: pre-wrap;
 }

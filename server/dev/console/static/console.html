@@ -36,12 +36,12 @@
       <section id="introduction" class="card">
         <h2>Plan something by text</h2>
         <ol>
-          <li>Open the thread of someone with an account.</li>
-          <li>Send <code>dinner with 646-555-0142 next week 2h</code></li>
+          <li>Open the thread of Noor Haddad, who has an account.</li>
+          <li>Send <code>dinner with 646-555-0170 next week 2h</code></li>
           <li>
             Open the guest’s new thread beside it and reply <code>1 3</code>
           </li>
-          <li>Back as the organizer, send <code>PICK 1</code></li>
+          <li>Back as Noor, send <code>PICK 1</code></li>
         </ol>
         <p class="muted">
           Sign-in codes arrive here too. To see a message fail, invite the

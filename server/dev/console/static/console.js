@@ -49,7 +49,7 @@ function describeThread(thread) {
   if (thread.channel === "mail") return "Mailbox";
   const role = thread.hasAccount ? "Has an account" : "Guest";
   return thread.name && thread.channel === "sms"
-    ? `${role} · ${formatHandle(thread.handle)}`
+    ? `${formatHandle(thread.handle)} · ${role}`
     : role;
 }
 
@@ -102,6 +102,10 @@ function renderThreads(threads) {
   );
 }
 
+function scrollToEnd(element) {
+  element.scrollTop = element.scrollHeight;
+}
+
 function showChatError(element, error) {
   const paragraph = element.querySelector(".error");
   paragraph.textContent = error?.message ?? "";
@@ -118,7 +122,7 @@ async function refreshChat({ thread, element }) {
   const newMessages = messages.slice(log.childElementCount);
   if (newMessages.length === 0) return;
   log.append(...newMessages.map(renderMessage));
-  log.scrollTop = log.scrollHeight;
+  scrollToEnd(log);
   lastReadIdsByKey.set(getKey(thread), messages.at(-1).id);
 }
 
@@ -169,6 +173,9 @@ function createChat(thread) {
     event.preventDefault();
     sendText(thread, element);
   });
+  // Opening another thread narrows this one, which would push its last message out of view.
+  const log = element.querySelector('.messages');
+  new ResizeObserver(() => scrollToEnd(log)).observe(log);
   chatList.append(element);
   return { thread, element };
 }
