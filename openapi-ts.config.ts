@@ -2,7 +2,8 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.json',
-  output: './lib/api/generated',
+  // Deleting and recreating the directory makes a running Metro lose track of its files.
+  output: { path: './lib/api/generated', clean: false },
   plugins: [
     '@hey-api/typescript',
     { name: '@hey-api/client-axios', throwOnError: true, baseUrl: false },
