@@ -2,8 +2,10 @@
 
 from celery import Celery
 
+from whenabouts.account_deletion import tasks as deletion_tasks
 from whenabouts.accounts import tasks as account_tasks
 from whenabouts.calendars import tasks as calendar_tasks
+from whenabouts.conversations import tasks as conversation_tasks
 from whenabouts.outbox import tasks as outbox_tasks
 from whenabouts.runtime.runtime import Runtime, TaskDefinition
 from whenabouts.runtime.task_queue import create_celery
@@ -14,7 +16,8 @@ TASKS: list[TaskDefinition] = [
     *account_tasks.TASKS,
     *calendar_tasks.TASKS,
     *scheduling_tasks.TASKS,
-    # feature tasks
+    *conversation_tasks.TASKS,
+    *deletion_tasks.TASKS,
 ]
 
 

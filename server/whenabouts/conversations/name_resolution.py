@@ -1,7 +1,6 @@
 """Finds whom a typed name, `@handle` or number can mean. It never searches all users."""
 
 from collections.abc import Iterable, Sequence
-from dataclasses import replace
 from functools import cached_property
 
 from sqlalchemy import select
@@ -53,11 +52,11 @@ class NameResolver:
         text = person.text
         if is_phone_number(text):
             saved_name = next((item.name for item in self._contacts if item.handle == text), "")
-            return [Invitee(name=person.name or saved_name, channel=ChannelType.SMS, handle=text)]
+            name = person.label if person.name else saved_name
+            return [Invitee(name=name, channel=ChannelType.SMS, handle=text)]
         if is_mention(text):
             matches = self._search_workspaces(text[1:], self._workspace_handles)
-            candidates = matches or self._search_known_people(text)
-            return [replace(item, name=person.name or item.name) for item in candidates]
+            return matches or self._search_known_people(text)
         current = [item for item in self._workspace_handles if item[0] is self._message_channel]
         return self._search_known_people(text) or self._search_workspaces(text, current)
 

@@ -1,14 +1,26 @@
 """The parts of a request that one or more messages have stated so far."""
 
+import re
+import string
+from dataclasses import replace
 from datetime import date, time
 from uuid import UUID
 
 from pydantic import BaseModel
 
-from whenabouts.message_parser import ParsedRequest, RequestErrorCode, RequestPart, UnclearPhrase
+from whenabouts.message_parser import (
+    ParsedRequest,
+    RequestErrorCode,
+    RequestPart,
+    UnclearPhrase,
+    get_implied_time_of_day,
+)
+from whenabouts.message_parser.vocabulary import MONTHS, WEEKDAYS
 from whenabouts.scheduling.inputs import Invitee, RequestFields
 
 DEFAULT_TITLE = "Get-together"
+
+_EXPLICIT_DATE_WORDS = {"this", "next", "/", "st", "nd", "rd", "th", *MONTHS}
 
 
 class PersonReference(BaseModel):
@@ -18,6 +30,12 @@ class PersonReference(BaseModel):
     """The name that the sender wrote beside a number or handle."""
     candidates: list[Invitee] | None = None
     """Those whom `text` can mean. None until it has been looked up."""
+
+    @property
+    def label(self) -> str:
+        """How the sender knows this person. "sam" becomes "Sam", and "deShawn" stays."""
+        label = self.name or self.text
+        return string.capwords(label) if label.islower() else label
 
     @property
     def is_unknown(self) -> bool:
@@ -56,6 +74,11 @@ class RequestParts(BaseModel):
         }
         return [part for part, value in values_by_part.items() if not value]
 
+    def list_questioned_people(self) -> list[PersonReference]:
+        """Return the first ambiguous person, or else all unknown ones: the next question's."""
+        ambiguous_people = [person for person in self.people if person.is_ambiguous]
+        return ambiguous_people[:1] or [person for person in self.people if person.is_unknown]
+
     def build_fields(self) -> RequestFields | None:
         """Return None while the dates or the duration are missing."""
         if self.range_start is None or self.range_end is None or self.duration_minutes is None:
@@ -76,15 +99,18 @@ class RequestParts(BaseModel):
         self.range_start = self.range_end = self.weekdays = None
         self.is_recurring = False
 
-    def merge(self, parsed: ParsedRequest, *, keeps_people: bool = False) -> None:
-        """Replace each part that `parsed` mentions, even where its new value was rejected."""
+    def merge(self, parsed: ParsedRequest) -> None:
+        """Add the people in `parsed`, and replace each other part that it mentions.
+
+        A part whose new value was rejected becomes missing.
+        """
         mentioned_parts = list_mentioned_parts(parsed)
         self.unclear_phrases = [
             *(phrase for phrase in self.unclear_phrases if phrase.part not in mentioned_parts),
             *parsed.unclear_phrases,
         ]
         if RequestPart.WHO in mentioned_parts:
-            self._merge_people(parsed, keeps_people)
+            self._add_people(parsed)
         if RequestPart.DURATION in mentioned_parts:
             self.duration_minutes = parsed.duration_minutes
         if RequestPart.WHEN in mentioned_parts:
@@ -92,11 +118,12 @@ class RequestParts(BaseModel):
         if RequestPart.TIME_OF_DAY in mentioned_parts:
             self.earliest_start_time = parsed.earliest_start_time
             self.latest_start_time = parsed.latest_start_time
-            self.is_any_time = parsed.is_any_time
+            # "dinner anytime next week" is about the days, and is still in the evening.
+            is_meal = get_implied_time_of_day(self.display_title) is not None
+            is_about_days = is_meal and RequestPart.WHEN in mentioned_parts
+            self.is_any_time = parsed.is_any_time and not is_about_days
 
-    def _merge_people(self, parsed: ParsedRequest, keeps_people: bool) -> None:
-        if not keeps_people:
-            self.people = []
+    def _add_people(self, parsed: ParsedRequest) -> None:
         if parsed.error_code is RequestErrorCode.TOO_MANY_PARTICIPANTS:
             return
         known_texts = {person.text.casefold() for person in self.people}
@@ -122,6 +149,20 @@ PARTS_BY_ERROR_CODE = {
     RequestErrorCode.RANGE_IN_PAST: RequestPart.WHEN,
     RequestErrorCode.TOO_MANY_PARTICIPANTS: RequestPart.WHO,
 }
+
+
+def flag_ambiguous_weekday(parsed: ParsedRequest, text: str, parts: RequestParts) -> ParsedRequest:
+    """Mark a bare weekday as unclear if it falls before the dates that `parts` already has.
+
+    For a plan in next week, "Thursday" can be this week's or that week's.
+    """
+    if not (parsed.range_end and parts.range_start and parsed.range_end < parts.range_start):
+        return parsed
+    words = set(re.findall(r"[a-z]+|/", text.casefold()))
+    if words.isdisjoint(WEEKDAYS) or not words.isdisjoint(_EXPLICIT_DATE_WORDS):
+        return parsed
+    phrases = [*parsed.unclear_phrases, UnclearPhrase(RequestPart.WHEN, text)]
+    return replace(parsed, range_start=None, range_end=None, weekdays=None, unclear_phrases=phrases)
 
 
 def list_mentioned_parts(parsed: ParsedRequest) -> set[RequestPart]:

@@ -28,6 +28,10 @@ class TaskName(StrEnum):
     ERASE_GUEST_HANDLES = "scheduling.erase_guest_handles"
     CLAIM_PARTICIPATIONS = "scheduling.claim_participations"
     HANDLE_INBOUND_MESSAGES = "conversations.handle_inbound_messages"
+    RECOVER_INBOUND_MESSAGES = "conversations.recover_inbound_messages"
+    ERASE_INBOUND_MESSAGES = "conversations.erase_inbound_messages"
+    ENQUEUE_ERASURES = "account_deletion.enqueue_erasures"
+    ERASE_ACCOUNT = "account_deletion.erase_account"
 
 
 class TaskQueue(Protocol):

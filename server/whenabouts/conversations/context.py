@@ -1,0 +1,89 @@
+"""What a handler receives, and what it returns."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from whenabouts.accounts.models import User
+from whenabouts.providers.channels.protocol import ChannelType
+from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.models import (
+    Participant,
+    ParticipantStatus,
+    RequestStatus,
+    SchedulingRequest,
+)
+
+
+class Plan(NamedTuple):
+    """A request, and the sender's place in it."""
+
+    request: SchedulingRequest
+    participant: Participant
+
+    @property
+    def is_organized(self) -> bool:
+        return self.participant.is_organizer
+
+    @property
+    def is_scheduled(self) -> bool:
+        return self.request.status is RequestStatus.SCHEDULED
+
+    @property
+    def has_options(self) -> bool:
+        """The current options stay valid during a rerun."""
+        statuses = (RequestStatus.OPEN, RequestStatus.SEARCHING)
+        return self.request.status in statuses and bool(self.request.slots)
+
+    @property
+    def is_open_invitation(self) -> bool:
+        return self.has_options and not self.is_organized
+
+    @property
+    def awaits_reply(self) -> bool:
+        return self.is_open_invitation and self.participant.status is ParticipantStatus.INVITED
+
+
+@dataclass(frozen=True)
+class MessageContext:
+    unit_of_work: UnitOfWork
+    channel: ChannelType
+    handle: str
+    user: User | None
+    plans: list[Plan]
+    """The sender's undecided and upcoming requests, loaded without a lock."""
+    text: str
+    received_at: datetime
+    plan_letter: str | None = None
+    confirmed_request_id: UUID | None = None
+    """Set while a deferred command runs again because the sender confirmed it."""
+
+    @property
+    def now(self) -> datetime:
+        return self.unit_of_work.now
+
+    @property
+    def open_invitations(self) -> list[Plan]:
+        return [plan for plan in self.plans if plan.is_open_invitation]
+
+    def get_command_prefix(self, plan: Plan) -> str:
+        """Return the letter that commands about `plan` need, such as "B ", or ""."""
+        is_ambiguous = any(
+            other.request.id != plan.request.id and other.is_organized == plan.is_organized
+            for other in self.plans
+        )
+        return f"{plan.participant.letter} " if is_ambiguous else ""
+
+
+@dataclass(frozen=True)
+class Reply:
+    text: str | None
+    """None if the sender needs no reply, or gets one from the scheduling service."""
+    error: str | None = None
+    created_request_id: UUID | None = None
+    delivered_options: Plan | None = None
+    """The plan whose current options `text` lists for a sender who did not have them."""
+    is_question: bool = False
+    """Whether the handler has stored a `PendingQuestion`."""
+    bypasses_opt_out: bool = False

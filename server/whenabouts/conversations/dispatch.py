@@ -1,0 +1,179 @@
+"""The order in which an inbound text is read."""
+
+from collections.abc import Callable
+from dataclasses import replace
+
+from whenabouts.contacts.names import matches_name
+from whenabouts.conversations import keywords
+from whenabouts.conversations.answer_words import (
+    has_digits,
+    is_confirmation,
+    is_dismissal,
+    is_only_thanks,
+    is_refusal,
+)
+from whenabouts.conversations.context import MessageContext, Reply
+from whenabouts.conversations.drafts import find_draft
+from whenabouts.conversations.follow_ups import continue_draft, discard_draft
+from whenabouts.conversations.invitee_actions import (
+    correct_reply,
+    handle_decline,
+    handle_join,
+    handle_selection,
+    is_selection,
+)
+from whenabouts.conversations.models import MessageError, PendingQuestion
+from whenabouts.conversations.new_requests import start_request
+from whenabouts.conversations.organizer_commands import handle_call_off, handle_pick
+from whenabouts.conversations.plan_selection import describe_plans, find_ended_plan
+from whenabouts.conversations.questions import find_question
+from whenabouts.conversations.request_parts import list_mentioned_parts
+from whenabouts.conversations.request_reader import load_request_reader
+from whenabouts.conversations.search_command import handle_search
+from whenabouts.conversations.status import handle_status
+from whenabouts.conversations.wording import general as wording
+from whenabouts.message_parser import (
+    CommandType,
+    ParsedCommand,
+    ParsedRequest,
+    RequestPart,
+    parse_command_text,
+    split_plan_letter,
+)
+from whenabouts.message_parser.vocabulary import ACTIVITY_WORDS
+
+_COMMAND_HANDLERS: dict[CommandType, Callable[[MessageContext, ParsedCommand], Reply]] = {
+    CommandType.PICK: handle_pick,
+    CommandType.STATUS: handle_status,
+    CommandType.SEARCH: handle_search,
+    CommandType.CALL_OFF: handle_call_off,
+    CommandType.DECLINE: handle_decline,
+    CommandType.JOIN: handle_join,
+}
+
+
+def build_reply(context: MessageContext) -> Reply:
+    """Act on the message as the first of these that fits, and return the reply.
+
+    1. A keyword or a reaction. 2. A command. 3. The answer to the latest question.
+    4. A new request. 5. A reply to an invitation.
+    """
+    command = parse_command_text(context.text)
+    keyword_reply = _handle_keyword(context, command.command_type) if command else None
+    if context.user and context.user.deletion_requested_at:
+        return Reply(None, error=MessageError.DELETION_PENDING)
+    if keyword_reply:
+        return keyword_reply
+
+    question = find_question(context)
+    reply = (
+        _handle_command(context, command)
+        or (_answer_question(context, question) if question else None)
+        or _handle_free_text(context, question)
+    )
+    # A message that was not understood leaves the question open.
+    if question and not reply.is_question and reply.error != MessageError.NOT_UNDERSTOOD:
+        context.unit_of_work.session.delete(question)
+    return reply
+
+
+def _handle_keyword(context: MessageContext, command_type: CommandType) -> Reply | None:
+    match command_type:
+        case CommandType.REACTION:
+            return Reply(None)
+        case CommandType.OPT_OUT:
+            return keywords.handle_opt_out(context)
+        case CommandType.OPT_IN:
+            return keywords.handle_opt_in(context)
+        case CommandType.HELP:
+            return keywords.handle_help(context)
+    return None
+
+
+def _handle_command(context: MessageContext, command: ParsedCommand | None) -> Reply | None:
+    if command is None or command.command_type not in _COMMAND_HANDLERS:
+        return None
+    context = replace(context, plan_letter=context.plan_letter or command.plan_letter)
+    has_target = context.plan_letter or context.confirmed_request_id
+    is_bare_call_off = command.command_type is CommandType.CALL_OFF and not has_target
+    if is_bare_call_off and (draft := find_draft(context)):
+        return discard_draft(context, draft)
+    return _COMMAND_HANDLERS[command.command_type](context, command)
+
+
+def _answer_question(context: MessageContext, question: PendingQuestion) -> Reply | None:
+    deferred = replace(context, text=question.deferred_text, received_at=question.deferred_at)
+    if question.request_id and is_confirmation(context.text):
+        deferred = replace(deferred, confirmed_request_id=question.request_id)
+    elif question.request_id is None and (plan_letter := _read_plan_letter(context)):
+        if all(plan.participant.letter != plan_letter for plan in context.plans):
+            return _repeat_question(question)
+        deferred = replace(deferred, plan_letter=plan_letter)
+    elif is_dismissal(context.text) or (question.request_id and is_refusal(context.text)):
+        return Reply(wording.NOTHING_CHANGED)
+    elif is_selection(context.text) and not has_digits(context.text):
+        # "the second one" and "both" could mean plans as well as options.
+        return _repeat_question(question)
+    else:
+        return None
+    return _handle_command(deferred, parse_command_text(deferred.text)) or handle_selection(
+        deferred
+    )
+
+
+def _read_plan_letter(context: MessageContext) -> str | None:
+    """Return the letter of the plan that the whole message names, by its letter or its title."""
+    plan_letter, remaining_text = split_plan_letter(context.text)
+    if plan_letter:
+        return None if remaining_text else plan_letter
+    plans = [plan for plan in context.plans if matches_name(context.text, plan.request.title)]
+    return plans[0].participant.letter if len(plans) == 1 else None
+
+
+def _handle_free_text(context: MessageContext, question: PendingQuestion | None) -> Reply:
+    plan_letter, remaining_text = split_plan_letter(context.text)
+    if plan_letter and remaining_text:
+        return handle_selection(replace(context, plan_letter=plan_letter))
+    reader = load_request_reader(context.unit_of_work, context.user)
+    if (draft := find_draft(context)) and (reply := continue_draft(context, reader, draft)):
+        return reply
+    if is_selection(context.text):
+        return handle_selection(context)
+    if is_confirmation(context.text):
+        return Reply(wording.NOTHING_TO_CONFIRM, error=MessageError.NOT_UNDERSTOOD)
+    parsed = reader.parse_text(context.text)
+    if _is_new_request(context, parsed):
+        return start_request(context, reader, parsed)
+    if question:
+        return _repeat_question(question)
+    return _explain_next_steps(context, parsed)
+
+
+def _explain_next_steps(context: MessageContext, parsed: ParsedRequest) -> Reply:
+    invitations = [plan for plan in context.open_invitations if not plan.participant.has_declined]
+    if is_only_thanks(context.text) and not any(plan.awaits_reply for plan in invitations):
+        return Reply(None)
+    if invitations:
+        is_like_request = context.user is not None and parsed.duration_minutes is not None
+        return correct_reply(context, invitations, adds_planning_hint=is_like_request)
+    text = wording.build_not_understood_text(context, describe_plans(context))
+    return Reply(text, error=MessageError.NOT_UNDERSTOOD)
+
+
+def _is_new_request(context: MessageContext, parsed: ParsedRequest) -> bool:
+    """Text that names nobody is a request only if it is unlikely to be about an existing plan."""
+    mentioned_parts = list_mentioned_parts(parsed)
+    if parsed.participants or (parsed.title and RequestPart.WHO in mentioned_parts):
+        return True
+    if context.open_invitations:
+        return False
+    if context.plans or find_ended_plan(context):
+        has_details = parsed.duration_minutes or (parsed.title and mentioned_parts)
+        return context.user is not None and bool(has_details)
+    # Any chatter parses as a title, so a title alone counts only if it is an activity.
+    title_words = (parsed.title or "").casefold().split()
+    return bool(mentioned_parts) or not ACTIVITY_WORDS.isdisjoint(title_words)
+
+
+def _repeat_question(question: PendingQuestion) -> Reply:
+    return Reply(wording.build_repeated_prompt(question.prompt), error=MessageError.NOT_UNDERSTOOD)
