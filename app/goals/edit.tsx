@@ -1,0 +1,1 @@
+export { GoalEditorScreen as default } from '@/screens/goals/GoalEditorScreen';

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+
+import { AvatarStack, DateTile, Row, RowGroup, SectionLabel } from '@/components/design-system';
+import type { GoalOverview } from '@/lib/api/generated';
+import { formatDuration, moment } from '@/lib/format';
+
+export function CountedPlans({ overview }: { overview: GoalOverview }) {
+  const { plans, timeZone, current } = overview;
+  const showsDurations = current.goal?.metric === 'hours';
+  return (
+    <>
+      <SectionLabel label="Counted this month" />
+      <RowGroup>
+        {plans.map(({ id, title, start, end, people }) => (
+          <Row
+            key={id}
+            leading={<DateTile date={start} timeZone={timeZone} />}
+            title={title}
+            subtitle={showsDurations && formatDuration(moment(end).diff(start, 'minutes'))}
+            trailing={<AvatarStack people={people} size={28} />}
+            hasChevron={false}
+            onPress={() => router.push(`/requests/${id}`)}
+          />
+        ))}
+        {plans.length === 0 && (
+          <Row
+            icon="plus"
+            title="Make a plan"
+            subtitle="It counts as soon as a time is chosen."
+            onPress={() => router.push('/requests/new')}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
