@@ -8,7 +8,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from dev.clock import OffsetClock
-from dev.demo.people import TIME_ZONE, Person, connect_calendars, create_test_logins
+from dev.demo.goals import add_goals
+from dev.demo.people import MAYA, TIME_ZONE, Person, connect_calendars, create_test_logins
 from dev.demo.plans import CURRENT_PLANS, DemoPlan, list_past_plans
 from dev.providers import create_development_providers
 from dev.settings import DevelopmentSettings
@@ -116,5 +117,6 @@ def seed_empty_database(settings: DevelopmentSettings) -> None:
     user_ids = create_test_logins(runtime)
     _add_past_plans(settings, user_ids, today)
     connect_calendars(runtime, user_ids)
+    add_goals(runtime, user_ids[MAYA])
     for plan in CURRENT_PLANS:
         _add_plan(runtime, plan, user_ids, today)
