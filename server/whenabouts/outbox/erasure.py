@@ -16,15 +16,15 @@ MESSAGE_RETENTION = timedelta(days=30)
 def erase_messages_to(unit_of_work: UnitOfWork, handles: Iterable[tuple[ChannelType, str]]) -> None:
     """Erase every message to `handles`. Those not yet sent are dropped."""
     hashes = [compute_recipient_hash(unit_of_work, *handle) for handle in handles]
-    _erase_messages(unit_of_work, OutboundMessage.recipient_hash.in_(hashes))
+    erase_messages(unit_of_work, OutboundMessage.recipient_hash.in_(hashes))
 
 
 def erase_expired_messages(unit_of_work: UnitOfWork) -> None:
     is_expired = OutboundMessage.created_at <= unit_of_work.now - MESSAGE_RETENTION
-    _erase_messages(unit_of_work, is_expired & (OutboundMessage.handle != ""))
+    erase_messages(unit_of_work, is_expired & (OutboundMessage.handle != ""))
 
 
-def _erase_messages(unit_of_work: UnitOfWork, condition: ColumnElement[bool]) -> None:
+def erase_messages(unit_of_work: UnitOfWork, condition: ColumnElement[bool]) -> None:
     is_pending = OutboundMessage.status == DeliveryStatus.PENDING
     unit_of_work.session.execute(
         update(OutboundMessage)
