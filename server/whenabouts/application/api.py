@@ -18,6 +18,7 @@ from whenabouts.conversations.webhooks import slack as slack_webhooks
 from whenabouts.conversations.webhooks import sms as sms_webhooks
 from whenabouts.core.schemas import ErrorResponse
 from whenabouts.goals import routes as goal_routes
+from whenabouts.guest_pages import routes as guest_page_routes
 from whenabouts.profiles import routes as profile_routes
 from whenabouts.realtime import routes as realtime_routes
 from whenabouts.runtime.runtime import Runtime
@@ -34,6 +35,7 @@ ROUTERS = [
     conversation_routes.router,
     goal_routes.router,
     deletion_routes.router,
+    guest_page_routes.router,
     sms_webhooks.router,
     slack_webhooks.router,
 ]

@@ -17,6 +17,9 @@ class Settings(BaseSettings):
     app_return_urls: list[str] = ["whenabouts://oauth"]
     """The addresses that an OAuth callback may redirect to."""
     upload_directory: Path = Path("var/uploads")
+    app_store_url: str | None = None
+    play_store_url: str | None = None
+    """The app's store pages. The sign-up page at /get links to those that are set."""
 
     secret_key: SecretStr = Field(min_length=32)
     """Signs tokens, and keys the hashes of codes and handles."""
