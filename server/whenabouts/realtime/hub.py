@@ -6,7 +6,7 @@ in whichever process, its socket therefore receives nothing more.
 
 import asyncio
 from collections.abc import AsyncIterator, Collection, Iterator
-from contextlib import asynccontextmanager, contextmanager, suppress
+from contextlib import asynccontextmanager, contextmanager
 from uuid import UUID
 
 import structlog
@@ -38,9 +38,9 @@ class EventHub:
         try:
             yield
         finally:
-            task.cancel()
-            with suppress(asyncio.CancelledError):
-                await task
+            # The Redis client can swallow a cancellation that arrives while it connects.
+            while task.cancel():
+                await asyncio.wait([task], timeout=RESUBSCRIBE_DELAY_SECONDS)
 
     async def wait_until_subscribed(self) -> None:
         """Raise `TimeoutError` if Redis stays unreachable."""
