@@ -1,3 +1,4 @@
+import { useDeviceCalendarSync } from '@/hooks/useDeviceCalendar';
 import { useMeetingReminders, useNotificationTaps } from '@/hooks/useNotifications';
 import { useRealtime } from '@/hooks/useRealtime';
 
@@ -8,5 +9,6 @@ export function AccountEffects() {
   useRealtime();
   useMeetingReminders();
   useNotificationTaps();
+  useDeviceCalendarSync();
   return <RefusalDialog />;
 }

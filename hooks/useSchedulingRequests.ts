@@ -6,6 +6,7 @@ import {
   chooseSlot,
   declineRequest,
   joinRequest,
+  listEndedRequests,
   recordResponse,
   type ReopenInput,
   reopenRequest,
@@ -18,10 +19,11 @@ import {
 import {
   getRequestOptions,
   listActiveRequestsOptions,
-  listEndedRequestsInfiniteOptions,
+  listEndedRequestsInfiniteQueryKey,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { defineQueuedMutation, type RefusalNotice } from '@/lib/mutationQueue';
 import { cacheRequest } from '@/lib/requestCache';
+import { serializeDraft } from '@/lib/routeDraft';
 
 /** The requests of Home's Open and Scheduled groups. */
 export function useActiveRequests() {
@@ -31,8 +33,10 @@ export function useActiveRequests() {
 /** The pages of Home's Expired and Past groups. */
 export function useEndedRequests() {
   return useInfiniteQuery({
-    ...listEndedRequestsInfiniteOptions(),
-    initialPageParam: {},
+    queryKey: listEndedRequestsInfiniteQueryKey(),
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listEndedRequests({ query: { cursor }, signal })).data,
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });
 }
@@ -91,13 +95,12 @@ const REFUSED_ACTIONS: Record<RequestChange['type'], string> = {
 
 function describeRefusal({ requestId, title, change }: RequestChangeVariables): RefusalNotice {
   const isEdit = change.type === 'editDetails';
-  // Request Detail reopens its details sheet with `refusedDetails`.
-  const query = isEdit ? `?refusedDetails=${encodeURIComponent(JSON.stringify(change.body))}` : '';
+  const params = { id: requestId, ...(isEdit && { draft: serializeDraft(change.body) }) };
   return {
     title: `We couldn’t ${REFUSED_ACTIONS[change.type]} “${title}”`,
     recovery: {
       label: isEdit ? 'See what you typed' : 'Open the plan',
-      href: `/requests/${requestId}${query}`,
+      href: { pathname: '/requests/[id]', params },
     },
   };
 }

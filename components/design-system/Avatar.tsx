@@ -73,6 +73,8 @@ export function Avatar(props: AvatarPerson & { size?: number }) {
 
 interface AvatarStackProps {
   people: AvatarPerson[];
+  /** The size of the whole group, if `people` is only its start. */
+  totalCount?: number;
   size?: number;
   /** The number of circles, including the "+n" circle. */
   maxCount?: number;
@@ -80,10 +82,11 @@ interface AvatarStackProps {
   ringColor?: string;
 }
 
-export function AvatarStack({ people, size = 30, maxCount = 4, ringColor }: AvatarStackProps) {
+export function AvatarStack(props: AvatarStackProps) {
+  const { people, totalCount = people.length, size = 30, maxCount = 4, ringColor } = props;
   const { colors, tones } = useTheme();
-  const visiblePeople = people.length > maxCount ? people.slice(0, maxCount - 1) : people;
-  const hiddenCount = people.length - visiblePeople.length;
+  const visiblePeople = totalCount > maxCount ? people.slice(0, maxCount - 1) : people;
+  const hiddenCount = totalCount - visiblePeople.length;
   const overlap = Math.round(size * 0.3);
   const ringStyle = [
     styles.ring,

@@ -8,4 +8,4 @@ export { Select, type SelectOption } from './Select';
 export { createSteps, Stepper } from './Stepper';
 export { FormTextField, TextField } from './TextField';
 export { Toggle } from './Toggle';
-export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
+export { DISCARD_DIALOG, useUnsavedChangesGuard } from './useUnsavedChangesGuard';

@@ -4,6 +4,14 @@ import { useRef } from 'react';
 
 import { useFeedback } from '@/contexts/FeedbackContext';
 
+export const DISCARD_DIALOG = {
+  title: 'Discard your changes?',
+  message: 'They haven’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
 /**
  * Asks for confirmation before the screen is removed while `hasChanges` is true.
  * Call `allowNavigation` before navigating away after a save.
@@ -14,15 +22,7 @@ export function useUnsavedChangesGuard(hasChanges: boolean): { allowNavigation: 
   const isNavigationAllowed = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const shouldLeave =
-      isNavigationAllowed.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        message: 'They haven’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+    const shouldLeave = isNavigationAllowed.current || (await confirm(DISCARD_DIALOG));
     if (shouldLeave) navigation.dispatch(data.action);
   });
 

@@ -1,0 +1,34 @@
+import type { SlotSummary } from './api/generated';
+import { formatCount, formatTimeZone, getDeviceTimeZone } from './format';
+
+/** "1 person" or "5 people" */
+export function formatPeopleCount(count: number): string {
+  return formatCount(count, 'person', 'people');
+}
+
+/** "Maya" for "Maya Chen" */
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0] ?? name;
+}
+
+/** Appends the device's zone to `timeText` if it is not `requestTimeZone`. */
+export function appendTimeZone(timeText: string, requestTimeZone: string): string {
+  const timeZone = getDeviceTimeZone();
+  return timeZone === requestTimeZone ? timeText : `${timeText} ${formatTimeZone(timeZone)} time`;
+}
+
+/** The props of the slot's AvailabilityBar. */
+export function getAvailabilityCounts(slot: SlotSummary) {
+  return {
+    confirmed: slot.confirmedCount,
+    free: slot.freeCount - slot.confirmedCount,
+    pending: slot.pendingCount,
+    unavailable: slot.unavailableCount,
+  };
+}
+
+/** "4 of 5 free · 1 waiting" */
+export function formatFreeCounts({ freeCount, pendingCount, unavailableCount }: SlotSummary) {
+  const freeText = `${freeCount} of ${freeCount + pendingCount + unavailableCount} free`;
+  return pendingCount > 0 ? `${freeText} · ${pendingCount} waiting` : freeText;
+}

@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
+import { Banner } from '@/components/design-system';
+import { listCalendarConnectionsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { formatList } from '@/lib/format';
+
+/** Renders nothing unless an included calendar needs to be authorized again. */
+export function CalendarReconnectBanner() {
+  const { data: connections = [] } = useQuery(listCalendarConnectionsOptions());
+  const accountLabels = connections
+    .filter(({ status, included }) => included && status === 'needs_reauth')
+    .map(({ accountLabel }) => accountLabel);
+  if (accountLabels.length === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="calendar"
+      title="Reconnect needed."
+      message={`We can’t check ${formatList(accountLabels)} for conflicts.`}
+      action={{
+        label: 'Open Calendars',
+        onPress: () => router.navigate('/settings/calendars', { withAnchor: true }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card, Divider, Sheet, Text } from '@/components/design-system';
+import { DateTimeField, FieldError } from '@/components/form';
+import { spacing } from '@/constants/theme';
+import { getErrorMessage } from '@/lib/api/errors';
+import type { RequestDetail } from '@/lib/api/generated';
+import { addDays, getToday } from '@/lib/format';
+import { MAX_RANGE_DAYS } from '@/screens/request-form/validation';
+
+import type { RequestActions } from './useRequestActions';
+
+const DEFAULT_DAY_COUNT = 7;
+
+interface NewDatesSheetProps {
+  request: RequestDetail;
+  actions: RequestActions;
+  onClose: () => void;
+}
+
+const createRange = (rangeStart: string) => ({
+  rangeStart,
+  rangeEnd: addDays(rangeStart, DEFAULT_DAY_COUNT - 1),
+});
+
+/** Reopens a request whose own dates have passed. */
+export function NewDatesSheet({ request, actions, onClose }: NewDatesSheetProps) {
+  const today = getToday(request.timeZone);
+  const [range, setRange] = useState(createRange(today));
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const { rangeStart, rangeEnd } = range;
+
+  async function reopenRequest() {
+    try {
+      await actions.submitChange({ type: 'reopen', body: range });
+      onClose();
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title="Find a new time"
+      onClose={onClose}
+      secondary={{ label: 'Cancel', onPress: onClose }}
+      primary={{ label: 'Find times', isLoading: actions.isSubmitting, onPress: reopenRequest }}
+    >
+      <Text color="secondary">
+        This plan’s dates have passed. Pick new ones, and we’ll ask everyone again.
+      </Text>
+      <Card style={styles.pickers}>
+        <DateTimeField
+          mode="date"
+          label="From"
+          value={rangeStart}
+          minimumDate={today}
+          onChange={(start) => setRange(createRange(start))}
+        />
+        <Divider />
+        <DateTimeField
+          mode="date"
+          label="To"
+          value={rangeEnd}
+          minimumDate={rangeStart}
+          maximumDate={addDays(rangeStart, MAX_RANGE_DAYS - 1)}
+          onChange={(end) => setRange({ rangeStart, rangeEnd: end })}
+        />
+      </Card>
+      <FieldError message={errorMessage} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickers: { gap: spacing.sm, paddingVertical: spacing.sm },
+});

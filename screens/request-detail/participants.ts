@@ -1,0 +1,69 @@
+import type { Tone } from '@/constants/theme';
+import type {
+  ChannelType,
+  DeliveryFailure,
+  ParticipantDetail,
+  ParticipantState,
+  ParticipantStatus,
+  RequestDetail,
+  SlotDetail,
+} from '@/lib/api/generated';
+
+interface StatusBadge {
+  label: string;
+  tone: Tone;
+}
+
+const CHANNEL_NAMES: Record<ChannelType, string> = {
+  sms: 'text message',
+  slack: 'Slack',
+  discord: 'Discord',
+};
+
+const STATUS_BADGES: Record<ParticipantStatus, StatusBadge> = {
+  invited: { label: 'Invited', tone: 'neutral' },
+  responded: { label: 'Responded', tone: 'success' },
+  declined: { label: 'Declined', tone: 'error' },
+};
+
+export const DELIVERY_FAILURE_TEXTS: Record<DeliveryFailure, string> = {
+  opted_out: 'Not reached: they turned off our messages',
+  unreachable: 'Not reached: our message wasn’t delivered',
+  country_not_supported: 'Not reached: we can’t text their country',
+};
+
+export function listParticipantsInState(
+  request: RequestDetail,
+  slot: SlotDetail,
+  state: ParticipantState,
+): ParticipantDetail[] {
+  return request.participants.filter(({ id }) =>
+    slot.states.some((entry) => entry.participantId === id && entry.state === state),
+  );
+}
+
+export function formatParticipantName(request: RequestDetail, participant: ParticipantDetail) {
+  const isViewer = participant.id === request.viewerParticipantId;
+  return isViewer ? `${participant.name} (you)` : participant.name;
+}
+
+/** "Guest · Slack" or "Member · calendar not connected" */
+export function describeParticipant({ type, channel, calendarState }: ParticipantDetail): string {
+  if (type === 'guest') return channel ? `Guest · ${CHANNEL_NAMES[channel]}` : 'Guest';
+  if (calendarState === 'not_connected') return 'Member · calendar not connected';
+  return calendarState === 'not_checked' ? 'Member · calendar not checked' : 'Member';
+}
+
+export function getStatusBadge(
+  request: RequestDetail,
+  participant: ParticipantDetail,
+): StatusBadge {
+  if (participant.isOrganizer) return { label: 'Organizer', tone: 'primary' };
+  if (request.status !== 'scheduled' || participant.status === 'declined') {
+    return STATUS_BADGES[participant.status];
+  }
+  const isPast = request.group === 'past';
+  return participant.attends
+    ? { label: isPast ? 'Went' : 'Going', tone: 'success' }
+    : { label: isPast ? 'Didn’t go' : 'Can’t make it', tone: 'neutral' };
+}

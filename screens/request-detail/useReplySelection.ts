@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import type { RequestDetail } from '@/lib/api/generated';
+
+export type ReplySelection = ReturnType<typeof useReplySelection>;
+
+/** The options that an invitee has ticked. A new list of options restores the preselection. */
+export function useReplySelection(request: RequestDetail) {
+  const { optionsVersion, preselectedSlotIds, viewerSlotIds, viewerStatus, slots } = request;
+  const [draft, setDraft] = useState<{ optionsVersion: number; slotIds: string[] }>();
+  const tickedIds = draft?.optionsVersion === optionsVersion ? draft.slotIds : preselectedSlotIds;
+  const offeredIds = slots.map(({ id }) => id);
+  const slotIds = offeredIds.filter((id) => tickedIds.includes(id));
+  const hasReplied = viewerStatus === 'responded';
+
+  return {
+    slotIds,
+    hasReplied,
+    /** Whether the selection equals the viewer's reply. */
+    isSaved:
+      hasReplied && offeredIds.every((id) => slotIds.includes(id) === viewerSlotIds.includes(id)),
+    toggleSlot(slotId: string) {
+      const otherIds = slotIds.filter((id) => id !== slotId);
+      const newIds = slotIds.includes(slotId) ? otherIds : [...otherIds, slotId];
+      setDraft({ optionsVersion, slotIds: newIds });
+    },
+  };
+}
