@@ -7,6 +7,7 @@ import {
 import { getToday } from '@/lib/format';
 import { defineQueuedMutation } from '@/lib/mutationQueue';
 import { cacheRequest } from '@/lib/requestCache';
+import { serializeDraft } from '@/lib/routeDraft';
 
 export interface CreateRequestVariables {
   body: NewRequestInput;
@@ -28,11 +29,6 @@ const RECOVERY_LABEL = 'Edit and resend';
 function clipRange<Body extends RequestInput>(body: Body, timeZone: string): Body {
   const today = getToday(timeZone);
   return body.rangeStart < today && today <= body.rangeEnd ? { ...body, rangeStart: today } : body;
-}
-
-/** The router percent-decodes a parameter twice, so "%" is written as its JSON escape. */
-function serializeDraft(body: RequestInput): string {
-  return JSON.stringify(body).replaceAll('%', '\\u0025');
 }
 
 export const createRequestMutation = defineQueuedMutation({

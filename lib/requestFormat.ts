@@ -1,5 +1,11 @@
-import type { SlotSummary } from './api/generated';
-import { formatCount, formatTimeZone, getDeviceTimeZone } from './format';
+import type { RequestDetail, SlotSummary } from './api/generated';
+import {
+  formatClockRange,
+  formatClockTime,
+  formatCount,
+  formatTimeZone,
+  getDeviceTimeZone,
+} from './format';
 
 /** "1 person" or "5 people" */
 export function formatPeopleCount(count: number): string {
@@ -31,4 +37,16 @@ export function getAvailabilityCounts(slot: SlotSummary) {
 export function formatFreeCounts({ freeCount, pendingCount, unavailableCount }: SlotSummary) {
   const freeText = `${freeCount} of ${freeCount + pendingCount + unavailableCount} free`;
   return pendingCount > 0 ? `${freeText} · ${pendingCount} waiting` : freeText;
+}
+
+/** "Starting 6 – 8 PM" or "From 6:00 PM on", or null if neither time is set. */
+export function formatStartTimes(
+  times: Pick<RequestDetail, 'earliestStartTime' | 'latestStartTime'>,
+): string | null {
+  const { earliestStartTime: earliest, latestStartTime: latest } = times;
+  if (!earliest) return latest && `Starting by ${formatClockTime(latest)}`;
+  if (!latest) return `From ${formatClockTime(earliest)} on`;
+  return earliest === latest
+    ? `Starting at ${formatClockTime(earliest)}`
+    : `Starting ${formatClockRange(earliest, latest)}`;
 }

@@ -75,7 +75,7 @@ function SheetContent({ onClose, title, children, hasList, primary, secondary }:
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.panel, hasList && styles.fill, panelStyle, slideStyle]}
+          style={[styles.panel, hasList && styles.fullHeight, panelStyle, slideStyle]}
         >
           <GestureDetector gesture={dragGesture}>
             <View>
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { flexShrink: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+  fullHeight: { flexGrow: 1, flexBasis: 0 },
   handle: {
     alignSelf: 'center',
     width: 36,

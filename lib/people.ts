@@ -1,0 +1,72 @@
+import { getLocales } from 'expo-localization';
+import {
+  type CountryCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
+
+import type { ChannelType, ParticipantInput } from './api/generated';
+import { matchesQuery } from './search';
+
+/** A person in the form. One who was taken from a request may have no `handle`. */
+export interface Person extends ParticipantInput {
+  name: string;
+  channel: ChannelType;
+}
+
+export const CHANNEL_LABELS: Record<ChannelType, string> = {
+  sms: 'Phone',
+  slack: 'Slack',
+  discord: 'Discord',
+};
+
+export function getRegionCode(): CountryCode | undefined {
+  const { regionCode } = getLocales()[0];
+  return regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
+}
+
+/** Returns `text` in E.164, or undefined if it is not a complete phone number. */
+export function normalizePhoneNumber(text: string): string | undefined {
+  const phoneNumber = parsePhoneNumberFromString(text, getRegionCode());
+  return phoneNumber?.isValid() ? phoneNumber.number : undefined;
+}
+
+/** Equal for two entries with the same handle, however each was typed. */
+export function getPersonKey({ channel, handle, participantId }: Person): string {
+  if (!handle) return `participant:${participantId}`;
+  const normalizedHandle =
+    channel === 'sms' ? normalizePhoneNumber(handle) : handle.replace(/^@/, '').toLowerCase();
+  return `${channel}:${normalizedHandle ?? handle}`;
+}
+
+/** Keeps the first entry of each person, with the first name that any of their entries has. */
+export function mergePeople(people: Person[]): Person[] {
+  const peopleByKey = new Map<string, Person>();
+  for (const person of people) {
+    const key = getPersonKey(person);
+    const first = peopleByKey.get(key) ?? person;
+    peopleByKey.set(key, { ...first, name: first.name || person.name });
+  }
+  return [...peopleByKey.values()];
+}
+
+/** "(212) 555-0142" or "Slack". A saved Slack or Discord handle is an id that users never see. */
+export function formatDestination({ channel, handle }: Person): string {
+  if (channel !== 'sms' || !handle) return CHANNEL_LABELS[channel];
+  const phoneNumber = parsePhoneNumberFromString(handle, getRegionCode());
+  if (!phoneNumber?.isValid()) return handle;
+  const isDomestic = phoneNumber.country === getRegionCode();
+  return isDomestic ? phoneNumber.formatNational() : phoneNumber.formatInternational();
+}
+
+export function getPersonName(person: Person): string {
+  if (person.name) return person.name;
+  return person.channel === 'sms' ? formatDestination(person) : (person.handle ?? '');
+}
+
+/** Matches the name by its words, and the phone number by its digits. */
+export function matchesSearch(person: Person, searchText: string): boolean {
+  if (matchesQuery(person.name, searchText)) return true;
+  const digits = searchText.replace(/[\s().+-]/g, '');
+  return person.channel === 'sms' && Boolean(person.handle?.replace(/\D/g, '').includes(digits));
+}

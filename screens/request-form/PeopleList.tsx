@@ -1,0 +1,158 @@
+import { useMemo } from 'react';
+import { Linking, SectionList, StyleSheet, View } from 'react-native';
+
+import {
+  Avatar,
+  Banner,
+  Row,
+  RowGroup,
+  SectionLabel,
+  SelectableCard,
+  Text,
+} from '@/components/design-system';
+import { spacing } from '@/constants/theme';
+import { useContacts } from '@/hooks/useContacts';
+import {
+  formatDestination,
+  getPersonKey,
+  getPersonName,
+  matchesSearch,
+  mergePeople,
+  normalizePhoneNumber,
+  type Person,
+} from '@/lib/people';
+
+import { useDeviceContacts } from './useDeviceContacts';
+
+/** Without a search, more than this would bury the address book. */
+const MAX_RECENT_COUNT = 8;
+
+interface PeopleListProps {
+  searchText: string;
+  /** Listed first. */
+  candidates?: Person[];
+  isSelected: (person: Person) => boolean;
+  onPress: (person: Person) => void;
+  onTypePerson: () => void;
+}
+
+/** The recent people and the contacts that match `searchText`. */
+export function PeopleList(props: PeopleListProps) {
+  const { searchText, candidates = [], isSelected, onPress, onTypePerson } = props;
+  const { data: savedContacts } = useContacts();
+  const contacts = useDeviceContacts();
+  const contactPeople = useMemo(() => mergePeople(contacts.people), [contacts.people]);
+
+  const candidateKeys = candidates.map(getPersonKey);
+  const recentPeople = (savedContacts ?? [])
+    .map(({ name, channel, handle }): Person => ({ name, channel, handle }))
+    .filter((person) => matchesSearch(person, searchText))
+    .filter((person) => !candidateKeys.includes(getPersonKey(person)));
+  const matchingContacts = contactPeople.filter((person) => matchesSearch(person, searchText));
+  const typedNumber = normalizePhoneNumber(searchText);
+  const isNewNumber = typedNumber && recentPeople.length + matchingContacts.length === 0;
+  const typedPeople: Person[] = isNewNumber
+    ? [{ name: '', channel: 'sms', handle: typedNumber }]
+    : [];
+  const recentCount = searchText || contactPeople.length === 0 ? undefined : MAX_RECENT_COUNT;
+
+  const sections = [
+    { key: 'Best matches', data: candidates },
+    { key: 'New number', data: typedPeople },
+    { key: 'Recent', data: recentPeople.slice(0, recentCount) },
+    { key: 'Contacts', data: matchingContacts },
+  ].filter(({ data }) => data.length > 0);
+
+  return (
+    <SectionList
+      sections={sections}
+      keyExtractor={getPersonKey}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      stickySectionHeadersEnabled={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <RowGroup>
+            <Row icon="at-sign" title="Type a number or handle" onPress={onTypePerson} />
+            {contacts.status === 'undetermined' && (
+              <Row
+                icon="book"
+                title="Pick from your contacts"
+                subtitle="Only the people you pick leave your phone."
+                onPress={contacts.requestContacts}
+              />
+            )}
+          </RowGroup>
+          {contacts.status === 'denied' && (
+            <Banner
+              tone="neutral"
+              icon="lock"
+              title="Contacts are off."
+              message="You can still type a number or handle."
+              action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+            />
+          )}
+          {contacts.status === 'failed' && (
+            <Banner
+              tone="error"
+              message="We couldn’t read your contacts."
+              action={{ label: 'Try again', onPress: contacts.requestContacts }}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <Text color="muted" align="center" style={styles.empty}>
+          {searchText.trim()
+            ? `Nobody here matches “${searchText.trim()}”. Type their number or handle instead.`
+            : 'The people you invite will show up here next time.'}
+        </Text>
+      }
+      renderSectionHeader={({ section }) => (
+        <View style={styles.sectionHeader}>
+          <SectionLabel label={section.key} />
+        </View>
+      )}
+      renderItem={({ item }) => (
+        <PersonOption person={item} isSelected={isSelected(item)} onPress={() => onPress(item)} />
+      )}
+    />
+  );
+}
+
+interface PersonOptionProps {
+  person: Person;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function PersonOption({ person, ...cardProps }: PersonOptionProps) {
+  const name = getPersonName(person);
+  const destination = formatDestination(person);
+  return (
+    <View style={styles.option}>
+      <SelectableCard {...cardProps}>
+        <Avatar id={getPersonKey(person)} name={name} />
+        <View style={styles.optionText}>
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="caption" color="muted">
+            {destination === name ? 'Text message' : destination}
+          </Text>
+        </View>
+      </SelectableCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list spans the sheet's gutters, so that it does not clip a selected card's outline.
+  list: { marginHorizontal: -spacing.gutter },
+  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  header: { gap: spacing.md, marginBottom: spacing.sm },
+  empty: { padding: spacing.xl },
+  sectionHeader: { marginBottom: spacing.sm },
+  option: { marginBottom: spacing.sm },
+  optionText: { flex: 1 },
+});

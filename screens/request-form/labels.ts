@@ -1,0 +1,40 @@
+import type { TimeOfDayChoice } from '@/lib/api/generated';
+import { formatWeekday } from '@/lib/availability';
+import { formatDate, formatList } from '@/lib/format';
+import { formatStartTimes } from '@/lib/requestFormat';
+
+import type { DateSelection, FormField, TimeSelection } from './formValues';
+
+export const FIELD_LABELS: Record<FormField, string> = {
+  people: 'Who',
+  duration: 'How long',
+  title: 'Title',
+  dates: 'When',
+  time: 'Time of day',
+  profileId: 'Profile',
+  location: 'Place',
+  note: 'Note',
+};
+
+export const TIME_OF_DAY_LABELS: Record<TimeOfDayChoice, string> = {
+  automatic: 'Match the title',
+  any: 'Any time',
+  morning: 'Morning',
+  midday: 'Midday',
+  afternoon: 'Afternoon',
+  evening: 'Evening',
+  custom: 'Custom',
+};
+
+/** "Wed, Mar 10 – Sun, Mar 14", followed by the weekdays if only some count */
+export function formatDateSelection({ rangeStart, rangeEnd, weekdays }: DateSelection): string {
+  const range = [...new Set([rangeStart, rangeEnd])].map((date) => formatDate(date)).join(' – ');
+  if (!weekdays) return range;
+  return `${range} · ${formatList(weekdays.map((weekday) => formatWeekday(weekday, 'ddd')))}`;
+}
+
+/** "Evening" or "Starting 6 – 9 PM" */
+export function formatTimeSelection(time: TimeSelection): string {
+  const customText = time.timeOfDay === 'custom' ? formatStartTimes(time) : null;
+  return customText ?? TIME_OF_DAY_LABELS[time.timeOfDay];
+}
