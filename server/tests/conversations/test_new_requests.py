@@ -85,8 +85,9 @@ def test_expired_draft_is_not_completed(maya, clock):
     assert "who’s coming?" in maya.send("2h this week")
 
 
-def test_whole_request_inherits_nothing_from_the_draft(maya):
-    maya.send("dinner with Sam friday")
+@pytest.mark.parametrize("draft_text", ["dinner with Sam friday", "dinner friday"])
+def test_different_request_inherits_nothing_from_the_draft(maya, draft_text):
+    maya.send(draft_text)
 
     assert maya.send("coffee with Lee 1h").startswith("“Coffee” with Lee: when?")
 

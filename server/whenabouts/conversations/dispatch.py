@@ -116,9 +116,8 @@ def _answer_question(context: MessageContext, question: PendingQuestion) -> Repl
         return _repeat_question(question)
     else:
         return None
-    return _handle_command(deferred, parse_command_text(deferred.text)) or handle_selection(
-        deferred
-    )
+    command = parse_command_text(deferred.text)
+    return _handle_command(deferred, command) or handle_selection(deferred)
 
 
 def _read_plan_letter(context: MessageContext) -> str | None:

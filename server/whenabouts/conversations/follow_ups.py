@@ -41,7 +41,7 @@ def continue_draft(context: MessageContext, reader: RequestReader, draft: Draft)
 
     follow_up = _read_follow_up(reader, parts, text)
     parsed = follow_up.parsed
-    if follow_up.title and not _is_asking_who(parts):
+    if follow_up.title and not _completes_draft(parts, follow_up.title):
         return start_request(context, reader, parsed)
     parsed = flag_ambiguous_weekday(parsed, text, parts)
     if has_newer_invitation and not (parsed.participants or parsed.duration_minutes):
@@ -74,6 +74,11 @@ def _has_newer_invitation(context: MessageContext, draft: Draft) -> bool:
 
 def _is_asking_who(parts: RequestParts) -> bool:
     return not parts.people or any(item.part is RequestPart.WHO for item in parts.unclear_phrases)
+
+
+def _completes_draft(parts: RequestParts, title: str) -> bool:
+    """Tell whether a whole request names the draft's people, or else is a different plan."""
+    return _is_asking_who(parts) and (parts.title or title).casefold() == title.casefold()
 
 
 def _read_follow_up(reader: RequestReader, parts: RequestParts, text: str) -> _FollowUp:

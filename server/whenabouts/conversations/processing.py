@@ -14,6 +14,7 @@ from whenabouts.conversations.models import InboundMessage, MessageError
 from whenabouts.conversations.sent_options import record_delivered_options
 from whenabouts.conversations.wording import general as wording
 from whenabouts.core.errors import DomainError
+from whenabouts.outbox.recipients import compute_recipient_hash
 from whenabouts.outbox.service import queue_message
 from whenabouts.runtime.runtime import Runtime
 from whenabouts.runtime.task_queue import TaskName
@@ -74,6 +75,9 @@ def _lock_next_message(unit_of_work: UnitOfWork, sender: ChannelHandle) -> Inbou
 
 def _handle_message(unit_of_work: UnitOfWork, message: InboundMessage) -> Reply:
     channel, handle = message.channel, message.from_handle
+    # Enqueued first, so that the reply does not wait behind messages to the whole group.
+    recipient_hash = compute_recipient_hash(unit_of_work, channel, handle)
+    unit_of_work.enqueue(TaskName.DELIVER_MESSAGES, recipient_hash)
     user = find_user_by_handle(unit_of_work, channel, handle)
     gets_no_messages = user is not None and user.deletion_requested_at is not None
     if not gets_no_messages and (refusal := check_limits(unit_of_work, message)):

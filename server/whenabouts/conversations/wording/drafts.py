@@ -41,7 +41,9 @@ def build_parts_question(parts: RequestParts, problems: Sequence[Problem]) -> st
     needed_parts = {*parts.list_missing_parts(), *(problem.part for problem in problems)}
     asked_parts = [part for part in _PART_NAMES if part in needed_parts]
     names = join_words([format_person(person.label) for person in parts.people])
-    subject = f"“{parts.display_title}”" + (f" with {names}" if names else "")
+    # Until it is looked up, a mention is a user id that means nothing to the sender.
+    shows_names = names and not any(is_mention(person.text) for person in parts.people)
+    subject = f"“{parts.display_title}”" + (f" with {names}" if shows_names else "")
     example = ", ".join(_PART_EXAMPLES[part] for part in asked_parts)
     if asked_parts == [RequestPart.WHO] and parts.people:
         question = "Send their name or number again, or SKIP to leave them out."
