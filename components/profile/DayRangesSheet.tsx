@@ -142,14 +142,15 @@ export function DayRangesSheet({ windows, weekday, onClose }: DayRangesSheetProp
       <SectionLabel label="Copy to other days" />
       <ChipGroup>
         {WEEKDAYS.filter((day) => day !== weekday).map((day) => (
-          <Chip
-            key={day}
-            role="checkbox"
-            label={formatWeekday(day, 'ddd')}
-            aria-label={`Copy to ${formatWeekday(day)}`}
-            isSelected={copyWeekdays.includes(day)}
-            onPress={() => toggleCopyWeekday(day)}
-          />
+          <View key={day} style={styles.copyChip}>
+            <Chip
+              role="checkbox"
+              label={formatWeekday(day, 'ddd')}
+              aria-label={`Copy to ${formatWeekday(day)}`}
+              isSelected={copyWeekdays.includes(day)}
+              onPress={() => toggleCopyWeekday(day)}
+            />
+          </View>
         ))}
       </ChipGroup>
     </Sheet>
@@ -166,6 +167,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  copyChip: { flexGrow: 1, flexBasis: '30%' },
   rangeFields: { flex: 1, gap: spacing.xs },
   pickers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

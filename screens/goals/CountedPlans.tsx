@@ -11,13 +11,13 @@ export function CountedPlans({ overview }: { overview: GoalOverview }) {
     <>
       <SectionLabel label="Counted this month" />
       <RowGroup>
-        {plans.map(({ id, title, start, end, people }) => (
+        {plans.map(({ id, title, start, end, people, attendeeCount }) => (
           <Row
             key={id}
             leading={<DateTile date={start} timeZone={timeZone} />}
             title={title}
             subtitle={showsDurations && formatDuration(moment(end).diff(start, 'minutes'))}
-            trailing={<AvatarStack people={people} size={28} />}
+            trailing={<AvatarStack people={people} totalCount={attendeeCount} size={28} />}
             hasChevron={false}
             onPress={() => router.push(`/requests/${id}`)}
           />

@@ -17,6 +17,11 @@ interface HistoryChartProps {
   metric: GoalMetric;
 }
 
+/** At most three characters, rounded down so that a missed target never looks met. */
+function formatBarLabel(amount: number): string {
+  return String(amount < 10 ? Math.floor(amount * 10) / 10 : Math.floor(amount));
+}
+
 /** A bar for each month's amount in `metric`, over a grey bar for its target. */
 export function HistoryChart({ history, metric }: HistoryChartProps) {
   const { colors, tones } = useTheme();
@@ -64,7 +69,7 @@ export function HistoryChart({ history, metric }: HistoryChartProps) {
               />
             )}
             <SvgText {...labelProps} y={trackProps.y - 6}>
-              {amount > 0 || target > 0 ? String(Math.round(amount)) : ''}
+              {amount > 0 || target > 0 ? formatBarLabel(amount) : ''}
             </SvgText>
             <SvgText
               {...labelProps}

@@ -25,6 +25,10 @@ const ONE_PROFILE_TIP = 'Add a second profile to keep work hours apart from your
 const SEVERAL_PROFILES_TIP =
   'When you’re invited, we use your profile with the same name as the organizer’s, or else your default.';
 
+function sortDefaultFirst(profiles: Profile[]): Profile[] {
+  return [...profiles].sort((first, second) => Number(second.isDefault) - Number(first.isDefault));
+}
+
 function openEditor(profile: Profile) {
   router.push(`/profiles/${profile.id}`);
 }
@@ -54,7 +58,7 @@ export function ProfilesScreen() {
   return (
     <>
       <ListScreen
-        data={profiles}
+        data={profiles && sortDefaultFirst(profiles)}
         keyExtractor={(profile) => profile.id}
         onRefresh={profilesQuery.refetch}
         ListHeaderComponent={
