@@ -10,8 +10,7 @@ const screens = createStubScreens(
   '(tabs)/goals',
   'welcome',
   'deletion-pending',
-  'onboarding/_layout',
-  'onboarding/index',
+  'onboarding',
 );
 
 test('opens Welcome while signed out', async () => {
@@ -23,7 +22,7 @@ test('opens Welcome while signed out', async () => {
 test('opens onboarding for an account that has not finished it', async () => {
   await renderApp('/', { account: createAccount({ isOnboarded: false }), screens });
 
-  expect(screen.getByText('Route onboarding/_layout')).toBeOnTheScreen();
+  expect(screen.getByText('Route onboarding')).toBeOnTheScreen();
 });
 
 test('opens the deletion notice for an account with an erasure date', async () => {

@@ -1,0 +1,1 @@
+export { OAuthReturnScreen as default } from '@/screens/oauth/OAuthReturnScreen';

@@ -1,0 +1,2 @@
+export { CalendarProviderCards } from './CalendarProviderCards';
+export { ConnectionGroups } from './ConnectionGroups';

@@ -1,0 +1,66 @@
+import { Button } from '@/components/design-system';
+import { TextField } from '@/components/form';
+import { zCodeRequest } from '@/lib/api/generated/zod.gen';
+
+import { CountryPicker } from './CountryPicker';
+import { editPhoneInput } from './phoneInput';
+import type { DestinationForm } from './useDestinationForm';
+
+interface DestinationFieldProps {
+  form: DestinationForm;
+  autoFocus?: boolean;
+}
+
+/** The phone or email field of `form`, with its error. */
+export function DestinationField({ form, autoFocus }: DestinationFieldProps) {
+  const { phone, changePhone } = form;
+  const sharedProps = {
+    autoFocus,
+    isLabelHidden: true,
+    error: form.error,
+    maxLength: zCodeRequest.shape.destination.maxLength ?? undefined,
+    onSubmitEditing: form.submit,
+  };
+  return (
+    <>
+      {form.method === 'phone' ? (
+        <TextField
+          key="phone"
+          label="Phone number"
+          placeholder="Phone number"
+          inputMode="tel"
+          autoComplete="tel"
+          leading={
+            <CountryPicker
+              value={phone.regionCode}
+              onChange={(regionCode) =>
+                changePhone(editPhoneInput({ ...phone, regionCode }, phone.text))
+              }
+            />
+          }
+          value={phone.text}
+          onChangeText={(text) => changePhone(editPhoneInput(phone, text))}
+          {...sharedProps}
+        />
+      ) : (
+        <TextField
+          key="email"
+          label="Email address"
+          placeholder="Email address"
+          icon="mail"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          value={form.email}
+          onChangeText={form.changeEmail}
+          {...sharedProps}
+        />
+      )}
+      {form.enterEarlierCode && (
+        <Button variant="tinted" label="Enter my last code" onPress={form.enterEarlierCode} />
+      )}
+    </>
+  );
+}
