@@ -1,0 +1,1 @@
+export { HolidayRegionScreen as default } from '@/screens/settings/HolidayRegionScreen';

@@ -1,0 +1,1 @@
+export { SavedPeopleScreen as default } from '@/screens/settings/SavedPeopleScreen';

@@ -1,0 +1,1 @@
+export { DeletionPendingScreen as default } from '@/screens/deletion/DeletionPendingScreen';
