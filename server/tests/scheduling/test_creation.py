@@ -195,7 +195,7 @@ def test_member_without_an_sms_link_is_invited_on_their_linked_channel(
     create_request, slack, link_slack, sms, maya, sam
 ):
     link_slack(sam, "T1:U2")
-    sam.client.delete("/channels/sms").raise_for_status()
+    sam.client.delete("/channels/sms/link").raise_for_status()
 
     create_request(maya, sam)
 

@@ -222,3 +222,13 @@ def test_reopening_after_the_range_requires_new_dates(create_request, clock, may
 
     assert request.reopen().json()["code"] == "new_dates_required"
     assert request.reopen(rangeStart="2027-02-15", rangeEnd="2027-02-21").json()["group"] == "open"
+
+
+def test_second_reopening_avoids_both_old_times(create_request, maya):
+    request = create_request(maya, GUEST)
+    for _ in range(2):
+        request.choose(1)
+        request.reopen()
+
+    days = {start[:3] for start in list_starts(request.get_detail())}
+    assert days == {"Wed", "Thu", "Fri"}

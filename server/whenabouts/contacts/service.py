@@ -1,11 +1,12 @@
 """Saving, finding and editing an organizer's contacts."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
+from whenabouts.accounts.handles import ChannelHandle
 from whenabouts.contacts.models import SavedContact
 from whenabouts.contacts.names import matches_name
 from whenabouts.core.errors import NotFoundError
@@ -16,29 +17,36 @@ from whenabouts.runtime.unit_of_work import UnitOfWork
 def save_contact(
     unit_of_work: UnitOfWork, user_id: UUID, *, name: str | None, channel: ChannelType, handle: str
 ) -> None:
-    """Save the contact and mark it as just used.
+    save_contacts(unit_of_work, user_id, {(channel, handle): name or ""})
 
-    The saved name stays if `name` is empty or only its first words: "Sam" keeps "Sam Rivera".
+
+def save_contacts(
+    unit_of_work: UnitOfWork, user_id: UUID, names_by_handle: Mapping[ChannelHandle, str]
+) -> None:
+    """Save the contacts and mark them as just used.
+
+    A saved name stays if the new one is empty or only its first words: "Sam" keeps "Sam Rivera".
     """
-    session = unit_of_work.session
-    contact = session.scalars(
+    if not names_by_handle:
+        return
+    shared_values = {"user_id": user_id, "last_used_at": unit_of_work.now}
+    contacts = unit_of_work.session.scalars(
         insert(SavedContact)
-        .values(
-            user_id=user_id,
-            name=name or "",
-            channel=channel,
-            handle=handle,
-            last_used_at=unit_of_work.now,
-        )
         .on_conflict_do_update(
             index_elements=["user_id", "channel", "handle"],
-            set_={"last_used_at": unit_of_work.now},
+            set_={"last_used_at": insert(SavedContact).excluded.last_used_at},
         )
         .returning(SavedContact),
+        [
+            shared_values | {"name": name, "channel": channel, "handle": handle}
+            for (channel, handle), name in names_by_handle.items()
+        ],
         execution_options={"populate_existing": True},
-    ).one()
-    if name and not matches_name(name, contact.name):
-        contact.name = name
+    )
+    for contact in contacts:
+        name = names_by_handle[contact.channel, contact.handle]
+        if name and not matches_name(name, contact.name):
+            contact.name = name
 
 
 def load_contacts(unit_of_work: UnitOfWork, user_id: UUID) -> Sequence[SavedContact]:

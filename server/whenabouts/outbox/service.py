@@ -1,7 +1,7 @@
 """Queues outbound messages and reports their delivery status."""
 
 from collections.abc import Collection
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
@@ -29,6 +29,7 @@ def queue_message(
     `bypasses_opt_out` is only for the direct answer to an opt-out or help keyword.
     """
     message = OutboundMessage(
+        id=uuid4(),
         channel=channel,
         handle=handle,
         recipient_hash=compute_recipient_hash(unit_of_work, channel, handle),
@@ -41,7 +42,6 @@ def queue_message(
         next_attempt_at=unit_of_work.now,
     )
     unit_of_work.session.add(message)
-    unit_of_work.session.flush()
     unit_of_work.enqueue(TaskName.DELIVER_MESSAGES, message.recipient_hash)
     return message
 

@@ -89,6 +89,7 @@ def _list_visible_slots(request: SchedulingRequest, now: datetime) -> list[Candi
 def _build_slots(request: SchedulingRequest, slots: list[CandidateSlot]) -> list[SlotDetail]:
     confirmed_counts = [count_states(request, slot).confirmed_count for slot in slots]
     highest_count = max(confirmed_counts, default=0)
+    involved = [item for item in request.participants if not item.has_declined]
     has_leader = highest_count > 0 and confirmed_counts.count(highest_count) == 1
     return [
         SlotDetail(
@@ -98,8 +99,7 @@ def _build_slots(request: SchedulingRequest, slots: list[CandidateSlot]) -> list
             is_most_confirmed=has_leader and confirmed_counts[index] == highest_count,
             states=[
                 SlotParticipantState(participant_id=item.id, state=slot.get_state(item))
-                for item in request.participants
-                if not item.has_declined
+                for item in involved
             ],
         )
         for index, slot in enumerate(slots)

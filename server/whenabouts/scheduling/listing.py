@@ -3,15 +3,45 @@
 from uuid import UUID
 
 from sqlalchemy import Select, or_, select, tuple_
-from sqlalchemy.orm import aliased, joinedload, selectinload
+from sqlalchemy.orm import aliased, defer, joinedload, load_only, selectinload
 
+from whenabouts.accounts.models import User
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.loading import HAS_ACCESS, build_active_condition
-from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
+from whenabouts.scheduling.models import (
+    CandidateSlot,
+    Participant,
+    RequestStatus,
+    SchedulingRequest,
+)
 from whenabouts.scheduling.response_schemas import EndedRequestPage, RequestSummary
 from whenabouts.scheduling.summaries import build_summary
 
 PAGE_SIZE = 20
+
+# Only the columns that a summary reads; reading any other raises.
+_SUMMARY_OPTIONS = (
+    selectinload(SchedulingRequest.slots).options(
+        defer(CandidateSlot.unavailable_ids_at_search, raiseload=True),
+        defer(CandidateSlot.busy_ids_at_search, raiseload=True),
+    ),
+    selectinload(SchedulingRequest.participants).options(
+        load_only(
+            Participant.user_id,
+            Participant.position,
+            Participant.name,
+            Participant.channel,
+            Participant.handle,
+            Participant.status,
+            Participant.attends,
+            Participant.has_blocked_organizer,
+            raiseload=True,
+        ),
+        joinedload(Participant.user).load_only(
+            User.display_name, User.photo_id, User.deletion_requested_at, raiseload=True
+        ),
+    ),
+)
 
 
 def load_active_summaries(unit_of_work: UnitOfWork, user_id: UUID) -> list[RequestSummary]:
@@ -56,10 +86,7 @@ def _build_query(user_id: UUID) -> Select[SchedulingRequest]:
         select(SchedulingRequest)
         .join(SchedulingRequest.participants)
         .where(Participant.user_id == user_id, HAS_ACCESS)
-        .options(
-            selectinload(SchedulingRequest.slots),
-            selectinload(SchedulingRequest.participants).options(joinedload(Participant.user)),
-        )
+        .options(*_SUMMARY_OPTIONS)
     )
 
 

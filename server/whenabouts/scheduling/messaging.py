@@ -26,7 +26,7 @@ def send_messages(
     A message that `supersedes` states the request's whole current state, so it replaces an
     earlier such message that is still unsent.
     """
-    return {
+    message_ids = {
         recipient: queue_message(
             unit_of_work,
             channel,
@@ -37,6 +37,8 @@ def send_messages(
         ).id
         for recipient, (channel, handle) in _load_handles(unit_of_work, request, recipients).items()
     }
+    unit_of_work.session.flush()  # One insert, before any participant refers to a message.
+    return message_ids
 
 
 def send_options(

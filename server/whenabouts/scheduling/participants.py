@@ -5,7 +5,7 @@ from dataclasses import replace
 from uuid import uuid4
 
 from whenabouts.accounts.handles import find_users_by_handles
-from whenabouts.contacts.service import save_contact
+from whenabouts.contacts.service import save_contacts
 from whenabouts.core.text import contains_link, normalize_line
 from whenabouts.message_parser.results import MAX_PARTICIPANT_COUNT
 from whenabouts.outbox.recipients import is_sms_country_supported
@@ -65,15 +65,9 @@ def set_invitees(
     added = [item for item in participants if item not in request.participants]
     consume_invitations(unit_of_work, request, len(added))
     assign_letters(unit_of_work, request, [request.organizer, *added])
-    for participant in added:
-        if request.organizer_id and participant.channel and participant.handle:
-            save_contact(
-                unit_of_work,
-                request.organizer_id,
-                name=participant.name,
-                channel=participant.channel,
-                handle=participant.handle,
-            )
+    if request.organizer_id:
+        names = {(p.channel, p.handle): p.name for p in added if p.channel and p.handle}
+        save_contacts(unit_of_work, request.organizer_id, names)
     for position, participant in enumerate(participants, start=1):
         participant.position = position
     request.participants = [request.organizer, *participants]

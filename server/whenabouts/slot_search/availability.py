@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
 from zoneinfo import ZoneInfo
 
 from whenabouts.slot_search.models import Guest, Member, ParticipantState, Response
@@ -76,8 +76,12 @@ def has_hard_conflict(member: Member, start: datetime, end: datetime) -> bool:
 
     Responses and preferences (windows, buffer, notice, daily maximum) are ignored.
     """
-    slot = SlotIndex([start.timestamp()], round(end.timestamp() - start.timestamp()))
-    return bool(slot.select_conflicting([*member.busy_blocks, *member.scheduled_meetings]))
+    # Two datetimes of one zone compare by wall clock, which is ambiguous in a DST fold.
+    start, end = start.astimezone(UTC), end.astimezone(UTC)
+    return any(
+        interval.start < end and start < interval.end
+        for interval in (*member.busy_blocks, *member.scheduled_meetings)
+    )
 
 
 def _select_accepted(responses: Sequence[Response], slots: SlotIndex) -> Mask:
