@@ -10,10 +10,14 @@ import type { DeviceServices } from '@/services/types';
 const API_PORT = 8000;
 const isBrowser = Platform.OS === 'web';
 
-/** A phone reaches the API on the host that serves its bundle. */
+/**
+ * A phone reaches the API on the host that serves its bundle. The end-to-end tests store the
+ * address of their own API in the browser.
+ */
 function getApiUrl(): string {
+  const storedUrl = isBrowser ? localStorage.getItem('whenabouts.apiUrl') : null;
   const hostname = isBrowser ? 'localhost' : Constants.expoConfig?.hostUri?.split(':')[0];
-  return process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${API_PORT}`;
+  return storedUrl ?? process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${API_PORT}`;
 }
 
 /** Loads one set only, because each throws at import on the other's platform. */

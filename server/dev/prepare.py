@@ -45,5 +45,8 @@ def print_instructions(settings: DevelopmentSettings) -> None:
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true", help="delete all development data first")
-    prepare_storage(DevelopmentSettings(), resets_data=parser.parse_args().reset)
-    print_instructions(DevelopmentSettings())
+    parser.add_argument("--quiet", action="store_true", help="omit the addresses and test logins")
+    arguments = parser.parse_args()
+    prepare_storage(DevelopmentSettings(), resets_data=arguments.reset)
+    if not arguments.quiet:
+        print_instructions(DevelopmentSettings())
