@@ -1,11 +1,11 @@
 """Derives a user's progress from the scheduled requests that they attend."""
 
-from collections import Counter
 from datetime import date
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import selectinload
 
 from whenabouts.accounts.models import User
@@ -74,20 +74,19 @@ def _load_history(
     session = unit_of_work.session
     goals = session.scalars(select(Goal).where(Goal.user_id == user_id, Goal.month.in_(months)))
     goals_by_month = {goal.month: GoalTarget.model_validate(goal) for goal in goals}
-    meetings = session.execute(
-        _select_attended_requests(user_id, months[0], months[-1], time_zone).with_only_columns(
-            SchedulingRequest.scheduled_start, SchedulingRequest.duration_minutes
-        )
+    # The boundaries come from Python, since PostgreSQL's time zone database can lack a name.
+    month_starts = array([get_month_start(month, time_zone) for month in months])
+    month_number = func.width_bucket(SchedulingRequest.scheduled_start, month_starts).label(
+        "number"
     )
-    # Grouped here, because PostgreSQL's time zone database can lack a name that Python's has.
-    counts: Counter[date] = Counter()
-    minutes: Counter[date] = Counter()
-    for meeting in meetings:
-        month = meeting.scheduled_start.astimezone(time_zone).date().replace(day=1)
-        counts[month] += 1
-        minutes[month] += meeting.duration_minutes
+    rows = session.execute(
+        _select_attended_requests(user_id, months[0], months[-1], time_zone)
+        .with_only_columns(month_number, func.count(), func.sum(SchedulingRequest.duration_minutes))
+        .group_by(month_number)
+    )
+    totals = {months[number - 1]: (count, minutes / 60) for number, count, minutes in rows}
     return [
-        _build_month(month, goals_by_month.get(month), counts[month], minutes[month] / 60)
+        _build_month(month, goals_by_month.get(month), *totals.get(month, (0, 0)))
         for month in months
     ]
 
