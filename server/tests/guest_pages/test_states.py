@@ -8,13 +8,13 @@ def test_open_request_shows_the_invitation_and_its_options(page):
     text = page.open().text
 
     assert "Maya invited you to Coffee 1 hour · with Sam" in text
-    assert "Mon 8 6:00 – 7:00 PM Feb 8 · Option 1 · no replies yet" in text
+    assert "Mon 8 6:00 – 7:00 PM Feb 8 · Option 1 no replies yet" in text
 
 
 def test_option_shows_how_many_said_yes(plan, page, sam):
     plan.respond(sam, 2)
 
-    assert "Option 2 · 1 said yes" in page.open().text
+    assert "Option 2 1 said yes" in page.open().text
 
 
 def test_started_option_is_not_offered(page, clock):

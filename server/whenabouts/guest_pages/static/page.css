@@ -81,6 +81,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
   -webkit-tap-highlight-color: transparent;
 }
 main,
@@ -313,8 +314,8 @@ a {
   border-color: var(--blue);
   background: var(--primary-tint);
 }
-.text small span {
-  white-space: nowrap;
+.tally::before {
+  content: ' ·';
 }
 .tile {
   display: grid;
@@ -515,12 +516,22 @@ footer .neutral {
   }
 }
 
+@media (max-width: 23.4rem) {
+  .tally {
+    display: block;
+  }
+  .tally::before {
+    content: none;
+  }
+}
+
 @media (min-width: 40rem) {
   body {
     min-height: 0;
     padding-top: 24px;
   }
   footer {
+    bottom: 12px;
     margin: 0 20px 24px;
     padding: 12px;
     border: 0;

@@ -8,7 +8,7 @@
 {% set has_error = error and error.field == "name" %}
 <label for="name">Your name</label>
 <input id="name" name="name" value="{{ entered_name or plan.viewer_name }}" maxlength="{{ max_name_length }}"
-  autocomplete="given-name" autocapitalize="words" placeholder="So everyone knows who you are"
+  autocomplete="given-name" autocapitalize="words" placeholder="Shown to the group"
   {%- if has_error %} aria-invalid="true" aria-describedby="name-error" autofocus{% endif %}>
 {% if has_error %}<small id="name-error" class="field-error" role="alert">{{ error.user_message }}</small>{% endif %}
 {% endmacro %}

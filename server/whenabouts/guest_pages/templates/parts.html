@@ -54,8 +54,8 @@ data-start="{{ time.start }}" data-end="{{ time.end }}"
 <span class="text">
   <strong>{{ time_label(option.time, "range") }}</strong>
   <small>{{ time_label(option.time, "shortDate") }} · <span>Option {{ option.number }}</span>
-    {%- if option.confirmed_count %} · <span>{{ option.confirmed_count }} said yes</span>
-    {%- elif not plan.has_replies %} · <span>no replies yet</span>{% endif %}</small>
+    {%- if option.confirmed_count %}<span class="tally"> {{ option.confirmed_count }} said yes</span>
+    {%- elif not plan.has_replies %}<span class="tally"> no replies yet</span>{% endif %}</small>
 </span>
 {% endmacro %}
 
