@@ -193,3 +193,23 @@ def test_guest_handle_is_erased_30_days_after_the_request_ends(
 
     with session_factory() as session:
         assert session.scalar(select(Participant.handle).filter_by(name="Raj")) == expected_handle
+
+
+def test_erased_invitees_names_leave_the_location_and_note(
+    create_request, create_user, erase, maya
+):
+    invitee = create_user("Anne-Marie O’Neil")
+    request = create_request(
+        maya, {"name": "Annie", "handle": invitee.phone}, location="O’Neil’s flat", note="Ask Annie"
+    )
+
+    erase(invitee)
+
+    detail = request.get_detail()
+    assert (detail["location"], detail["note"]) == (None, None)
+
+
+def test_organizer_sees_an_unnamed_guest_as_their_number(create_request, maya):
+    detail = create_request(maya, {"handle": GUEST_PHONE}).get_detail()
+
+    assert detail["participants"][1]["name"] == "(212) 555-0142"

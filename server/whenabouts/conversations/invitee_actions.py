@@ -5,8 +5,9 @@ from whenabouts.conversations.models import MessageError
 from whenabouts.conversations.plan_selection import lock_plan, select_plan
 from whenabouts.conversations.sent_options import has_current_options
 from whenabouts.conversations.wording import invitees as wording
-from whenabouts.conversations.wording.general import HOW_TO_PLAN, join_lines
+from whenabouts.conversations.wording.general import HOW_TO_PLAN
 from whenabouts.conversations.wording.plans import build_changed_options_text, describe_status
+from whenabouts.core.text import join_lines
 from whenabouts.message_parser import ParsedCommand, ReplyType, parse_reply_text, split_plan_letter
 from whenabouts.scheduling.errors import OptionsChangedError, SlotStartedError
 from whenabouts.scheduling.models import RequestStatus

@@ -12,8 +12,8 @@ from whenabouts.conversations.request_parts import RequestParts
 from whenabouts.conversations.request_problems import list_problems
 from whenabouts.conversations.request_reader import RequestReader
 from whenabouts.conversations.wording import drafts as wording
-from whenabouts.conversations.wording.general import join_lines
 from whenabouts.conversations.wording.summaries import build_search_summary
+from whenabouts.core.text import join_lines
 from whenabouts.message_parser import ParsedRequest, RequestErrorCode, RequestPart
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.scheduling.creation import create_request

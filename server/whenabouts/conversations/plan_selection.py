@@ -3,14 +3,19 @@
 from collections.abc import Callable, Sequence
 from datetime import timedelta
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import select
 
 from whenabouts.conversations.context import MessageContext, Plan, Reply
 from whenabouts.conversations.models import MessageError
 from whenabouts.conversations.questions import ask_question
 from whenabouts.conversations.wording import plans as wording
 from whenabouts.scheduling.errors import RequestNotFoundError
-from whenabouts.scheduling.loading import HAS_ACCESS, build_active_condition, load_request
+from whenabouts.scheduling.loading import (
+    HAS_ACCESS,
+    build_active_condition,
+    build_sender_condition,
+    load_request,
+)
 from whenabouts.scheduling.models import Participant, SchedulingRequest
 
 ENDED_PLAN_RELEVANCE = timedelta(days=7)
@@ -58,16 +63,12 @@ def describe_plans(context: MessageContext) -> str:
 
 def find_ended_plan(context: MessageContext) -> Plan | None:
     """Return the sender's plan that was cancelled, expired or took place most recently."""
-    is_sender = and_(
-        Participant.user_id.is_(None),
-        Participant.channel == context.channel,
-        Participant.handle == context.handle,
-    )
+    user_id = context.user.id if context.user else None
     query = (
         select(Participant)
         .join(SchedulingRequest)
         .where(
-            or_(is_sender, Participant.user_id == context.user.id) if context.user else is_sender,
+            build_sender_condition(user_id, context.channel, context.handle),
             HAS_ACCESS,
             ~build_active_condition(context.now),
             SchedulingRequest.ends_at > context.now - ENDED_PLAN_RELEVANCE,

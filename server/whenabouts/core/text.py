@@ -30,3 +30,7 @@ def join_words(words: Sequence[str], conjunction: str = "and") -> str:
     if len(words) <= 1:
         return "".join(words)
     return f"{', '.join(words[:-1])} {conjunction} {words[-1]}"
+
+
+def join_lines(*lines: str | None) -> str:
+    return "\n".join(filter(None, lines))

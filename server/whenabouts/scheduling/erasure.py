@@ -39,11 +39,12 @@ def anonymize_user(unit_of_work: UnitOfWork, user: User) -> None:
         if not any(item.user_id for item in request.participants if item is not participant):
             unit_of_work.session.delete(request)
             continue
-        if _contains_name(request.title, f"{user.display_name} {participant.name}"):
+        name_words = _split_words(f"{user.display_name} {participant.name}")
+        if name_words & _split_words(request.title):
             request.title = NEUTRAL_TITLE
-        if participant.is_organizer:
+        if participant.is_organizer or name_words & _split_words(request.location):
             request.location = None
-        if participant.is_organizer or _contains_name(request.note or "", user.display_name):
+        if participant.is_organizer or name_words & _split_words(request.note):
             request.note = None
         participant.name = ERASED_NAME
         participant.token = generate_token()
@@ -92,5 +93,5 @@ def _lock_participations(
         yield from ((request, item) for item in request.participants if item.user_id == user.id)
 
 
-def _contains_name(text: str, name: str) -> bool:
-    return not set(re.findall(r"\w\w+", text.casefold())).isdisjoint(name.casefold().split())
+def _split_words(text: str | None) -> set[str]:
+    return set(re.findall(r"\w\w+", (text or "").casefold()))

@@ -31,6 +31,16 @@ def build_active_condition(now: datetime) -> ColumnElement[bool]:
     )
 
 
+def build_sender_condition(
+    user_id: UUID | None, channel: ChannelType, handle: str
+) -> ColumnElement[bool]:
+    """Match the participants who are a message's sender, as a member or as a guest."""
+    is_guest = and_(
+        Participant.user_id.is_(None), Participant.channel == channel, Participant.handle == handle
+    )
+    return or_(is_guest, Participant.user_id == user_id) if user_id else is_guest
+
+
 def build_request_query() -> Select[SchedulingRequest]:
     return (
         select(SchedulingRequest)
@@ -101,11 +111,7 @@ def list_active_participations(
     unit_of_work: UnitOfWork, *, user_id: UUID | None, channel: ChannelType, handle: str
 ) -> list[Participation]:
     """Return the undecided and upcoming requests of a message's sender, oldest first."""
-    is_sender = and_(
-        Participant.user_id.is_(None), Participant.channel == channel, Participant.handle == handle
-    )
-    if user_id is not None:
-        is_sender = or_(is_sender, Participant.user_id == user_id)
+    is_sender = build_sender_condition(user_id, channel, handle)
     query = (
         build_request_query()
         .add_columns(Participant.id)

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from whenabouts.core.phone_numbers import format_phone_number
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.scheduling.models import Participant, SchedulingRequest
 
@@ -27,8 +28,14 @@ def get_name_for_organizer(participant: Participant) -> str:
     """Like `get_name`, but an unnamed guest is the phone number that the organizer entered."""
     name = get_name(participant)
     if name == UNNAMED_GUEST and participant.channel is ChannelType.SMS and participant.handle:
-        return participant.handle
+        return format_person(participant.handle)
     return name
+
+
+def format_person(name_or_number: str) -> str:
+    """Write a US or Canadian number as people there do. Others keep their country code."""
+    is_number = name_or_number.startswith("+1") and name_or_number[1:].isdecimal()
+    return format_phone_number(name_or_number) if is_number else name_or_number
 
 
 def get_time_zone(request: SchedulingRequest, participant: Participant) -> str:

@@ -7,14 +7,14 @@ from whenabouts.conversations.context import MessageContext
 from whenabouts.conversations.name_resolution import is_mention
 from whenabouts.conversations.request_parts import PersonReference, RequestParts
 from whenabouts.conversations.request_problems import Problem
-from whenabouts.conversations.wording.general import HOW_TO_PLAN, build_sign_up_url, join_lines
+from whenabouts.conversations.wording.general import HOW_TO_PLAN, build_sign_up_url
 from whenabouts.conversations.wording.plans import quote_title
 from whenabouts.conversations.wording.problems import quote_text
-from whenabouts.conversations.wording.summaries import format_person
-from whenabouts.core.text import join_words
+from whenabouts.core.text import join_lines, join_words
 from whenabouts.message_parser import RequestPart
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.scheduling.inputs import Invitee
+from whenabouts.scheduling.names import format_person
 from whenabouts.scheduling.wording.messages import SERVICE_NAME
 
 _PART_NAMES = {

@@ -1,6 +1,7 @@
 """Replies that concern no particular plan."""
 
 from whenabouts.conversations.context import MessageContext
+from whenabouts.core.text import join_lines
 from whenabouts.scheduling.wording.messages import SERVICE_NAME
 
 EXAMPLE_REQUEST = "“dinner with Sam and Lee this week 2h”"
@@ -21,10 +22,6 @@ INTERNAL_ERROR = (
     "Sorry, something went wrong on our side and nothing has changed. "
     "Please send that again in a minute."
 )
-
-
-def join_lines(*lines: str | None) -> str:
-    return "\n".join(filter(None, lines))
 
 
 def build_sign_up_url(context: MessageContext) -> str:

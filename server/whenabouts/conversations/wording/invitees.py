@@ -4,7 +4,6 @@ from collections.abc import Sequence
 
 from whenabouts.conversations.answer_words import has_digits
 from whenabouts.conversations.context import MessageContext, Plan
-from whenabouts.conversations.wording.general import join_lines
 from whenabouts.conversations.wording.plans import (
     describe_current_answer,
     describe_starts,
@@ -12,7 +11,7 @@ from whenabouts.conversations.wording.plans import (
     list_plans,
     quote_title,
 )
-from whenabouts.core.text import join_words
+from whenabouts.core.text import join_lines, join_words
 from whenabouts.scheduling.links import build_calendar_file_url
 from whenabouts.scheduling.models import CandidateSlot
 from whenabouts.scheduling.names import get_name

@@ -3,14 +3,14 @@
 from collections.abc import Sequence
 
 from whenabouts.conversations.context import MessageContext, Plan
-from whenabouts.conversations.wording.general import HOW_TO_PLAN, join_lines
+from whenabouts.conversations.wording.general import HOW_TO_PLAN
 from whenabouts.conversations.wording.plans import (
     describe_company,
     describe_starts,
     describe_status,
     quote_title,
 )
-from whenabouts.core.text import join_words
+from whenabouts.core.text import join_lines, join_words
 from whenabouts.scheduling.models import CandidateSlot
 from whenabouts.scheduling.names import get_name
 from whenabouts.scheduling.wording.messages import describe_meeting_time

@@ -4,12 +4,15 @@ from collections.abc import Sequence
 from datetime import datetime
 
 from whenabouts.conversations.context import MessageContext, Plan
-from whenabouts.conversations.wording.general import build_planning_hint, join_lines
+from whenabouts.conversations.wording.general import build_planning_hint
 from whenabouts.conversations.wording.problems import quote_text
-from whenabouts.conversations.wording.summaries import format_person
-from whenabouts.core.text import join_words
+from whenabouts.core.text import join_lines, join_words
 from whenabouts.scheduling.models import CandidateSlot, ParticipantStatus, RequestStatus
-from whenabouts.scheduling.names import get_name, get_name_for_organizer, get_time_zone
+from whenabouts.scheduling.names import (
+    get_name,
+    get_name_for_organizer,
+    get_time_zone,
+)
 from whenabouts.scheduling.wording.messages import (
     SERVICE_NAME,
     build_options_sentence,
@@ -35,7 +38,7 @@ def describe_company(plan: Plan) -> str:
     """Return "with Sam, Lee and 4 others" for the organizer, and "from Maya" for an invitee."""
     if not plan.is_organized:
         return f"from {get_name(plan.request.organizer)}"
-    names = [format_person(get_name_for_organizer(invitee)) for invitee in plan.request.invitees]
+    names = [get_name_for_organizer(invitee) for invitee in plan.request.invitees]
     if len(names) > MAX_LISTED_NAME_COUNT:
         shown_count = MAX_LISTED_NAME_COUNT - 1
         names = [*names[:shown_count], f"{len(names) - shown_count} others"]

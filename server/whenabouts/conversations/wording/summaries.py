@@ -3,7 +3,6 @@
 import calendar
 from datetime import date, datetime, time
 
-from whenabouts.core.phone_numbers import format_phone_number
 from whenabouts.core.text import join_words
 from whenabouts.message_parser import DEFAULT_START_TIME_RANGE, TIME_OF_DAY_PRESETS
 from whenabouts.profiles.models import Profile
@@ -20,7 +19,7 @@ from whenabouts.scheduling.wording.times import (
 def build_search_summary(
     request: SchedulingRequest, profile: Profile | None, *, is_recurring: bool
 ) -> str:
-    names = join_words([format_person(get_name_for_organizer(item)) for item in request.invitees])
+    names = join_words([get_name_for_organizer(item) for item in request.invitees])
     details = [
         format_date_range(request.range_start, request.range_end),
         _describe_weekdays(request.weekdays),
@@ -34,12 +33,6 @@ def build_search_summary(
         f"Finding times for “{request.title}” with {names}: {', '.join(filter(None, details))}."
         f"{recurrence} The options follow in a moment."
     )
-
-
-def format_person(name_or_number: str) -> str:
-    """Write a US or Canadian number as people there do. Others keep their country code."""
-    is_number = name_or_number.startswith("+1") and name_or_number[1:].isdecimal()
-    return format_phone_number(name_or_number) if is_number else name_or_number
 
 
 def _describe_weekdays(weekdays: list[int] | None) -> str | None:

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from whenabouts.core.text import join_words
+from whenabouts.core.text import join_lines, join_words
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.scheduling.counts import count_states, list_attendees, list_silent_invitees
 from whenabouts.scheduling.models import (
@@ -24,10 +24,6 @@ from whenabouts.scheduling.wording.times import (
 
 SERVICE_NAME = "Whenabouts"
 OPT_OUT_LINE = "Reply STOP to opt out."
-
-
-def _join_lines(*lines: str | None) -> str:
-    return "\n".join(line for line in lines if line)
 
 
 def _describe_plan(request: SchedulingRequest, recipient: Participant) -> str:
@@ -71,7 +67,7 @@ def build_invitation(
 ) -> str:
     """Build the first invitation, a new list or a reminder, by the list that they last got."""
     letter = recipient.letter
-    return _join_lines(
+    return join_lines(
         build_invitation_header(request, recipient),
         build_options_sentence(request, recipient, now),
         f"This is plan {letter}, so start with its letter: {letter} 1 2" if states_letter else None,
@@ -100,7 +96,7 @@ def _build_tally(request: SchedulingRequest, now: datetime, *, states_letter: bo
     silent_names = [get_name_for_organizer(item) for item in list_silent_invitees(request)]
     prefix = f"{request.organizer.letter} " if states_letter else ""
     best_number = request.list_ranked_slots(now)[0].option_number
-    return _join_lines(
+    return join_lines(
         *(
             f"{label}: {_describe_counts(request, slot)}"
             for label, slot in zip(labels, slots, strict=True)
@@ -114,7 +110,7 @@ def _build_tally(request: SchedulingRequest, now: datetime, *, states_letter: bo
 def build_organizer_options(
     request: SchedulingRequest, now: datetime, *, states_letter: bool
 ) -> str:
-    return _join_lines(
+    return join_lines(
         f"Times for {_describe_plan(request, request.organizer)}:",
         _build_tally(request, now, states_letter=states_letter),
     )
@@ -122,7 +118,7 @@ def build_organizer_options(
 
 def build_tally_notice(request: SchedulingRequest, now: datetime, *, states_letter: bool) -> str:
     lead = "Replies so far to" if list_silent_invitees(request) else "Everyone has replied to"
-    return _join_lines(
+    return join_lines(
         f"{SERVICE_NAME}: {lead} {_describe_plan(request, request.organizer)}.",
         _build_tally(request, now, states_letter=states_letter),
     )
@@ -145,7 +141,7 @@ def build_failure(request: SchedulingRequest) -> str:
     return f"You have no free time for “{request.title}” on {dates}. {next_steps}."
 
 
-def _describe_place(request: SchedulingRequest) -> str | None:
+def _describe_location(request: SchedulingRequest) -> str | None:
     return f"Where: {request.location}" if request.location else None
 
 
@@ -162,9 +158,9 @@ def build_outcome(request: SchedulingRequest, recipient: Participant, *, calenda
     )
     if not recipient.attends:
         return f"{lead} We have you down as not coming. Reply JOIN if you can make it."
-    return _join_lines(
+    return join_lines(
         lead,
-        _describe_place(request),
+        _describe_location(request),
         _describe_attendees(request) if recipient.is_organizer else None,
         f"Add to calendar: {calendar_url}",
         None if recipient.is_organizer else "Reply DECLINE if you can’t make it.",
@@ -215,7 +211,7 @@ def build_status_text(request: SchedulingRequest, recipient: Participant, now: d
         case RequestStatus.OPEN if recipient.is_organizer:
             return build_organizer_options(request, now, states_letter=False)
         case RequestStatus.OPEN if request.list_offered_slots(now):
-            return _join_lines(
+            return join_lines(
                 f"{get_name(request.organizer)} hasn’t chosen a time for "
                 f"{_describe_plan(request, recipient)} yet.",
                 build_options_sentence(request, recipient, now),
@@ -232,4 +228,4 @@ def _build_scheduled_status(request: SchedulingRequest, recipient: Participant) 
         next_step = "Reply DECLINE if you can’t make it."
     else:
         return f"{lead} Reply JOIN if you can make it."
-    return _join_lines(lead, _describe_place(request), next_step)
+    return join_lines(lead, _describe_location(request), next_step)

@@ -36,8 +36,8 @@ def describe_join(invitee: Participant) -> str:
 
 
 def describe_outcome(request: SchedulingRequest, recipient: Participant) -> str:
-    place = f" at {request.location}" if request.location and recipient.attends else ""
-    return f"It’s on: {describe_meeting_time(request, recipient)}{place}."
+    location = f" at {request.location}" if request.location and recipient.attends else ""
+    return f"It’s on: {describe_meeting_time(request, recipient)}{location}."
 
 
 def describe_cancellation(request: SchedulingRequest) -> str:
