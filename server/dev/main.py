@@ -3,6 +3,7 @@
 import logging
 
 from fastapi.middleware.cors import CORSMiddleware
+from structlog.processors import format_exc_info
 
 from dev.calendars import routes as calendar_routes
 from dev.console.routes import install_console
@@ -13,7 +14,7 @@ from whenabouts.application.worker import create_worker
 from whenabouts.core.logging import configure_logging
 from whenabouts.runtime.runtime import create_runtime
 
-configure_logging(logging.WARNING)
+configure_logging(logging.WARNING, exception_processor=format_exc_info)
 settings = DevelopmentSettings()
 runtime = create_runtime(settings, create_development_providers(settings))
 

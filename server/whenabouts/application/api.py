@@ -3,12 +3,13 @@
 import asyncio
 
 from fastapi import FastAPI
+from starlette.middleware.errors import ServerErrorMiddleware
 
 from whenabouts.account_deletion import routes as deletion_routes
 from whenabouts.accounts import routes as account_routes
 from whenabouts.application import health
 from whenabouts.application.body_limit import BodyLimitMiddleware
-from whenabouts.application.error_handlers import register_error_handlers
+from whenabouts.application.error_handlers import handle_unexpected_error, register_error_handlers
 from whenabouts.application.request_logging import RequestLoggingMiddleware
 from whenabouts.application.security_headers import SecurityHeadersMiddleware
 from whenabouts.calendars import routes as calendar_routes
@@ -47,13 +48,15 @@ def create_api(runtime: Runtime) -> FastAPI:
         version="1.0.0",
         openapi_url=None,
         generate_unique_id_function=lambda route: route.name,
-        responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     api.state.runtime = runtime
     api.state.transaction_semaphore = asyncio.Semaphore(
         runtime.settings.max_concurrent_transactions
     )
     api.add_middleware(BodyLimitMiddleware, settings=runtime.settings)
+    # An `Exception` handler would answer outside the next two, without their headers.
+    api.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
     api.add_middleware(SecurityHeadersMiddleware)
     api.add_middleware(RequestLoggingMiddleware)
     register_error_handlers(api)

@@ -4,6 +4,7 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from whenabouts.application.error_handlers import build_error_response
 from whenabouts.core.errors import PayloadTooLargeError
 from whenabouts.core.settings import Settings
 
@@ -22,20 +23,19 @@ class BodyLimitMiddleware:
             await self._app(scope, receive, send)
             return
         max_bytes, user_message = self._get_limit(scope["path"])
-        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
+        if int(Headers(scope=scope).get("content-length", 0)) > max_bytes:
+            response = build_error_response(PayloadTooLargeError(user_message=user_message))
+            await response(scope, receive, send)
+            return
         received_bytes = 0
-
-        def check_size(byte_count: int) -> None:
-            # FastAPI turns any other exception during body parsing into a 400.
-            if byte_count > max_bytes:
-                raise HTTPException(PayloadTooLargeError.status_code, user_message)
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
-            check_size(declared_bytes)
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            check_size(received_bytes)
+            if received_bytes > max_bytes:
+                # FastAPI turns any other exception during body parsing into a 400.
+                raise HTTPException(PayloadTooLargeError.status_code, user_message)
             return message
 
         await self._app(scope, receive_within_limit, send)

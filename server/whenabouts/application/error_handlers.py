@@ -11,7 +11,12 @@ from redis import RedisError
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from whenabouts.core.errors import DomainError, InvalidInputError, ServiceUnavailableError
+from whenabouts.core.errors import (
+    DomainError,
+    InternalError,
+    InvalidInputError,
+    ServiceUnavailableError,
+)
 from whenabouts.core.schemas import ErrorResponse
 
 logger = structlog.get_logger()
@@ -37,6 +42,11 @@ def build_error_response(error: DomainError) -> JSONResponse:
         people=list(error.people),
     )
     return JSONResponse(body.model_dump(), error.status_code)
+
+
+async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+    """The exception is raised again after this response, and uvicorn logs it."""
+    return build_error_response(InternalError())
 
 
 def _describe_violation(violation: Mapping[str, Any]) -> str:

@@ -7,6 +7,8 @@ import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from whenabouts.core.logging import HTTP_REQUEST_ID_KEY
+
 logger = structlog.get_logger()
 
 
@@ -19,7 +21,7 @@ class RequestLoggingMiddleware:
             await self._app(scope, receive, send)
             return
         request_id = uuid4().hex
-        structlog.contextvars.bind_contextvars(http_request_id=request_id)
+        structlog.contextvars.bind_contextvars(**{HTTP_REQUEST_ID_KEY: request_id})
         start_time = time.perf_counter()
         status_code = 500
 

@@ -1,11 +1,16 @@
 """Assembles the features' tasks into the Celery app that workers and beat run."""
 
-from celery import Celery
+import time
+from typing import Any
+
+import structlog
+from celery import Celery, signals
 
 from whenabouts.account_deletion import tasks as deletion_tasks
 from whenabouts.accounts import tasks as account_tasks
 from whenabouts.calendars import tasks as calendar_tasks
 from whenabouts.conversations import tasks as conversation_tasks
+from whenabouts.core.logging import HTTP_REQUEST_ID_KEY
 from whenabouts.outbox import tasks as outbox_tasks
 from whenabouts.runtime.runtime import Runtime, TaskDefinition
 from whenabouts.runtime.task_queue import create_celery
@@ -20,11 +25,42 @@ TASKS: list[TaskDefinition] = [
     *deletion_tasks.TASKS,
 ]
 
+logger = structlog.get_logger()
+
+
+@signals.setup_logging.connect
+def keep_logging_configuration(**_: Any) -> None:
+    """Celery replaces the entry's logging configuration unless this signal has a receiver."""
+
+
+@signals.worker_shutting_down.connect
+def log_shutdown(how: str, **_: Any) -> None:
+    logger.info("worker_stopping", mode=how)
+
+
+def _run_and_log(runtime: Runtime, task: TaskDefinition, arguments: tuple[str, ...]) -> None:
+    start_time = time.perf_counter()
+    try:
+        task.run(runtime, *arguments)
+    except Exception as error:
+        # Celery keeps no result and retries nothing; beat re-enqueues the work from its row.
+        logger.error("task_failed", arguments=arguments, exc_info=error)
+    else:
+        duration_ms = round((time.perf_counter() - start_time) * 1000, 1)
+        logger.info("task_finished", duration_ms=duration_ms)
+
 
 def _register_task(celery: Celery, runtime: Runtime, task: TaskDefinition) -> None:
     @celery.task(name=task.name.value, shared=False)
     def run_task(*arguments: str) -> None:
-        task.run(runtime, *arguments)
+        # The header names the HTTP request that caused the task, also through earlier tasks.
+        headers = run_task.request.headers or {}
+        with structlog.contextvars.bound_contextvars(
+            task=task.name.value,
+            task_id=run_task.request.id,
+            **{HTTP_REQUEST_ID_KEY: headers.get(HTTP_REQUEST_ID_KEY)},
+        ):
+            _run_and_log(runtime, task, arguments)
 
 
 def create_worker(runtime: Runtime) -> Celery:

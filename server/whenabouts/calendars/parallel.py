@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Sequence
 from concurrent.futures import Future, ThreadPoolExecutor, wait
+from contextvars import copy_context
 
 import structlog
 
@@ -14,7 +15,7 @@ def run_in_parallel(jobs: Sequence[Callable[[], None]], *, timeout_seconds: floa
     """Wait at most `timeout_seconds`. Jobs that take longer finish in the background."""
     # Created for each call, because the threads of a shared executor do not survive a fork.
     executor = ThreadPoolExecutor(MAX_THREAD_COUNT, thread_name_prefix="calendar")
-    futures = [executor.submit(job) for job in jobs]
+    futures = [executor.submit(copy_context().run, job) for job in jobs]
     executor.shutdown(wait=False)
     for future in futures:
         future.add_done_callback(_log_failure)

@@ -1,6 +1,5 @@
 """Handles each sender's stored messages once and in order, whichever worker gets the task."""
 
-import traceback
 from uuid import UUID
 
 import structlog
@@ -126,13 +125,7 @@ def _record_failure(
             reply = Reply(wording.build_refusal(error.user_message), error=error.code)
             _complete_message(unit_of_work, message, reply)
             return True
-        # An exception's text can quote the message, so only its type and frames are logged.
-        logger.error(
-            "inbound_message_failed",
-            message_id=str(message_id),
-            error_type=type(error).__name__,
-            frames=traceback.format_tb(error.__traceback__),
-        )
+        logger.error("inbound_message_failed", message_id=str(message_id), exc_info=error)
         message.failed_attempt_count += 1
         if message.failed_attempt_count < MAX_ATTEMPT_COUNT:
             unit_of_work.enqueue(

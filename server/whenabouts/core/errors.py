@@ -68,6 +68,12 @@ class RateLimitExceededError(DomainError):
     user_message = "That’s a lot at once. Please try again later."
 
 
+class InternalError(DomainError):
+    status_code = 500
+    code = "internal_error"
+    user_message = "Something went wrong on our side. Please try again."
+
+
 class ServiceUnavailableError(DomainError):
     status_code = 503
     code = "service_unavailable"

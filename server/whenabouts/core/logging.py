@@ -1,17 +1,67 @@
-"""Structured logs: one JSON object a line."""
+"""Structured logs: one JSON object a line, without users' data."""
 
 import logging
+import sys
+import traceback
+from typing import Any
 
+import psycopg
 import structlog
+from structlog.typing import EventDict, Processor, WrappedLogger
 
-# At INFO these write URLs, which contain guests' tokens and providers' identifiers.
-_LOGGERS_WITH_URLS = ("uvicorn.access", "httpx", "httpcore")
+HTTP_REQUEST_ID_KEY = "http_request_id"
+MAX_CAUSE_COUNT = 5
+
+# uvicorn gives these its own plain-text handlers before it imports the application.
+_UVICORN_LOGGER_NAMES = ("uvicorn", "uvicorn.error", "uvicorn.access")
 
 
-def configure_logging(level: int = logging.INFO) -> None:
-    context_processors: list[structlog.typing.Processor] = [
+def _describe_exception(error: BaseException) -> dict[str, Any]:
+    description: dict[str, Any] = {
+        "type": f"{type(error).__module__}.{type(error).__qualname__}",
+        "frames": [
+            f"{frame.f_code.co_filename}:{line_number} in {frame.f_code.co_name}"
+            for frame, line_number in traceback.walk_tb(error.__traceback__)
+        ],
+    }
+    if isinstance(error, psycopg.Error):
+        description |= {"sqlstate": error.sqlstate, "constraint": error.diag.constraint_name}
+    if isinstance(error, BaseExceptionGroup):
+        description["members"] = [_describe_exception(member) for member in error.exceptions]
+    return description
+
+
+def _describe_exception_chain(error: BaseException | None) -> list[dict[str, Any]]:
+    descriptions: list[dict[str, Any]] = []
+    while error is not None and len(descriptions) <= MAX_CAUSE_COUNT:
+        descriptions.append(_describe_exception(error))
+        error = error.__cause__ or error.__context__
+    return descriptions
+
+
+def redact_exception(_: WrappedLogger, __: str, event_dict: EventDict) -> EventDict:
+    """Replace `exc_info` with types and frames. An exception's text can quote any value."""
+    exc_info = event_dict.pop("exc_info", None)
+    if not exc_info:
+        return event_dict
+    if exc_info is True:
+        exc_info = sys.exc_info()
+    error = exc_info if isinstance(exc_info, BaseException) else exc_info[1]
+    event_dict["exceptions"] = _describe_exception_chain(error)
+    if not event_dict["_from_structlog"]:
+        # Libraries repeat the exception's text in their message.
+        event_dict["event"] = "unhandled_exception"
+    return event_dict
+
+
+def configure_logging(
+    level: int = logging.INFO, *, exception_processor: Processor = redact_exception
+) -> None:
+    """`level` applies to this package. Below WARNING libraries log URLs, which contain tokens."""
+    context_processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
         structlog.stdlib.add_log_level,
+        structlog.stdlib.add_logger_name,
         structlog.processors.TimeStamper(fmt="iso"),
     ]
     structlog.configure(
@@ -27,12 +77,17 @@ def configure_logging(level: int = logging.INFO) -> None:
         structlog.stdlib.ProcessorFormatter(
             foreign_pre_chain=context_processors,
             processors=[
+                exception_processor,
                 structlog.stdlib.ProcessorFormatter.remove_processors_meta,
-                structlog.processors.format_exc_info,
                 structlog.processors.JSONRenderer(),
             ],
         )
     )
-    logging.basicConfig(handlers=[handler], level=level, force=True)
-    for name in _LOGGERS_WITH_URLS:
-        logging.getLogger(name).setLevel(logging.WARNING)
+    logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    logging.captureWarnings(True)
+    logging.getLogger("whenabouts").setLevel(level)
+    for name in _UVICORN_LOGGER_NAMES:
+        uvicorn_logger = logging.getLogger(name)
+        uvicorn_logger.handlers.clear()
+        uvicorn_logger.setLevel(logging.WARNING)
+        uvicorn_logger.propagate = True

@@ -1,11 +1,14 @@
 """The names of the background tasks, and the queue that carries them."""
 
+import ssl
 from collections.abc import Sequence
 from enum import StrEnum
 from typing import Protocol
 
 from celery import Celery
+from structlog.contextvars import get_contextvars
 
+from whenabouts.core.logging import HTTP_REQUEST_ID_KEY
 from whenabouts.core.settings import Settings
 
 DEFAULT_QUEUE = "default"
@@ -43,7 +46,13 @@ class CeleryTaskQueue:
         self._celery = celery
 
     def enqueue(self, name: TaskName, arguments: Sequence[str], delay_seconds: float) -> None:
-        self._celery.send_task(name, tuple(arguments), countdown=delay_seconds or None, retry=False)
+        self._celery.send_task(
+            name,
+            tuple(arguments),
+            countdown=delay_seconds or None,
+            headers={HTTP_REQUEST_ID_KEY: get_contextvars().get(HTTP_REQUEST_ID_KEY)},
+            retry=False,
+        )
 
 
 def create_celery(settings: Settings) -> Celery:
@@ -57,7 +66,9 @@ def create_celery(settings: Settings) -> Celery:
             TaskName.SEARCH_SLOTS.value: {"soft_time_limit": settings.search_timeout_seconds}
         },
         task_ignore_result=True,
-        worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
     )
+    if settings.redis_url.startswith("rediss://"):
+        # Without this, Celery accepts any certificate.
+        celery.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     return celery
