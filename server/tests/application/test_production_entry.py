@@ -1,8 +1,12 @@
 import os
 import subprocess
 import sys
+import tomllib
+from importlib.metadata import packages_distributions
 
+import grimp
 import pytest
+from packaging.utils import canonicalize_name
 
 from dev.settings import SERVER_DIRECTORY, DevelopmentSettings
 from tests.support.sms_gateway import FakeSmsGateway
@@ -57,6 +61,7 @@ def test_provider_with_credentials_is_present(create_providers):
         ("ENCRYPTION_KEYS", '["too-short"]'),
         ("ENCRYPTION_KEYS", f'["{DEVELOPMENT.encryption_keys[0].get_secret_value()}"]'),
         ("PUBLIC_URL", "http://whenabouts.example"),
+        ("FORWARDED_ALLOW_IPS", "*"),
     ],
 )
 def test_unsafe_setting_is_refused_by_name(create_providers, name, value):
@@ -84,6 +89,28 @@ def test_partly_set_credentials_are_refused(create_providers, variables, missing
 def test_placeholder_provider_secret_is_refused(create_providers):
     with pytest.raises(ConfigurationError, match="GOOGLE_CLIENT_SECRET"):
         create_providers(GOOGLE_CLIENT_ID="a1", GOOGLE_CLIENT_SECRET="<client secret>")
+
+
+def test_provider_url_without_tls_is_refused(create_providers):
+    credentials = {"GOOGLE_CLIENT_ID": "a1", "GOOGLE_CLIENT_SECRET": "a1"}
+
+    with pytest.raises(ConfigurationError, match="GOOGLE_TOKEN_URL"):
+        create_providers(**credentials, GOOGLE_TOKEN_URL="http://oauth.example/token")
+
+
+def test_production_code_imports_only_packages_of_the_main_group():
+    lock = tomllib.loads((SERVER_DIRECTORY / "poetry.lock").read_text())
+    main_packages = {item["name"] for item in lock["package"] if "main" in item["groups"]}
+    graph = grimp.build_graph("whenabouts", include_external_packages=True, cache_dir=None)
+    imported_modules = {name.partition(".")[0] for name in graph.modules} - {"whenabouts"}
+    distributions = packages_distributions()
+
+    imported_packages = {
+        canonicalize_name(distributions[name][0])
+        for name in imported_modules - sys.stdlib_module_names
+    }
+
+    assert imported_packages - main_packages == set()
 
 
 def test_entry_loads_no_development_module():

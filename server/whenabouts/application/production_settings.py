@@ -26,6 +26,16 @@ class ConfigurationError(Exception):
 
 
 class ProductionSettings(Settings):
+    forwarded_allow_ips: str | None = None
+    """The proxies that may set X-Forwarded-For. uvicorn reads the same variable."""
+
+    @field_validator("forwarded_allow_ips")
+    @classmethod
+    def validate_forwarded_allow_ips(cls, addresses: str | None) -> str | None:
+        if addresses and "*" in addresses:
+            raise ValueError("must list the proxies, since * lets a client choose its own address")
+        return addresses
+
     @field_validator("public_url")
     @classmethod
     def validate_public_url(cls, public_url: str) -> str:

@@ -17,6 +17,7 @@ from whenabouts.providers.calendars.protocol import (
     ProviderUnavailableError,
     TimeRange,
 )
+from whenabouts.providers.urls import ProviderUrl
 
 SCOPES = (
     "https://www.googleapis.com/auth/calendar.calendarlist.readonly",
@@ -33,10 +34,10 @@ GENERATED_CALENDAR_SUFFIX = "@group.v.calendar.google.com"
 class GoogleCalendarSettings(CalendarProviderSettings):
     model_config = SettingsConfigDict(env_prefix="GOOGLE_", hide_input_in_errors=True)
 
-    authorization_url: str = "https://accounts.google.com/o/oauth2/v2/auth"
-    token_url: str = "https://oauth2.googleapis.com/token"
-    revocation_url: str = "https://oauth2.googleapis.com/revoke"
-    api_url: str = "https://www.googleapis.com/calendar/v3"
+    authorization_url: ProviderUrl = "https://accounts.google.com/o/oauth2/v2/auth"
+    token_url: ProviderUrl = "https://oauth2.googleapis.com/token"
+    revocation_url: ProviderUrl = "https://oauth2.googleapis.com/revoke"
+    api_url: ProviderUrl = "https://www.googleapis.com/calendar/v3"
 
 
 class _ErrorItem(ProviderModel):

@@ -15,6 +15,7 @@ from whenabouts.providers.calendars.protocol import (
     ProviderUnavailableError,
     Tokens,
 )
+from whenabouts.providers.urls import ProviderUrl
 
 # Any other error, such as `invalid_client`, is the operator's or the provider's to fix.
 _REFUSED_GRANT_ERRORS = {
@@ -28,9 +29,9 @@ _REFUSED_GRANT_ERRORS = {
 class CalendarProviderSettings(BaseSettings):
     client_id: str
     client_secret: SecretStr
-    authorization_url: str
-    token_url: str
-    api_url: str
+    authorization_url: ProviderUrl
+    token_url: ProviderUrl
+    api_url: ProviderUrl
     timeout_seconds: float = 10
     retry_delay_seconds: float = 0.25
 

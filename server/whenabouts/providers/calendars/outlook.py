@@ -23,6 +23,7 @@ from whenabouts.providers.calendars.protocol import (
     ProviderUnavailableError,
     TimeRange,
 )
+from whenabouts.providers.urls import ProviderUrl
 
 CALENDAR_SCOPE = "Calendars.ReadBasic"
 CALENDAR_LIST_PATH = "/me/calendars"
@@ -40,9 +41,11 @@ Item = TypeVar("Item", bound=ProviderModel)
 class OutlookCalendarSettings(CalendarProviderSettings):
     model_config = SettingsConfigDict(env_prefix="MICROSOFT_", hide_input_in_errors=True)
 
-    authorization_url: str = "https://login.microsoftonline.com/common/oauth2/v2.0/authorize"
-    token_url: str = "https://login.microsoftonline.com/common/oauth2/v2.0/token"
-    api_url: str = "https://graph.microsoft.com/v1.0"
+    authorization_url: ProviderUrl = (
+        "https://login.microsoftonline.com/common/oauth2/v2.0/authorize"
+    )
+    token_url: ProviderUrl = "https://login.microsoftonline.com/common/oauth2/v2.0/token"
+    api_url: ProviderUrl = "https://graph.microsoft.com/v1.0"
 
 
 class _Page(ProviderModel, Generic[Item]):

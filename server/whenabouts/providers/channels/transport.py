@@ -1,26 +1,12 @@
 """What the adapters share for calling a provider."""
 
-from typing import Annotated, Any
-from urllib.parse import urlsplit
+from typing import Any
 
 import httpx
-from pydantic import AfterValidator
 
 from whenabouts.providers.channels.protocol import TransientChannelError
 
 REQUEST_TIMEOUT_SECONDS = 10
-LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
-
-
-def _validate_provider_url(url: str) -> str:
-    parts = urlsplit(url)
-    is_loopback = parts.scheme == "http" and parts.hostname in LOOPBACK_HOSTS
-    if not (parts.scheme == "https" and parts.hostname) and not is_loopback:
-        raise ValueError("must be an https URL, or an http URL on loopback")
-    return url.rstrip("/")
-
-
-ProviderUrl = Annotated[str, AfterValidator(_validate_provider_url)]
 
 
 def send_request(

@@ -13,9 +13,9 @@ from whenabouts.providers.channels.protocol import (
 )
 from whenabouts.providers.channels.transport import (
     REQUEST_TIMEOUT_SECONDS,
-    ProviderUrl,
     send_request,
 )
+from whenabouts.providers.urls import ProviderUrl
 
 OPENING_DIRECT_MESSAGES_TOO_FAST = 40003
 PERMANENT_STATUS_CODES = (httpx.codes.BAD_REQUEST, httpx.codes.FORBIDDEN, httpx.codes.NOT_FOUND)

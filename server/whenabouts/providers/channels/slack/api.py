@@ -19,9 +19,9 @@ from whenabouts.providers.channels.protocol import (
 )
 from whenabouts.providers.channels.transport import (
     REQUEST_TIMEOUT_SECONDS,
-    ProviderUrl,
     parse_retry_after,
 )
+from whenabouts.providers.urls import ProviderUrl
 
 SLACKBOT_USER_ID = "USLACKBOT"
 TRANSIENT_ERRORS = {

@@ -18,11 +18,11 @@ from whenabouts.providers.channels.protocol import (
 from whenabouts.providers.channels.sms.encoding import minimize_segments
 from whenabouts.providers.channels.transport import (
     REQUEST_TIMEOUT_SECONDS,
-    ProviderUrl,
     parse_retry_after,
     send_request,
     split_text,
 )
+from whenabouts.providers.urls import ProviderUrl
 
 INBOUND_WEBHOOK_PATH = "/webhooks/sms"
 STATUS_WEBHOOK_PATH = "/webhooks/sms/status"
