@@ -65,11 +65,14 @@ def record_refused_grant(unit_of_work: UnitOfWork, connection: CalendarConnectio
 def _lock_if_tokens_unchanged(
     unit_of_work: UnitOfWork, connection: CalendarConnection
 ) -> CalendarConnection | None:
-    return unit_of_work.session.scalar(
-        select(CalendarConnection)
-        .where(
-            CalendarConnection.id == connection.id,
-            CalendarConnection.encrypted_refresh_token == connection.encrypted_refresh_token,
-        )
-        .with_for_update()
+    current = unit_of_work.session.scalar(
+        select(CalendarConnection).where(CalendarConnection.id == connection.id).with_for_update()
     )
+    if current is None:
+        return None
+    # Key rotation changes the ciphertext of an unchanged token.
+    decrypt = unit_of_work.runtime.cipher.decrypt
+    is_unchanged = decrypt(current.encrypted_refresh_token) == decrypt(
+        connection.encrypted_refresh_token
+    )
+    return current if is_unchanged else None

@@ -20,6 +20,10 @@ class Cipher:
     def decrypt(self, ciphertext: bytes) -> str:
         return self._fernet.decrypt(ciphertext).decode()
 
+    def rotate(self, ciphertext: bytes) -> bytes:
+        """Re-encrypt with the first key, or raise `InvalidToken` if no key decrypts it."""
+        return self._fernet.rotate(ciphertext)
+
     def compute_hash(self, value: str) -> str:
         """Hash with a key, since codes and phone numbers are few enough to enumerate."""
         return hmac.new(self._hash_key, value.encode(), "sha256").hexdigest()
