@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Divider, Icon, Row, Text, Touchable } from '@/components/design-system';
-import { TextField } from '@/components/form';
+import { Divider, Text } from '@/components/design-system';
+import { OptionRow, TextField } from '@/components/form';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { playSelectionHaptic } from '@/lib/haptics';
 import { matchesQuery } from '@/lib/search';
 
 export interface SearchableOption<Value> {
@@ -33,11 +32,11 @@ interface SearchableListProps<Value> {
 /** Options whose title matches come first. */
 function filterOptions<Value>(options: SearchableOption<Value>[], query: string) {
   if (!query.trim()) return options.filter((option) => !option.requiresQuery);
-  const titleMatches = options.filter(({ title }) => matchesQuery(title, query));
-  const otherMatches = options.filter(({ title, subtitle, keywords }) =>
+  const matches = options.filter(({ title, subtitle, keywords }) =>
     matchesQuery([title, subtitle, keywords].join(' '), query),
   );
-  return [...new Set([...titleMatches, ...otherMatches])];
+  const titleMatches = matches.filter(({ title }) => matchesQuery(title, query));
+  return [...new Set([...titleMatches, ...matches])];
 }
 
 /** A search field over a virtualized single-choice list. It fills a Sheet that has `hasList`. */
@@ -45,36 +44,6 @@ export function SearchableList<Value>(props: SearchableListProps<Value>) {
   const { label, emptyMessage, options, value, onSelect } = props;
   const { colors } = useTheme();
   const [query, setQuery] = useState('');
-
-  function renderOption({ item: option }: { item: SearchableOption<Value> }) {
-    const isSelected = option.value === value;
-    return (
-      <Touchable
-        role="radio"
-        aria-checked={isSelected}
-        onPress={() => {
-          playSelectionHaptic();
-          onSelect(option.value);
-        }}
-      >
-        <Row
-          title={option.title}
-          titleColor={isSelected ? 'primary' : 'default'}
-          subtitle={option.subtitle}
-          trailing={
-            <>
-              {option.detail ? (
-                <Text variant="caption" color="muted">
-                  {option.detail}
-                </Text>
-              ) : null}
-              {isSelected && <Icon name="check" color="primary" />}
-            </>
-          }
-        />
-      </Touchable>
-    );
-  }
 
   return (
     <>
@@ -92,7 +61,13 @@ export function SearchableList<Value>(props: SearchableListProps<Value>) {
         <FlatList
           data={filterOptions(options, query)}
           keyExtractor={(option) => String(option.value)}
-          renderItem={renderOption}
+          renderItem={({ item: option }) => (
+            <OptionRow
+              {...option}
+              isSelected={option.value === value}
+              onSelect={() => onSelect(option.value)}
+            />
+          )}
           ItemSeparatorComponent={Divider}
           initialNumToRender={14}
           keyboardShouldPersistTaps="handled"

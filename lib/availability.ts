@@ -118,11 +118,14 @@ export function summarizeRanges(ranges: TimeRange[]): string {
   return ranges.length === 1 ? formatRange(firstRange) : formatCount(ranges.length, 'time range');
 }
 
-/** One entry for each run of days with the same ranges: `{ days: "Mon – Fri", times: "9 AM – 5 PM" }`. */
+/**
+ * One entry for each run of days with the same ranges, which `times` lists one to a line:
+ * `{ days: "Mon – Fri", times: "9 AM – 5 PM" }`.
+ */
 export function summarizeWeek(windows: AvailabilityWindow[]): { days: string; times: string }[] {
   const runs: { first: number; last: number; times: string }[] = [];
   for (const weekday of WEEKDAYS) {
-    const times = getDayRanges(windows, weekday).map(formatRange).join(', ');
+    const times = getDayRanges(windows, weekday).map(formatRange).join('\n');
     const lastRun = runs.at(-1);
     if (lastRun?.times === times) lastRun.last = weekday;
     else runs.push({ first: weekday, last: weekday, times });

@@ -17,7 +17,7 @@ export function listTimeZoneOptions(selectedTimeZone: string): TimeZoneOption[] 
   const now = new Date().toISOString();
   const sortedNames = rawTimeZones
     .map((zone) => zone.name)
-    .sort((first, second) => formatTimeZone(first).localeCompare(formatTimeZone(second)));
+    .sort((first, second) => (formatTimeZone(first) < formatTimeZone(second) ? -1 : 1));
   const names = new Set([selectedTimeZone, getDeviceTimeZone(), ...sortedNames, 'UTC']);
 
   return [...names].map((name) => {
@@ -32,7 +32,10 @@ export function listTimeZoneOptions(selectedTimeZone: string): TimeZoneOption[] 
       keywords: zone
         ? [...zone.mainCities, ...zone.group, zone.abbreviation, zone.countryCode].join(' ')
         : '',
-      detail: formatTime(now, name),
+      // A getter, so that only the rendered rows unpack their zone's data.
+      get detail() {
+        return formatTime(now, name);
+      },
     };
   });
 }

@@ -10,6 +10,12 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
   await advanceTime(SETTLE_TIME_MS);
 }
 
+/** Presses a dialog's button whose name a button of the screen behind it also has. */
+export async function pressDialogButton(name: string): Promise<void> {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+  await advanceTime(SETTLE_TIME_MS);
+}
+
 /** Replaces the text of the field named `label`. */
 export async function enterText(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 export interface RowProps {
   title: string;
   titleColor?: TextColor;
+  /** Truncates a longer `title`. */
+  maxTitleLines?: number;
   /** Small text above `title`. */
   overline?: string;
   subtitle?: ReactNode;
@@ -31,6 +33,7 @@ export interface RowProps {
 export function Row({
   title,
   titleColor,
+  maxTitleLines,
   overline,
   subtitle,
   error,
@@ -51,7 +54,11 @@ export function Row({
             {overline}
           </Text>
         ) : null}
-        <Text variant={overline ? 'body' : 'bodyStrong'} color={titleColor}>
+        <Text
+          variant={overline ? 'body' : 'bodyStrong'}
+          color={titleColor}
+          numberOfLines={maxTitleLines}
+        >
           {title}
         </Text>
         {subtitle ? (

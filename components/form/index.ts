@@ -3,6 +3,7 @@ export { DateTimeField } from './DateTimeField';
 export { Field } from './Field';
 export { FieldError } from './FieldError';
 export { FormRow } from './FormRow';
+export { OptionRow } from './OptionRow';
 export { SegmentedControl } from './SegmentedControl';
 export { Select, type SelectOption } from './Select';
 export { createSteps, Stepper } from './Stepper';

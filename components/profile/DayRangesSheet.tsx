@@ -30,7 +30,7 @@ import { formatClockTime } from '@/lib/format';
 
 import { DayTrack } from './DayTrack';
 
-const AXIS_TIMES = ['00:00', '06:00', '12:00', '18:00', '00:00'];
+const AXIS_TIMES = ['06:00', '12:00', '18:00'];
 
 interface RangeRowProps {
   range: TimeRange;
@@ -108,8 +108,14 @@ export function DayRangesSheet({ windows, weekday, onClose }: DayRangesSheetProp
       <Card aria-hidden style={styles.preview}>
         <DayTrack windows={editedWindows} weekday={weekday} />
         <View style={styles.axis}>
-          {AXIS_TIMES.map((time, index) => (
-            <Text key={index} variant="badge" color="muted" allowFontScaling={false}>
+          {AXIS_TIMES.map((time) => (
+            <Text
+              key={time}
+              variant="badge"
+              color="muted"
+              allowFontScaling={false}
+              style={styles.axisLabel}
+            >
               {formatClockTime(time).replace(':00 ', ' ')}
             </Text>
           ))}
@@ -159,7 +165,8 @@ export function DayRangesSheet({ windows, weekday, onClose }: DayRangesSheetProp
 
 const styles = StyleSheet.create({
   preview: { gap: spacing.sm, paddingBottom: spacing.md },
-  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  axis: { flexDirection: 'row', justifyContent: 'center' },
+  axisLabel: { width: '25%', textAlign: 'center' },
   range: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -62,7 +62,7 @@ export function DeleteDataScreen() {
           icon="x-circle"
           iconTone="error"
           title="Right away"
-          subtitle="You’re signed out everywhere and your calendars are removed. Plans you organize are cancelled, with a notice to everyone, and your invitations are declined."
+          subtitle="We sign you out everywhere, remove your calendars, decline your invitations, and cancel the plans you organize. Their people are told."
         />
         <Row
           icon="trash-2"

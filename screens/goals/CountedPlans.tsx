@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 
 import { AvatarStack, DateTile, Row, RowGroup, SectionLabel } from '@/components/design-system';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import type { GoalOverview } from '@/lib/api/generated';
 import { formatDuration, moment } from '@/lib/format';
 
 export function CountedPlans({ overview }: { overview: GoalOverview }) {
   const { plans, timeZone, current } = overview;
   const showsDurations = current.goal?.metric === 'hours';
+  const maxAvatarCount = useIsCompactWidth() ? 2 : 4;
   return (
     <>
       <SectionLabel label="Counted this month" />
@@ -16,8 +18,16 @@ export function CountedPlans({ overview }: { overview: GoalOverview }) {
             key={id}
             leading={<DateTile date={start} timeZone={timeZone} />}
             title={title}
+            maxTitleLines={2}
             subtitle={showsDurations && formatDuration(moment(end).diff(start, 'minutes'))}
-            trailing={<AvatarStack people={people} totalCount={attendeeCount} size={28} />}
+            trailing={
+              <AvatarStack
+                people={people}
+                totalCount={attendeeCount}
+                maxCount={maxAvatarCount}
+                size={28}
+              />
+            }
             hasChevron={false}
             onPress={() => router.push(`/requests/${id}`)}
           />

@@ -37,7 +37,7 @@ export function HistoryCard({ history, metric }: HistoryCardProps) {
             <Icon name="chevron-right" size={16} color="muted" />
           </View>
         </View>
-        <View aria-hidden>
+        <View aria-hidden style={styles.chart}>
           <HistoryChart history={history} metric={metric} />
         </View>
       </Card>
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  chart: { marginHorizontal: -spacing.xs },
   summary: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.xs },
 });

@@ -32,13 +32,14 @@ export function HistoryChart({ history, metric }: HistoryChartProps) {
     target: goal?.metric === metric ? goal.target : 0,
   }));
   const maxAmount = Math.max(1, ...bars.flatMap(({ amount, target }) => [amount, target]));
-  const columnPercentage = 100 / (bars.length - 1 + BAR_WIDTH_RATIO);
+  const columnPercentage = 100 / bars.length;
   const barPercentage = columnPercentage * BAR_WIDTH_RATIO;
+  const getCenter = (index: number) => (index + 0.5) * columnPercentage;
 
   function getBarProps(index: number, amount: number) {
     const height = Math.max((amount / maxAmount) * PLOT_HEIGHT, MIN_BAR_HEIGHT);
     return {
-      x: `${index * columnPercentage}%`,
+      x: `${getCenter(index) - barPercentage / 2}%`,
       y: BASELINE - height,
       width: `${barPercentage}%`,
       height,
@@ -53,7 +54,7 @@ export function HistoryChart({ history, metric }: HistoryChartProps) {
         const unmetColor = isCurrent ? colors.progress : colors.successPale;
         const trackProps = getBarProps(index, Math.max(amount, target));
         const labelProps = {
-          x: `${index * columnPercentage + barPercentage / 2}%`,
+          x: `${getCenter(index)}%`,
           textAnchor: 'middle',
           fontSize: 12,
           fontFamily: fonts.medium,
@@ -68,7 +69,7 @@ export function HistoryChart({ history, metric }: HistoryChartProps) {
                 fill={isMet ? tones.success.text : unmetColor}
               />
             )}
-            <SvgText {...labelProps} y={trackProps.y - 6}>
+            <SvgText {...labelProps} y={trackProps.y - 6} fontSize={maxAmount < 100 ? 12 : 10}>
               {amount > 0 || target > 0 ? formatBarLabel(amount) : ''}
             </SvgText>
             <SvgText

@@ -79,8 +79,14 @@ export function ProfileCard({ profile, onPress, onMenuPress }: ProfileCardProps)
 const styles = StyleSheet.create({
   card: { padding: 0 },
   content: { gap: spacing.md, padding: spacing.lg },
-  header: { paddingRight: sizes.touchTarget },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  header: { gap: 2, paddingRight: sizes.touchTarget },
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   name: { flexShrink: 1 },
   menuButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   week: { flexDirection: 'row', gap: 6 },

@@ -20,6 +20,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { createProfileInput, profileSchema, WeekEditor } from '@/components/profile';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useHolidayRegionName } from '@/hooks/useHolidayRegions';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useSaveProfile } from '@/hooks/useProfiles';
 import { applyApiError } from '@/lib/api/errors';
 import type { Profile } from '@/lib/api/generated';
@@ -70,6 +71,7 @@ export function ProfileEditor({ profile }: { profile?: Profile }) {
   const saveProfile = useSaveProfile();
   const requestDeletion = useProfileDeletion();
   const holidayRegionName = useHolidayRegionName();
+  const isCompact = useIsCompactWidth();
   const { showToast } = useFeedback();
 
   function closeEditor() {
@@ -127,7 +129,7 @@ export function ProfileEditor({ profile }: { profile?: Profile }) {
             render={({ field }) => (
               <Row
                 title={stepperProps.label}
-                subtitle={hint}
+                subtitle={!isCompact && hint}
                 trailing={
                   <Stepper {...stepperProps} value={field.value} onChange={field.onChange} />
                 }

@@ -32,7 +32,7 @@ test('a profile shows its week and limits', async () => {
 
   expect(await screen.findByText('Mon – Fri')).toBeVisible();
   expect(screen.getByText('6 – 9 PM')).toBeVisible();
-  expect(screen.getByText('15 min buffer')).toBeVisible();
+  expect(screen.getByText('Buffer 15 min')).toBeVisible();
 });
 
 test('acceptance 9: one of two profiles can be deleted, and the last one cannot', async () => {

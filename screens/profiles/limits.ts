@@ -31,11 +31,11 @@ export function formatBuffer(minutes: number): string {
   return minutes === 0 ? 'None' : `${minutes} min`;
 }
 
-/** The limits that are in effect: ["4 h notice", "15 min buffer", "2 plans a day"] */
+/** The limits that are in effect: ["Notice 4 h", "Buffer 15 min", "2 plans a day"] */
 export function formatLimits(profile: ProfileInput): string[] {
   return [
-    profile.minNoticeHours > 0 ? `${formatNotice(profile.minNoticeHours)} notice` : '',
-    profile.bufferMinutes > 0 ? `${formatBuffer(profile.bufferMinutes)} buffer` : '',
+    profile.minNoticeHours > 0 ? `Notice ${formatNotice(profile.minNoticeHours)}` : '',
+    profile.bufferMinutes > 0 ? `Buffer ${formatBuffer(profile.bufferMinutes)}` : '',
     `${formatCount(profile.maxPerDay, 'plan')} a day`,
   ].filter(Boolean);
 }

@@ -3,7 +3,8 @@ import { useForm } from 'react-hook-form';
 import { z, type ZodString } from 'zod';
 
 import { Sheet } from '@/components/design-system';
-import { FormTextField } from '@/components/form';
+import { DISCARD_DIALOG, FormTextField } from '@/components/form';
+import { useFeedback } from '@/contexts/FeedbackContext';
 import { getErrorMessage } from '@/lib/api/errors';
 
 interface NameSheetProps {
@@ -21,6 +22,12 @@ export function NameSheet(props: NameSheetProps) {
   const { title, hint, initialName, nameSchema, onSave, onClose } = props;
   const formSchema = z.object({ name: z.string().trim().min(1, 'Enter a name.').pipe(nameSchema) });
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: initialName } });
+  const { isDirty, isSubmitting } = form.formState;
+  const { confirm } = useFeedback();
+
+  async function dismissSheet() {
+    if (!isDirty || (await confirm(DISCARD_DIALOG))) onClose();
+  }
 
   const submitName = form.handleSubmit(async ({ name }) => {
     try {
@@ -35,11 +42,11 @@ export function NameSheet(props: NameSheetProps) {
     <Sheet
       isOpen
       title={title}
-      onClose={onClose}
+      onClose={dismissSheet}
       secondary={{ label: 'Cancel', onPress: onClose }}
       primary={{
         label: 'Save',
-        isLoading: form.formState.isSubmitting,
+        isLoading: isSubmitting,
         onPress: () => submitName(),
       }}
     >

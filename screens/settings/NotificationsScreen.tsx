@@ -3,8 +3,6 @@ import { Linking } from 'react-native';
 import {
   AppBar,
   Banner,
-  Chip,
-  ChipGroup,
   Row,
   RowGroup,
   Screen,
@@ -12,13 +10,13 @@ import {
   SectionLabel,
   Text,
 } from '@/components/design-system';
-import { Toggle } from '@/components/form';
+import { OptionRow, Toggle } from '@/components/form';
 import { useNotificationSettings } from '@/contexts/NotificationSettingsContext';
 
 const REMINDER_OPTIONS = [
   { minutes: null, label: 'No reminder' },
-  { minutes: 15, label: '15 min' },
-  { minutes: 30, label: '30 min' },
+  { minutes: 15, label: '15 minutes' },
+  { minutes: 30, label: '30 minutes' },
   { minutes: 60, label: '1 hour' },
   { minutes: 120, label: '2 hours' },
   { minutes: 1440, label: '1 day' },
@@ -59,18 +57,17 @@ export function NotificationsScreen() {
       </RowGroup>
 
       <SectionLabel label="Remind me before a plan" />
-      <ChipGroup role="radiogroup" aria-label="Remind me before a plan">
+      <RowGroup role="radiogroup" aria-label="Remind me before a plan">
         {REMINDER_OPTIONS.map(({ minutes, label }) => (
-          <Chip
+          <OptionRow
             key={label}
-            role="radio"
-            label={label}
+            title={label}
             disabled={!canNotify}
             isSelected={minutes === preferences.reminderLeadMinutes}
-            onPress={() => updatePreferences({ reminderLeadMinutes: minutes })}
+            onSelect={() => updatePreferences({ reminderLeadMinutes: minutes })}
           />
         ))}
-      </ChipGroup>
+      </RowGroup>
       <Text variant="caption" color="muted">
         These settings are for this phone. While the app is closed, news about your plans reaches
         you on your connected channel.

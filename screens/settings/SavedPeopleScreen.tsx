@@ -20,7 +20,7 @@ import { useRequireConnection } from '@/hooks/useConnection';
 import { useContacts, useDeleteContact, useRenameContact } from '@/hooks/useContacts';
 import type { Contact } from '@/lib/api/generated';
 import { zContactUpdate } from '@/lib/api/generated/zod.gen';
-import { formatDestination, getPersonName, matchesSearch } from '@/lib/people';
+import { formatDestination, getPersonKey, getPersonName, matchesSearch } from '@/lib/people';
 
 import { GroupedListItem } from './GroupedListItem';
 import { NameSheet } from './NameSheet';
@@ -40,7 +40,7 @@ function ContactRow({ contact, onRename, onRemove }: ContactRowProps) {
       <View style={styles.contact}>
         <View style={styles.row}>
           <Row
-            leading={<Avatar id={contact.handle} name={contact.name} />}
+            leading={<Avatar id={getPersonKey(contact)} name={contact.name} />}
             title={name}
             subtitle={contact.name ? formatDestination(contact) : 'Tap to add a name'}
             aria-label={`Rename ${name}`}

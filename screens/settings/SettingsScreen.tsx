@@ -22,6 +22,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useCalendarConnections } from '@/hooks/useCalendars';
 import { useChannels } from '@/hooks/useChannels';
 import { useHolidayRegionName } from '@/hooks/useHolidayRegions';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useSignOut } from '@/hooks/useSignOut';
 import { CHANNEL_DETAILS } from '@/lib/channels';
 import { formatPhoneNumber } from '@/lib/phone';
@@ -34,7 +35,7 @@ function AccountCard() {
     <Card onPress={() => router.push('/settings/account')} style={styles.account}>
       <Avatar id={id} name={displayName} photoPath={photoPath} size={56} />
       <View style={styles.accountText}>
-        <Text variant="cardTitle" style={styles.accountName}>
+        <Text variant="cardTitle" numberOfLines={2} style={styles.accountName}>
           {displayName || 'Add your name'}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={1}>
@@ -62,14 +63,23 @@ function ChannelsRow() {
 }
 
 function CalendarsRow() {
-  const { data: connections = [] } = useCalendarConnections();
-  const needsReconnect = connections.some(({ status }) => status === 'needs_reauth');
+  const { data: connections } = useCalendarConnections();
+  const isCompact = useIsCompactWidth();
+  const needsReconnect = connections?.some(({ status }) => status === 'needs_reauth');
+  const countText = connections
+    ? `${connections.length || 'None'} connected`
+    : 'Google and Outlook';
+  const reconnectText = (
+    <Text variant="captionStrong" color="error">
+      Reconnect needed
+    </Text>
+  );
   return (
     <Row
       icon="calendar"
       title="Calendars"
-      subtitle={connections.length > 0 ? `${connections.length} connected` : 'Google and Outlook'}
-      trailing={needsReconnect && <Badge label="Reconnect" tone="error" />}
+      subtitle={needsReconnect && isCompact ? reconnectText : countText}
+      trailing={needsReconnect && !isCompact && <Badge label="Reconnect" tone="error" />}
       onPress={() => router.push('/settings/calendars')}
     />
   );

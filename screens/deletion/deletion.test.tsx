@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+
+import { createAccount, createToken } from '@/test/factories/account';
+import { createErrorResponse } from '@/test/fakeApi';
+import { enterText, press } from '@/test/interactions';
+import { renderApp } from '@/test/renderApp';
+
+const CONFIRMATION_LABEL = 'Type DELETE to confirm';
+const PENDING_ACCOUNT = createAccount({ erasureDate: '2027-04-09T14:00:00Z' });
+
+async function openDeletion() {
+  const app = await renderApp('/settings', { routes: { 'DELETE /account': PENDING_ACCOUNT } });
+  await press('Delete my data');
+  return app;
+}
+
+test('acceptance 12: typing DELETE signs out, and the next sign-in shows the notice', async () => {
+  const app = await openDeletion();
+
+  await enterText(CONFIRMATION_LABEL, 'DELETE');
+  await press('Delete my data');
+  expect(app.services.tokenStore.token).toBeNull();
+
+  app.api.setRoutes({
+    'GET /account': PENDING_ACCOUNT,
+    'POST /auth/code': { destination: '+12125550142', expiresAt: '2027-03-10T14:10:00Z' },
+    'POST /auth/verify': { token: createToken(PENDING_ACCOUNT.id), account: PENDING_ACCOUNT },
+  });
+  await enterText('Phone number', '2125550142');
+  await press('Send me a code');
+  await enterText('6-digit code', '123456');
+  expect(await screen.findByText('Deletion pending')).toBeVisible();
+  expect(screen.getByText('Friday, April 9, 2027')).toBeVisible();
+});
+
+test.each(['', 'DELET', 'yes'])('the confirmation %j keeps the button disabled', async (text) => {
+  await openDeletion();
+
+  await enterText(CONFIRMATION_LABEL, text);
+
+  expect(screen.getByRole('button', { name: 'Delete my data' })).toBeDisabled();
+});
+
+test('the confirmation ignores case and surrounding spaces', async () => {
+  const app = await openDeletion();
+
+  await enterText(CONFIRMATION_LABEL, 'Delete ');
+  await press('Delete my data');
+
+  expect(app.api.getCalls('DELETE /account')).toHaveLength(1);
+});
+
+test('a failed deletion is shown and keeps the session', async () => {
+  const app = await openDeletion();
+  app.api.setRoutes({ 'DELETE /account': createErrorResponse(500, 'internal', 'Try again.') });
+
+  await enterText(CONFIRMATION_LABEL, 'DELETE');
+  await press('Delete my data');
+
+  expect(screen.getByText('Try again.')).toBeVisible();
+  expect(app.services.tokenStore.token).not.toBeNull();
+});
+
+test('Keep my account opens the app again', async () => {
+  const app = await renderApp('/', { account: PENDING_ACCOUNT });
+  app.api.setRoutes({ 'POST /account/keep': createAccount(), 'GET /account': createAccount() });
+
+  await press('Keep my account');
+
+  expect(await screen.findByText('Hi, Maya')).toBeVisible();
+});
+
+test('keeping the account offline says why it failed', async () => {
+  const app = await renderApp('/', { account: PENDING_ACCOUNT });
+  await app.setOnline(false);
+
+  await press('Keep my account');
+
+  expect(screen.getByText(/^You’re offline/)).toBeVisible();
+});
