@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { IconCircle, type IconName, Text } from '@/components/design-system';
 import { spacing, type Tone } from '@/constants/theme';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 
 interface ProviderSummaryProps {
   name: string;
@@ -17,9 +18,10 @@ interface ProviderSummaryProps {
 /** The icon, name and state of a channel or calendar provider, in a row. */
 export function ProviderSummary(props: ProviderSummaryProps) {
   const { name, icon, tone, detail, isAvailable = true, trailing, style } = props;
+  const iconSize = useIsCompactWidth() ? 36 : 48;
   return (
     <View style={[styles.row, style]}>
-      <IconCircle name={icon} tone={isAvailable ? tone : 'neutral'} size={48} />
+      <IconCircle name={icon} tone={isAvailable ? tone : 'neutral'} size={iconSize} />
       <View style={styles.text}>
         <Text variant="cardTitle" color={isAvailable ? 'default' : 'muted'}>
           {name}

@@ -17,7 +17,7 @@ export const CHANNEL_DETAILS: Record<ChannelType, ChannelDetails> = {
     name: 'Text messages',
     icon: 'message-circle',
     tone: 'success',
-    description: 'Plan from your phone number',
+    description: 'Plan by text',
   },
   slack: { name: 'Slack', icon: 'slack', tone: 'accent', description: 'Plan with your workspace' },
   discord: {

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Banner, RowGroup, Sheet } from '@/components/design-system';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useRemoveCalendarConnection, useSyncCalendarConnection } from '@/hooks/useCalendars';
@@ -18,6 +20,7 @@ export function ConnectionSheet({ connection, onReconnect, onClose }: Connection
   const { confirm, showToast } = useFeedback();
   const sync = useSyncCalendarConnection(connection.id);
   const removal = useRemoveCalendarConnection(connection.id);
+  const [isConfirming, setIsConfirming] = useState(false);
   const providerName = CALENDAR_PROVIDER_DETAILS[connection.provider].name;
   const needsReauth = connection.status === 'needs_reauth';
   const isSyncing = sync.isPending || connection.status === 'syncing';
@@ -29,12 +32,14 @@ export function ConnectionSheet({ connection, onReconnect, onClose }: Connection
   }
 
   async function removeConnection() {
+    setIsConfirming(true);
     const isConfirmed = await confirm({
-      title: 'Remove this account?',
+      title: 'Remove this calendar?',
       message: `We’ll erase the busy times of ${connection.accountLabel} and stop checking it for conflicts. Your events stay as they are.`,
-      confirmLabel: 'Remove account',
+      confirmLabel: 'Remove calendar',
       isDestructive: true,
     });
+    setIsConfirming(false);
     if (!isConfirmed) return;
     // A callback of `mutate` would be dropped, because the removal unmounts this sheet.
     const isRemoved = await removal.mutateAsync().then(
@@ -43,7 +48,7 @@ export function ConnectionSheet({ connection, onReconnect, onClose }: Connection
     );
     if (!isRemoved) return;
     onClose();
-    showToast({ message: `Removed ${connection.accountLabel}.` });
+    showToast({ message: `Removed ${connection.accountLabel}` });
   }
 
   const syncButton = {
@@ -54,7 +59,7 @@ export function ConnectionSheet({ connection, onReconnect, onClose }: Connection
   } as const;
   return (
     <Sheet
-      isOpen
+      isOpen={!isConfirming}
       title={`${providerName} account`}
       onClose={onClose}
       primary={needsReauth ? { label: 'Reconnect', onPress: onReconnect } : syncButton}

@@ -1,5 +1,6 @@
 import { Row, type RowProps, Text } from '@/components/design-system';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import type { CalendarConnectionResponse } from '@/lib/api/generated';
 import { summarizeConnection } from '@/lib/calendars';
 
@@ -12,11 +13,12 @@ interface ConnectionStatusRowProps extends Pick<RowProps, 'onPress' | 'hasChevro
 /** The account's label and its sync status. */
 export function ConnectionStatusRow({ connection, ...rowProps }: ConnectionStatusRowProps) {
   const currentTime = useCurrentTime(CLOCK_INTERVAL_MS);
+  const isCompact = useIsCompactWidth();
   const { icon, tone, problem, detail } = summarizeConnection(connection, currentTime);
   return (
     <Row
       title={connection.accountLabel}
-      icon={icon}
+      icon={isCompact ? undefined : icon}
       iconTone={tone}
       subtitle={
         problem ? (

@@ -32,8 +32,8 @@ export function CodeEntry({ target, onChangeDestination, ...actions }: CodeEntry
   return (
     <>
       <Text color="secondary" style={styles.instruction}>
-        Enter the 6-digit code we sent to{' '}
-        <Text variant="bodyStrong">{formatCodeDestination(target)}</Text>.
+        Enter the 6-digit code we sent to{'\n'}
+        <Text variant="bodyStrong">{formatCodeDestination(target)}</Text>
       </Text>
       <CodeField
         autoFocus

@@ -11,22 +11,25 @@ export interface PhoneInput {
 }
 
 /**
- * Returns the input after its text was changed to `text`. A complete international number selects
- * its region and loses its calling code.
+ * Returns the input after its text was changed to `text`. An international number selects its
+ * region, and loses its calling code if it was pasted.
  */
 export function editPhoneInput(previous: PhoneInput, text: string): PhoneInput {
-  const { regionCode } = previous;
+  const lengthChange = text.length - previous.text.length;
   // Formatting would restore a deleted bracket or dash, so that backspace could never pass it.
-  const isSeparatorDeletion =
-    text.length === previous.text.length - 1 && parseDigits(text) === parseDigits(previous.text);
-  if (isSeparatorDeletion) return { text, regionCode };
-
-  const internationalNumber = findPhoneNumbersInText(text)[0]?.number;
-  if (internationalNumber?.country) {
-    const nationalText = internationalNumber.format('NATIONAL', {
-      formatExtension: (base) => base,
-    });
-    return { text: nationalText, regionCode: internationalNumber.country };
+  if (lengthChange === -1 && parseDigits(text) === parseDigits(previous.text)) {
+    return { ...previous, text };
   }
-  return { text: new AsYouType(regionCode).input(text), regionCode };
+
+  // While a number is being typed, its first digits can form a shorter valid number.
+  const pastedNumber = lengthChange > 1 ? findPhoneNumbersInText(text)[0]?.number : undefined;
+  if (pastedNumber?.country) {
+    const nationalText = pastedNumber.formatNational({ formatExtension: (number) => number });
+    return { text: nationalText, regionCode: pastedNumber.country };
+  }
+
+  const formatter = new AsYouType(previous.regionCode);
+  const formattedText = formatter.input(text);
+  const typedRegionCode = formatter.isInternational() ? formatter.getCountry() : undefined;
+  return { text: formattedText, regionCode: typedRegionCode ?? previous.regionCode };
 }

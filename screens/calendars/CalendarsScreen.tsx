@@ -62,7 +62,7 @@ export function CalendarsScreen() {
             <>
               <ConnectionGroups connections={connections} oauth={oauth} />
               <Text variant="caption" color="muted">
-                Tap an account to choose its calendars, sync it or remove it.
+                Tap an account to pick calendars, sync or remove it.
               </Text>
             </>
           )

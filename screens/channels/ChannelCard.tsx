@@ -91,6 +91,6 @@ export function DisconnectedChannelCard(props: ChannelCardProps & { onConnect: (
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

@@ -23,7 +23,7 @@ export function useChannelActions() {
   const [isVerifyingPhone, setIsVerifyingPhone] = useState(false);
 
   function announceConnection(type: ChannelType) {
-    showToast({ message: `${CHANNEL_DETAILS[type].name} connected.` });
+    showToast({ message: `${CHANNEL_DETAILS[type].name} connected` });
   }
 
   function connectVerifiedPhone() {
@@ -44,7 +44,10 @@ export function useChannelActions() {
 
   async function disconnectChannel(type: ChannelType) {
     const { name } = CHANNEL_DETAILS[type];
-    if (channels.filter(({ isConnected }) => isConnected).length === 1) {
+    const hasOtherChannel = channels.some(
+      (channel) => channel.type !== type && channel.isConnected && channel.isAvailable,
+    );
+    if (!hasOtherChannel) {
       await confirm({
         title: 'Keep at least one channel',
         message: 'It’s how we reach you about your plans. Connect another one first.',
@@ -62,7 +65,7 @@ export function useChannelActions() {
     });
     if (!isConfirmed) return;
     disconnection.mutate(type, {
-      onSuccess: () => showToast({ message: `${name} disconnected.` }),
+      onSuccess: () => showToast({ message: `${name} disconnected` }),
       onError: (error) => showError(error),
     });
   }

@@ -15,12 +15,14 @@ interface ProfileStepProps extends FirstProfileForm {
 export function ProfileStep({ navigation, form, holidayRegion, submitForm }: ProfileStepProps) {
   const { control } = form;
   const { errors, isSubmitting } = useFormState({ control });
+  const hasFieldError = Boolean(errors.displayName ?? errors.name ?? errors.windows);
+  const formError = errors.root?.message ?? errors.timeZone?.message;
   return (
     <StepScreen
       navigation={navigation}
       title="Make it yours"
       subtitle="Tell us your name and when you like to meet. You can change it all later."
-      error={errors.root?.message ?? errors.timeZone?.message}
+      error={hasFieldError ? 'Check the marked field above.' : formError}
       primary={{ label: 'Finish', isLoading: isSubmitting, onPress: () => submitForm() }}
     >
       <FormTextField

@@ -14,9 +14,9 @@ export function useChannelSelection(onSaved: () => void) {
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const isSelected = ({ type, isConnected }: ChannelState) => choices[type] ?? isConnected;
+  const availableChannels = channels.filter(({ isAvailable }) => isAvailable);
   // On a server with no channel at all, requiring one would lock every new user out.
-  const isChoiceMissing =
-    channels.some(({ isAvailable }) => isAvailable) && !channels.some(isSelected);
+  const isChoiceMissing = availableChannels.length > 0 && !availableChannels.some(isSelected);
 
   const saving = useMutation({
     // Connects first, because the server refuses to disconnect the last channel.

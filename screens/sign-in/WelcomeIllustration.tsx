@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AvatarStack, Badge, Card, DateTile, Text } from '@/components/design-system';
 import { MessageBubble } from '@/components/MessageBubble';
 import { radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
 
 /** A Thursday, a Saturday and a Sunday. */
 const DATES = ['2027-03-11', '2027-03-13', '2027-03-14'];
@@ -12,26 +11,34 @@ const PEOPLE = [
   { id: '2', name: 'Lee' },
 ];
 
+/** Window heights. In a shorter window, that part would push the sign-in form out of view. */
+const MIN_HEIGHT_FOR_MESSAGE = 620;
+const MIN_HEIGHT_FOR_REPLY = 760;
+
 export function WelcomeIllustration() {
-  const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const scaledHeight = height / fontScale;
+  if (scaledHeight < MIN_HEIGHT_FOR_MESSAGE) return null;
   return (
     <View
       accessible
       role="img"
-      aria-label="A text asks for dinner with Sam and Lee this week. The reply offers three days when everyone is free."
+      aria-label="A text asks for dinner with Sam and Lee this week. The reply finds a day that works for both."
       style={styles.conversation}
     >
       <MessageBubble text="dinner with Sam and Lee this week 2h" />
-      <Card style={styles.reply}>
-        <Text>Everyone’s free at these times:</Text>
-        <View style={styles.row}>
-          {DATES.map((date) => (
-            <DateTile key={date} date={date} />
-          ))}
-        </View>
-      </Card>
+      {scaledHeight >= MIN_HEIGHT_FOR_REPLY && (
+        <Card style={styles.reply}>
+          <Text>Everyone’s free at these times:</Text>
+          <View style={styles.row}>
+            {DATES.map((date) => (
+              <DateTile key={date} date={date} />
+            ))}
+          </View>
+        </Card>
+      )}
       <View style={styles.row}>
-        <AvatarStack people={PEOPLE} size={26} ringColor={colors.card} />
+        <AvatarStack people={PEOPLE} size={26} />
         <Badge tone="success" icon="check" label="Thursday works for both" />
       </View>
     </View>

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Logo, Screen, Skeleton, Text } from '@/components/design-system';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -9,8 +9,7 @@ import { zSignInMethod } from '@/lib/api/generated/zod.gen';
 import { SignInForm } from './SignInForm';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
-/** In a shorter window, the illustration would push the form out of view. */
-const MIN_HEIGHT_FOR_ILLUSTRATION = 720;
+const NO_BREAK_SPACE = '\u00A0';
 /** Keeps the field's error and the submit button above the keyboard. */
 const KEYBOARD_CLEARANCE = 116;
 
@@ -26,7 +25,6 @@ function FormSkeleton() {
 }
 
 export function WelcomeScreen() {
-  const { height, fontScale } = useWindowDimensions();
   const serviceQuery = useServiceInfo();
   const isFirstFetch = serviceQuery.isLoading && serviceQuery.failureCount === 0;
   // Without the server's list, both are offered: it refuses one that it lacks, with a message.
@@ -40,10 +38,10 @@ export function WelcomeScreen() {
       </View>
       <OfflineBanner message="You need a connection to sign in." />
       <View style={styles.introduction}>
-        {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <WelcomeIllustration />}
+        <WelcomeIllustration />
         <View style={styles.headline}>
           <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
-            Find a time that{'\n'}works for everyone
+            Find a time that works{NO_BREAK_SPACE}for everyone
           </Text>
           <Text color="secondary">
             One text, and your friends don’t even need the app. Always free.
