@@ -6,9 +6,11 @@ import {
 } from 'libphonenumber-js';
 
 import type { ChannelType, ParticipantInput } from './api/generated';
+import { CHANNEL_DETAILS } from './channels';
+import { formatPhoneNumber } from './phone';
 import { matchesQuery } from './search';
 
-/** A person in the form. One who was taken from a request may have no `handle`. */
+/** A person to invite. One who was taken from a request may have no `handle`. */
 export interface Person extends ParticipantInput {
   name: string;
   channel: ChannelType;
@@ -16,8 +18,8 @@ export interface Person extends ParticipantInput {
 
 export const CHANNEL_LABELS: Record<ChannelType, string> = {
   sms: 'Phone',
-  slack: 'Slack',
-  discord: 'Discord',
+  slack: CHANNEL_DETAILS.slack.name,
+  discord: CHANNEL_DETAILS.discord.name,
 };
 
 export function getRegionCode(): CountryCode | undefined {
@@ -53,10 +55,8 @@ export function mergePeople(people: Person[]): Person[] {
 /** "(212) 555-0142" or "Slack". A saved Slack or Discord handle is an id that users never see. */
 export function formatDestination({ channel, handle }: Person): string {
   if (channel !== 'sms' || !handle) return CHANNEL_LABELS[channel];
-  const phoneNumber = parsePhoneNumberFromString(handle, getRegionCode());
-  if (!phoneNumber?.isValid()) return handle;
-  const isDomestic = phoneNumber.country === getRegionCode();
-  return isDomestic ? phoneNumber.formatNational() : phoneNumber.formatInternational();
+  const e164Number = normalizePhoneNumber(handle);
+  return e164Number ? formatPhoneNumber(e164Number) : handle;
 }
 
 export function getPersonName(person: Person): string {

@@ -1,6 +1,9 @@
 import { Row, type RowProps } from '@/components/design-system';
 
-interface FormRowProps extends Pick<RowProps, 'icon' | 'iconTone' | 'error' | 'disabled'> {
+interface FormRowProps extends Pick<
+  RowProps,
+  'icon' | 'iconTone' | 'error' | 'disabled' | 'subtitle' | 'maxTitleLines'
+> {
   label: string;
   value?: string | null;
   placeholder?: string;

@@ -39,6 +39,8 @@ export async function setAirplaneMode(page: Page, isEnabled: boolean) {
   const context = page.context();
   const previewFiles = `${PREVIEW_URL}/**`;
   if (isEnabled) {
+    // Chromium treats a page that a route fulfilled as public, and asks before it calls loopback.
+    await context.grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
     await context.route(previewFiles, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );

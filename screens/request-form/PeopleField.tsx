@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Banner, Chip, ChipGroup, SectionLabel } from '@/components/design-system';
@@ -9,6 +10,9 @@ import { FIELD_LABELS } from './labels';
 import type { PeopleSheetTarget } from './PeopleSheet';
 import type { RequestFormModel } from './useRequestForm';
 
+/** More chips than this would push the other fields off the screen. */
+const MAX_COLLAPSED_COUNT = 8;
+
 interface PeopleFieldProps {
   form: RequestFormModel;
   onOpenSheet: (target?: PeopleSheetTarget) => void;
@@ -16,11 +20,14 @@ interface PeopleFieldProps {
 
 export function PeopleField({ form, onOpenSheet }: PeopleFieldProps) {
   const { people } = form.values;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = !isExpanded && people.length > MAX_COLLAPSED_COUNT;
+  const visiblePeople = isCollapsed ? people.slice(0, MAX_COLLAPSED_COUNT - 2) : people;
   return (
     <View style={styles.field}>
       <SectionLabel label={FIELD_LABELS.people} count={people.length || undefined} />
       <ChipGroup>
-        {people.map((person) => {
+        {visiblePeople.map((person) => {
           const key = getPersonKey(person);
           const name = getPersonName(person);
           return (
@@ -33,6 +40,13 @@ export function PeopleField({ form, onOpenSheet }: PeopleFieldProps) {
             />
           );
         })}
+        {isCollapsed && (
+          <Chip
+            label={`${people.length - visiblePeople.length} more`}
+            icon="chevron-down"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
         <Chip
           label={people.length > 0 ? 'Add' : 'Add people'}
           aria-label="Add people"

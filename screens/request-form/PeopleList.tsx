@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { Linking, SectionList, StyleSheet, View } from 'react-native';
 
 import {
@@ -17,7 +16,6 @@ import {
   getPersonKey,
   getPersonName,
   matchesSearch,
-  mergePeople,
   normalizePhoneNumber,
   type Person,
 } from '@/lib/people';
@@ -41,20 +39,19 @@ export function PeopleList(props: PeopleListProps) {
   const { searchText, candidates = [], isSelected, onPress, onTypePerson } = props;
   const { data: savedContacts } = useContacts();
   const contacts = useDeviceContacts();
-  const contactPeople = useMemo(() => mergePeople(contacts.people), [contacts.people]);
 
   const candidateKeys = candidates.map(getPersonKey);
   const recentPeople = (savedContacts ?? [])
     .map(({ name, channel, handle }): Person => ({ name, channel, handle }))
     .filter((person) => matchesSearch(person, searchText))
     .filter((person) => !candidateKeys.includes(getPersonKey(person)));
-  const matchingContacts = contactPeople.filter((person) => matchesSearch(person, searchText));
+  const matchingContacts = contacts.people.filter((person) => matchesSearch(person, searchText));
   const typedNumber = normalizePhoneNumber(searchText);
   const isNewNumber = typedNumber && recentPeople.length + matchingContacts.length === 0;
   const typedPeople: Person[] = isNewNumber
     ? [{ name: '', channel: 'sms', handle: typedNumber }]
     : [];
-  const recentCount = searchText || contactPeople.length === 0 ? undefined : MAX_RECENT_COUNT;
+  const recentCount = searchText || contacts.people.length === 0 ? undefined : MAX_RECENT_COUNT;
 
   const sections = [
     { key: 'Best matches', data: candidates },
@@ -63,46 +60,20 @@ export function PeopleList(props: PeopleListProps) {
     { key: 'Contacts', data: matchingContacts },
   ].filter(({ data }) => data.length > 0);
 
+  // Results come first, because the keyboard leaves room for few rows.
+  const hasSearchResults = searchText.trim() !== '' && sections.length > 0;
+  const otherSources = <OtherSources contacts={contacts} onTypePerson={onTypePerson} />;
+
   return (
     <SectionList
       sections={sections}
-      keyExtractor={getPersonKey}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       stickySectionHeadersEnabled={false}
       style={styles.list}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <RowGroup>
-            <Row icon="at-sign" title="Type a number or handle" onPress={onTypePerson} />
-            {contacts.status === 'undetermined' && (
-              <Row
-                icon="book"
-                title="Pick from your contacts"
-                subtitle="Only the people you pick leave your phone."
-                onPress={contacts.requestContacts}
-              />
-            )}
-          </RowGroup>
-          {contacts.status === 'denied' && (
-            <Banner
-              tone="neutral"
-              icon="lock"
-              title="Contacts are off."
-              message="You can still type a number or handle."
-              action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
-            />
-          )}
-          {contacts.status === 'failed' && (
-            <Banner
-              tone="error"
-              message="We couldn’t read your contacts."
-              action={{ label: 'Try again', onPress: contacts.requestContacts }}
-            />
-          )}
-        </View>
-      }
+      ListHeaderComponent={hasSearchResults ? null : otherSources}
+      ListFooterComponent={hasSearchResults ? otherSources : null}
       ListEmptyComponent={
         <Text color="muted" align="center" style={styles.empty}>
           {searchText.trim()
@@ -119,6 +90,45 @@ export function PeopleList(props: PeopleListProps) {
         <PersonOption person={item} isSelected={isSelected(item)} onPress={() => onPress(item)} />
       )}
     />
+  );
+}
+
+interface OtherSourcesProps {
+  contacts: ReturnType<typeof useDeviceContacts>;
+  onTypePerson: () => void;
+}
+
+function OtherSources({ contacts, onTypePerson }: OtherSourcesProps) {
+  return (
+    <View style={styles.otherSources}>
+      <RowGroup>
+        <Row icon="at-sign" title="Type a number or handle" onPress={onTypePerson} />
+        {contacts.status === 'undetermined' && (
+          <Row
+            icon="book"
+            title="Pick from your contacts"
+            subtitle="Only the people you pick leave your phone."
+            onPress={contacts.requestContacts}
+          />
+        )}
+      </RowGroup>
+      {contacts.status === 'denied' && (
+        <Banner
+          tone="neutral"
+          icon="lock"
+          title="Contacts are off."
+          message="You can still type a number or handle."
+          action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+        />
+      )}
+      {contacts.status === 'failed' && (
+        <Banner
+          tone="error"
+          message="We couldn’t read your contacts."
+          action={{ label: 'Try again', onPress: contacts.requestContacts }}
+        />
+      )}
+    </View>
   );
 }
 
@@ -150,7 +160,7 @@ const styles = StyleSheet.create({
   // The list spans the sheet's gutters, so that it does not clip a selected card's outline.
   list: { marginHorizontal: -spacing.gutter },
   content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-  header: { gap: spacing.md, marginBottom: spacing.sm },
+  otherSources: { gap: spacing.md, marginBottom: spacing.sm },
   empty: { padding: spacing.xl },
   sectionHeader: { marginBottom: spacing.sm },
   option: { marginBottom: spacing.sm },

@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Banner } from '@/components/design-system';
 import { FormTextField, SegmentedControl } from '@/components/form';
-import { listChannelsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useChannels } from '@/hooks/useChannels';
 import { zChannelType, zParticipantInput } from '@/lib/api/generated/zod.gen';
 import { CHANNEL_LABELS, normalizePhoneNumber } from '@/lib/people';
 
@@ -49,7 +48,7 @@ interface PersonEntryProps {
 export function PersonEntry({ entryForm, onSubmit }: PersonEntryProps) {
   const { control } = entryForm;
   const channel = useWatch({ control, name: 'channel' });
-  const { data: channelStates } = useQuery(listChannelsOptions());
+  const { data: channelStates } = useChannels();
   const isPhone = channel === 'sms';
   const isDisconnected = channelStates?.some(
     (state) => state.type === channel && !state.isConnected,

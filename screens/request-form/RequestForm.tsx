@@ -11,7 +11,12 @@ import { playSuccessHaptic } from '@/lib/haptics';
 import { DurationField } from './DurationField';
 import { FormSheet, type OpenSheet } from './FormSheet';
 import type { FormField } from './formValues';
-import { FIELD_LABELS, formatDateSelection, formatTimeSelection } from './labels';
+import {
+  FIELD_LABELS,
+  formatDateSelection,
+  formatTimeSelection,
+  formatWeekdaySelection,
+} from './labels';
 import { LineInput } from './LineInput';
 import { PeopleField } from './PeopleField';
 import { type RequestFormModel, type RequestFormOptions, useRequestForm } from './useRequestForm';
@@ -93,6 +98,7 @@ export function RequestForm(props: RequestFormProps) {
           icon="calendar"
           label={FIELD_LABELS.dates}
           value={values.dates && formatDateSelection(values.dates)}
+          subtitle={values.dates?.weekdays && formatWeekdaySelection(values.dates.weekdays)}
           placeholder="Pick your dates"
           error={errors.dates}
           onPress={() => openSheet({ name: 'dates' })}
@@ -116,6 +122,7 @@ export function RequestForm(props: RequestFormProps) {
           icon="map-pin"
           label="Place and note"
           value={[values.location.trim(), values.note.trim()].filter(Boolean).join(' · ')}
+          maxTitleLines={2}
           error={errors.location ?? errors.note}
           onPress={() => openSheet({ name: 'details' })}
         />

@@ -26,11 +26,15 @@ export const TIME_OF_DAY_LABELS: Record<TimeOfDayChoice, string> = {
   custom: 'Custom',
 };
 
-/** "Wed, Mar 10 – Sun, Mar 14", followed by the weekdays if only some count */
-export function formatDateSelection({ rangeStart, rangeEnd, weekdays }: DateSelection): string {
-  const range = [...new Set([rangeStart, rangeEnd])].map((date) => formatDate(date)).join(' – ');
-  if (!weekdays) return range;
-  return `${range} · ${formatList(weekdays.map((weekday) => formatWeekday(weekday, 'ddd')))}`;
+/** "Wed, Mar 10" or "Wed, Mar 10 – Sun, Mar 14" */
+export function formatDateSelection({ rangeStart, rangeEnd }: DateSelection): string {
+  const startText = formatDate(rangeStart);
+  return rangeStart === rangeEnd ? startText : `${startText} – ${formatDate(rangeEnd)}`;
+}
+
+/** "Tue and Thu only" */
+export function formatWeekdaySelection(weekdays: number[]): string {
+  return `${formatList(weekdays.map((weekday) => formatWeekday(weekday, 'ddd')))} only`;
 }
 
 /** "Evening" or "Starting 6 – 9 PM" */

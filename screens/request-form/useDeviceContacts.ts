@@ -24,7 +24,12 @@ export function useDeviceContacts() {
         .then(async (status) => {
           const entries = status === 'granted' ? await contacts.listContacts() : [];
           const people = entries.flatMap(({ name, phoneNumbers }) =>
-            phoneNumbers.map((handle): Person => ({ name, channel: 'sms', handle })),
+            phoneNumbers.map((handle): Person => ({
+              // A contact without a name is listed under a number, which other people must not see.
+              name: phoneNumbers.includes(name) ? '' : name,
+              channel: 'sms',
+              handle,
+            })),
           );
           setState({ status, people });
         })
