@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { getRequest, type RequestDetail } from '@/lib/api/generated';
-import { listCalendarConnectionsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
 import {
   type CalendarContext,
   loadWrittenEvents,
@@ -12,6 +11,7 @@ import {
 } from '@/lib/deviceCalendar';
 
 import { useAccount } from './useAccount';
+import { useCalendarConnections } from './useCalendars';
 import { useActiveRequests } from './useSchedulingRequests';
 
 const DEVICE_CALENDAR_KEY = 'deviceCalendar';
@@ -37,7 +37,7 @@ async function fetchRequest(requestId: string): Promise<RequestDetail> {
 /** Syncs the device's calendar after every change or refetch of the request list. */
 export function useDeviceCalendarSync(): void {
   const { data: activeRequests, dataUpdatedAt } = useActiveRequests();
-  const { data: connections } = useQuery(listCalendarConnectionsOptions());
+  const { data: connections } = useCalendarConnections();
   const hasCalendarConnection = Boolean(connections?.length);
   const { mutate: runOperation } = useCalendarOperation();
 

@@ -123,6 +123,18 @@ test('removes the event that an invitee added once they drop out', async () => {
   expect(calendar.deleteEvent).toHaveBeenCalledWith('event-1');
 });
 
+test('an outdated list does not write a meeting that has taken place', async () => {
+  const { context, calendar } = createDevice();
+
+  await syncEvents(context, {
+    hasCalendarConnection: true,
+    activeRequests: [SCHEDULED],
+    fetchRequest: async () => createScheduledDetail({ group: 'past' }),
+  });
+
+  expect(calendar.events.size).toBe(0);
+});
+
 test('the next sync retries a failed write', async () => {
   const { calendar, sync } = createDevice();
   calendar.createEvent.mockRejectedValueOnce(new Error('no writable calendar'));

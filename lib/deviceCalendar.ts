@@ -113,9 +113,10 @@ async function syncEvent(context: CalendarContext, input: SyncInput, requestId: 
     if (toApiError(error).code !== 'request_not_found') throw error;
     return removeEvent(context, requestId);
   }
-  await writeEvent(context, request);
   // The event of a meeting that took place stays in the calendar, and is no longer tracked.
-  if (request.group === 'past') await storeWrittenEvent(context.userId, requestId, undefined);
+  const hasTakenPlace = request.group === 'past' && getAttendedSlot(request) !== null;
+  if (hasTakenPlace) await storeWrittenEvent(context.userId, requestId, undefined);
+  else await writeEvent(context, request);
 }
 
 /** Makes the calendar match `activeRequests`. The next call retries whatever fails. */

@@ -17,10 +17,16 @@ export function getFirstName(name: string): string {
   return name.trim().split(/\s+/)[0] ?? name;
 }
 
+/** Keeps `text` on one line when the text around it wraps. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** Appends the device's zone to `timeText` if it is not `requestTimeZone`. */
 export function appendTimeZone(timeText: string, requestTimeZone: string): string {
   const timeZone = getDeviceTimeZone();
-  return timeZone === requestTimeZone ? timeText : `${timeText} ${formatTimeZone(timeZone)} time`;
+  if (timeZone === requestTimeZone) return timeText;
+  return `${timeText} ${preventLineBreaks(`${formatTimeZone(timeZone)} time`)}`;
 }
 
 /** The props of the slot's AvailabilityBar. */
@@ -36,7 +42,8 @@ export function getAvailabilityCounts(slot: SlotSummary) {
 /** "4 of 5 free · 1 waiting" */
 export function formatFreeCounts({ freeCount, pendingCount, unavailableCount }: SlotSummary) {
   const freeText = `${freeCount} of ${freeCount + pendingCount + unavailableCount} free`;
-  return pendingCount > 0 ? `${freeText} · ${pendingCount} waiting` : freeText;
+  const parts = pendingCount > 0 ? [freeText, `${pendingCount} waiting`] : [freeText];
+  return parts.map(preventLineBreaks).join(' · ');
 }
 
 /** "Starting 6 – 8 PM" or "From 6:00 PM on", or null if neither time is set. */

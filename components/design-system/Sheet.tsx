@@ -91,7 +91,11 @@ function SheetContent({ onClose, title, children, hasList, primary, secondary }:
           {hasList ? (
             <View style={[styles.fill, styles.content]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}

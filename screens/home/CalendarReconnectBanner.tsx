@@ -1,13 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { Banner } from '@/components/design-system';
-import { listCalendarConnectionsOptions } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { useCalendarConnections } from '@/hooks/useCalendars';
 import { formatList } from '@/lib/format';
 
 /** Renders nothing unless an included calendar needs to be authorized again. */
 export function CalendarReconnectBanner() {
-  const { data: connections = [] } = useQuery(listCalendarConnectionsOptions());
+  const { data: connections = [] } = useCalendarConnections();
   const accountLabels = connections
     .filter(({ status, included }) => included && status === 'needs_reauth')
     .map(({ accountLabel }) => accountLabel);

@@ -94,7 +94,7 @@ export function RequestCard({ request, hasQueuedChange }: RequestCardProps) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  // The badge wraps below the text on a narrow screen.
+  // The badge wraps below text that needs the whole width.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 6,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  text: { flexGrow: 1, flexShrink: 1 },
   iconTile: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import type { Tone } from '@/constants/theme';
 import type { QueuedRequest } from '@/hooks/useQueuedRequests';
 import type { RequestSummary, SlotSummary } from '@/lib/api/generated';
 import { formatDateRange, formatTime, toZonedMoment } from '@/lib/format';
-import { appendTimeZone, formatPeopleCount } from '@/lib/requestFormat';
+import { appendTimeZone, formatPeopleCount, preventLineBreaks } from '@/lib/requestFormat';
 
 export interface CardContent {
   subtitle: string;
@@ -18,6 +18,10 @@ export interface CardContent {
 
 export const WAITING_BADGE = { label: 'Waiting to send', tone: 'neutral' } as const;
 
+function formatSubtitle(timeText: string, peopleCount: number): string {
+  return `${timeText} · ${preventLineBreaks(formatPeopleCount(peopleCount))}`;
+}
+
 function describeWithoutSlot(
   request: RequestSummary | QueuedRequest,
   icon: IconName,
@@ -26,7 +30,7 @@ function describeWithoutSlot(
 ): CardContent {
   const dates = formatDateRange(request.rangeStart, request.rangeEnd);
   return {
-    subtitle: `${dates} · ${formatPeopleCount(request.participantCount)}`,
+    subtitle: formatSubtitle(dates, request.participantCount),
     tile: icon,
     tileTone: tone,
     stripe: tone,
@@ -48,7 +52,7 @@ function formatSlotSubtitle(request: RequestSummary, slot: SlotSummary, peopleCo
   const time = appendTimeZone(formatTime(slot.start), request.timeZone);
   const date = start.format(dateFormat);
   const upcomingText = start.isSame(today, 'month') ? time : `${date}, ${time}`;
-  return `${request.group === 'past' ? date : upcomingText} · ${formatPeopleCount(peopleCount)}`;
+  return formatSubtitle(request.group === 'past' ? date : upcomingText, peopleCount);
 }
 
 function describeOpenCard(request: RequestSummary): CardContent {

@@ -8,17 +8,19 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { avatarColors } from '@/constants/theme';
+import { darkTheme } from '@/constants/theme';
 import { playSuccessHaptic } from '@/lib/haptics';
 
 const PIECE_COUNT = 24;
 const BURST_DURATION_MS = 1100;
 const FALL_DISTANCE = 50;
+/** The hero's gradient is dark in both color schemes. */
+const PIECE_COLORS = Object.values(darkTheme.tones).map(({ text }) => text);
 
 function ConfettiPiece({ index, progress }: { index: number; progress: SharedValue<number> }) {
   const angle = (index / PIECE_COUNT) * 2 * Math.PI;
-  const distance = 70 + (index % 3) * 35;
-  const backgroundColor = avatarColors[index % avatarColors.length]?.tint;
+  const distance = 70 + (index % 5) * 20;
+  const backgroundColor = PIECE_COLORS[index % PIECE_COLORS.length];
   const burstStyle = useAnimatedStyle(() => {
     const value = progress.get();
     return {

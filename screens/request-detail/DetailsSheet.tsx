@@ -7,7 +7,7 @@ import { DISCARD_DIALOG, FieldError, FormTextField } from '@/components/form';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { applyApiError } from '@/lib/api/errors';
 import type { RequestDetail, RequestDetailsInput } from '@/lib/api/generated';
-import { MAX_TEXT_LENGTHS } from '@/screens/request-form/validation';
+import { MAX_TEXT_LENGTHS } from '@/lib/requestLimits';
 
 import type { RequestActions } from './useRequestActions';
 

@@ -7,7 +7,7 @@ import { spacing } from '@/constants/theme';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { RequestDetail } from '@/lib/api/generated';
 import { addDays, getToday } from '@/lib/format';
-import { MAX_RANGE_DAYS } from '@/screens/request-form/validation';
+import { MAX_RANGE_DAYS } from '@/lib/requestLimits';
 
 import type { RequestActions } from './useRequestActions';
 

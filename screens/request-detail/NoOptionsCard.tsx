@@ -2,7 +2,7 @@ import { type ButtonProps, IconCircle, type IconName } from '@/components/design
 import type { Tone } from '@/constants/theme';
 import type { RequestAction, RequestDetail } from '@/lib/api/generated';
 import { formatDateRange, formatSlotRange } from '@/lib/format';
-import { getFirstName } from '@/lib/requestFormat';
+import { appendTimeZone, getFirstName } from '@/lib/requestFormat';
 
 import { StatusCard } from './StatusCard';
 import { formatTimeFilter } from './timeFilter';
@@ -25,7 +25,7 @@ function describeEnding(request: RequestDetail, actions: RequestActions): Notice
   }
   const canceller = viewerRole === 'organizer' ? 'You' : getFirstName(organizerName);
   const timeText = chosenSlot
-    ? ` It was set for ${formatSlotRange(chosenSlot.start, chosenSlot.end)}.`
+    ? ` It was set for ${appendTimeZone(formatSlotRange(chosenSlot.start, chosenSlot.end), request.timeZone)}.`
     : '';
   const message = `${canceller} called it off.${timeText}`;
   return { icon: 'x-circle', tone: 'neutral', title: 'This plan was cancelled', message, buttons };
@@ -43,7 +43,7 @@ function describeForInvitee(request: RequestDetail, actions: RequestActions): No
       icon: 'user-x',
       tone: 'neutral',
       title: 'You declined',
-      message: `${organizerName} knows you’re sitting this one out.`,
+      message: `We told ${organizerName} that you can’t come.`,
       buttons: [request.actions.includes('join') && joinButton],
     };
   }

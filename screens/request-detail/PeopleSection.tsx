@@ -1,6 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Badge, Button, RowGroup, SectionLabel, Text } from '@/components/design-system';
+import {
+  Avatar,
+  Badge,
+  Banner,
+  Button,
+  RowGroup,
+  SectionLabel,
+  Text,
+} from '@/components/design-system';
 import { spacing } from '@/constants/theme';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
@@ -9,8 +17,10 @@ import type { ParticipantDetail, RequestDetail } from '@/lib/api/generated';
 import {
   DELIVERY_FAILURE_TEXTS,
   describeParticipant,
+  formatNames,
   formatParticipantName,
   getStatusBadge,
+  listUnreachedParticipants,
 } from './participants';
 
 interface ParticipantRowProps {
@@ -70,6 +80,20 @@ function ParticipantRow({ request, participant }: ParticipantRowProps) {
   );
 }
 
+/** Renders nothing if every message was delivered. */
+export function UnreachedBanner({ request }: { request: RequestDetail }) {
+  const unreached = listUnreachedParticipants(request);
+  if (unreached.length === 0) return null;
+  const hasLink = unreached.some(({ personalUrl }) => personalUrl);
+  return (
+    <Banner
+      tone="warning"
+      title={`We couldn’t reach ${formatNames(unreached)}.`}
+      message={hasLink ? 'Share their link from the list below.' : 'They can reply in the app.'}
+    />
+  );
+}
+
 export function PeopleSection({ request }: { request: RequestDetail }) {
   return (
     <>
@@ -91,7 +115,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   body: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 100, minWidth: 0 },
   shareButton: { alignSelf: 'flex-start', marginTop: spacing.sm },
 });

@@ -61,8 +61,15 @@ export function RequestHeading({ request }: { request: DisplayedRequest }) {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs, marginBottom: spacing.xs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  // The badge wraps above a title that needs the whole width.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   fact: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   factText: { flexShrink: 1 },

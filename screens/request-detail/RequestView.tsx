@@ -14,7 +14,7 @@ import { DetailsSheet } from './DetailsSheet';
 import { Invitation, InvitationFooter } from './Invitation';
 import { NewDatesSheet } from './NewDatesSheet';
 import { NoOptionsCard } from './NoOptionsCard';
-import { PeopleSection } from './PeopleSection';
+import { PeopleSection, UnreachedBanner } from './PeopleSection';
 import { applyQueuedChange, describeQueuedChange } from './queuedChanges';
 import { RankedOptions } from './RankedOptions';
 import { RequestHeading } from './RequestHeading';
@@ -92,6 +92,7 @@ export function RequestView({ savedRequest }: { savedRequest: RequestDetail }) {
         {layout === 'rankedOptions' && (
           <>
             <TimeZoneNote requestTimeZone={request.timeZone} />
+            <UnreachedBanner request={request} />
             <RankedOptions {...{ request, actions }} />
           </>
         )}

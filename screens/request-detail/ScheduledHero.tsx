@@ -5,11 +5,19 @@ import { AvatarStack, HeroCard, Text } from '@/components/design-system';
 import { lightTheme, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { RequestDetail, SlotSummary } from '@/lib/api/generated';
-import { formatLongDate, formatTimeRange } from '@/lib/format';
+import { formatLongDate, formatTimeRange, toZonedMoment } from '@/lib/format';
 import { appendTimeZone, formatPeopleCount, getFirstName } from '@/lib/requestFormat';
 
 import { Celebration } from './Celebration';
+import { formatNames, listUnreachedParticipants } from './participants';
 import { MAX_LARGE_TITLE_LENGTH } from './RequestHeading';
+
+/** "Saturday, March 13", with the year unless it is the current one */
+function formatDateWithYear(instant: string): string {
+  const year = toZonedMoment(instant).year();
+  const date = formatLongDate(instant);
+  return year === toZonedMoment(new Date()).year() ? date : `${date}, ${year}`;
+}
 
 function describeOutcome(request: RequestDetail): string {
   if (request.group === 'past') return `${formatPeopleCount(request.attendeeCount)} got together.`;
@@ -17,9 +25,9 @@ function describeOutcome(request: RequestDetail): string {
     const attendance = request.viewerAttends ? 'You’re going.' : 'You’re not going.';
     return `${getFirstName(request.organizerName)} chose this time. ${attendance}`;
   }
-  const unreachedCount = request.participants.filter((item) => item.deliveryFailure).length;
-  return unreachedCount > 0
-    ? `We couldn’t reach ${formatPeopleCount(unreachedCount)}.`
+  const unreached = listUnreachedParticipants(request);
+  return unreached.length > 0
+    ? `We couldn’t reach ${formatNames(unreached)}.`
     : 'We told everyone.';
 }
 
@@ -55,7 +63,7 @@ export function ScheduledHero({ request, slot, isCelebrating }: ScheduledHeroPro
       </Text>
       <View accessible style={styles.time}>
         <Text color="onPrimary" align="center" style={styles.timeText}>
-          {formatLongDate(slot.start)}
+          {formatDateWithYear(slot.start)}
         </Text>
         <Text color="onPrimary" align="center" style={styles.timeText}>
           {appendTimeZone(formatTimeRange(slot.start, slot.end), timeZone)}

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { DateTile, Text } from '@/components/design-system';
-import { spacing } from '@/constants/theme';
 import type { SlotDetail } from '@/lib/api/generated';
 import { formatLongDate, formatTimeRange } from '@/lib/format';
-import { formatFreeCounts } from '@/lib/requestFormat';
+import { formatFreeCounts, preventLineBreaks } from '@/lib/requestFormat';
 
 interface SlotProps {
   slot: SlotDetail;
@@ -42,11 +41,12 @@ export function MostConfirmedMark({ slot }: SlotProps) {
 }
 
 export function SlotHeadline({ slot }: SlotProps) {
+  const times = formatTimeRange(slot.start, slot.end).split(' – ');
   return (
     <View style={styles.headline}>
       <DateTile date={slot.start} tone="solid" size="large" />
       <View style={styles.headlineText}>
-        <Text variant="heading">{formatTimeRange(slot.start, slot.end)}</Text>
+        <Text variant="heading">{times.map(preventLineBreaks).join(' – ')}</Text>
         <Text color="secondary">{formatLongDate(slot.start)}</Text>
         <MostConfirmedMark slot={slot} />
       </View>

@@ -9,7 +9,7 @@ export function TimeZoneNote({ requestTimeZone }: { requestTimeZone: string }) {
   return (
     <Fact
       icon="globe"
-      text={`Shown in ${formatTimeZone(timeZone)} time. Planned in ${formatTimeZone(requestTimeZone)} time.`}
+      text={`${formatTimeZone(timeZone)} time (planned in ${formatTimeZone(requestTimeZone)})`}
     />
   );
 }

@@ -1,11 +1,9 @@
 import type { ConfirmOptions } from '@/components/design-system';
 import type { RequestDetail, SlotDetail } from '@/lib/api/generated';
-import { formatDateRange, formatList, formatSlotRange } from '@/lib/format';
+import { formatDateRange, formatSlotRange } from '@/lib/format';
 import { appendTimeZone, formatPeopleCount, getFirstName } from '@/lib/requestFormat';
 
-import { listParticipantsInState } from './participants';
-
-const MAX_NAMED_COUNT = 3;
+import { formatNames, listParticipantsInState } from './participants';
 
 /** Appends "and tell 4 people" unless there is nobody to tell. */
 function formatConfirmLabel(action: string, request: RequestDetail): string {
@@ -14,12 +12,10 @@ function formatConfirmLabel(action: string, request: RequestDetail): string {
 }
 
 export function buildChoiceDialog(request: RequestDetail, slot: SlotDetail): ConfirmOptions {
-  const names = listParticipantsInState(request, slot, 'unavailable').map(({ name }) => name);
-  const absentText =
-    names.length > MAX_NAMED_COUNT ? formatPeopleCount(names.length) : formatList(names);
+  const absentees = listParticipantsInState(request, slot, 'unavailable');
   const lines = [
     appendTimeZone(formatSlotRange(slot.start, slot.end), request.timeZone),
-    names.length > 0 && `${absentText} can’t make it.`,
+    absentees.length > 0 && `${formatNames(absentees)} can’t make it.`,
     slot.pendingCount > 0 && `Still waiting to hear from ${formatPeopleCount(slot.pendingCount)}.`,
   ];
   return {

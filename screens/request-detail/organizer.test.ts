@@ -59,9 +59,7 @@ describe('options', () => {
   test('name both zones when the device is in another one', async () => {
     await renderRequest(createRequestDetail({ timeZone: 'Europe/London' }));
 
-    expect(
-      await screen.findByText('Shown in New York time. Planned in London time.'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('New York time (planned in London)')).toBeOnTheScreen();
   });
 
   test('can be searched again without the time-of-day filter', async () => {

@@ -8,6 +8,10 @@ import type {
   RequestDetail,
   SlotDetail,
 } from '@/lib/api/generated';
+import { formatList } from '@/lib/format';
+import { formatPeopleCount } from '@/lib/requestFormat';
+
+const MAX_NAMED_COUNT = 3;
 
 interface StatusBadge {
   label: string;
@@ -31,6 +35,16 @@ export const DELIVERY_FAILURE_TEXTS: Record<DeliveryFailure, string> = {
   unreachable: 'Not reached: our message wasn’t delivered',
   country_not_supported: 'Not reached: we can’t text their country',
 };
+
+/** "Sam and Lee", or "4 people" for more than MAX_NAMED_COUNT */
+export function formatNames(participants: ParticipantDetail[]): string {
+  if (participants.length > MAX_NAMED_COUNT) return formatPeopleCount(participants.length);
+  return formatList(participants.map(({ name }) => name));
+}
+
+export function listUnreachedParticipants(request: RequestDetail): ParticipantDetail[] {
+  return request.participants.filter(({ deliveryFailure }) => deliveryFailure);
+}
 
 export function listParticipantsInState(
   request: RequestDetail,

@@ -24,11 +24,11 @@ test('opening a scheduled request does not repeat the celebration', async () => 
   expect(screen.queryByTestId('celebration', { includeHiddenElements: true })).toBeNull();
 });
 
-test('the outcome counts the people who were not reached', async () => {
+test('the outcome names the people who were not reached', async () => {
   const guest = { ...LEE, deliveryFailure: 'opted_out' as const };
   await renderRequest(createScheduledDetail({ participants: [MAYA, guest] }));
 
-  expect(await screen.findByText('We couldn’t reach 1 person.')).toBeOnTheScreen();
+  expect(await screen.findByText('We couldn’t reach Lee.')).toBeOnTheScreen();
 });
 
 test('the time names the device’s zone when it is not the request’s', async () => {
