@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { Icon, Sheet, Text, Touchable } from '@/components/design-system';
 import { SearchableList, type SearchableOption } from '@/components/SearchableList';
-import { sizes, spacing } from '@/constants/theme';
+import { sizes } from '@/constants/theme';
 import { useServiceInfo } from '@/hooks/useServiceInfo';
 
 // Hermes has no Intl.DisplayNames.
@@ -87,6 +87,5 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     gap: 2,
     minWidth: sizes.touchTarget,
-    marginRight: -spacing.xs,
   },
 });
