@@ -1,11 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
-from dataclasses import dataclass
 
 import httpx
 import pytest
 
+from tests.support.fakes import FakeAuthorizer
 from whenabouts.providers.channels.protocol import (
-    ChannelPerson,
     ChannelType,
     DeliveryFailure,
     PermanentChannelError,
@@ -16,35 +15,12 @@ from whenabouts.runtime.task_queue import TaskName
 RETURN_URL = "whenabouts://oauth"
 
 
-@dataclass
-class FakeAuthorizer:
-    """Treats the code as the handle, and checks that both steps use the same parameters."""
-
-    error: Exception | None = None
-    parameters: tuple = ()
-
-    def build_authorization_url(self, *, state, redirect_uri, code_verifier):
-        self.parameters = (redirect_uri, code_verifier)
-        return f"https://provider.example/authorize?state={state}"
-
-    def exchange_code(self, *, code, redirect_uri, code_verifier):
-        assert (redirect_uri, code_verifier) == self.parameters
-        if self.error:
-            raise self.error
-        return ChannelPerson(handle=code, display_name=f"Name of {code}")
-
-
 @pytest.fixture(autouse=True)
 def authorizer(providers):
     authorizer = FakeAuthorizer()
     providers.channel_authorizers[ChannelType.SLACK] = authorizer
     providers.channel_authorizers[ChannelType.DISCORD] = authorizer
     return authorizer
-
-
-@pytest.fixture
-def maya(create_user):
-    return create_user("Maya")
 
 
 def post_authorization(user, channel="slack", return_url=RETURN_URL):

@@ -127,3 +127,10 @@ def test_entry_loads_no_development_module():
 
     assert "whenabouts.main" in result.stdout.split()
     assert "dev" not in result.stdout.split()
+
+
+def test_every_setting_is_documented():
+    pages = (SERVER_DIRECTORY.parent / "docs").glob("*.md")
+    text = "".join(page.read_text(encoding="utf-8") for page in pages)
+
+    assert [name for name in ProductionSettings.model_fields if name.upper() not in text] == []

@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from uuid import uuid4
 
 from whenabouts.application.worker import TASKS
+from whenabouts.providers.channels.protocol import ChannelPerson
 
 
 @dataclass
@@ -42,6 +43,24 @@ class FakeChannel:
 
 def _get_user_id(person):
     return person.handle.rpartition(":")[2]
+
+
+@dataclass
+class FakeAuthorizer:
+    """Treats the code as the handle, and checks that both steps use the same parameters."""
+
+    error: Exception | None = None
+    parameters: tuple = ()
+
+    def build_authorization_url(self, *, state, redirect_uri, code_verifier):
+        self.parameters = (redirect_uri, code_verifier)
+        return f"https://provider.example/authorize?state={state}"
+
+    def exchange_code(self, *, code, redirect_uri, code_verifier):
+        assert (redirect_uri, code_verifier) == self.parameters
+        if self.error:
+            raise self.error
+        return ChannelPerson(handle=code, display_name=f"Name of {code}")
 
 
 @dataclass

@@ -15,6 +15,7 @@ from whenabouts.core.errors import (
     DomainError,
     InternalError,
     InvalidInputError,
+    PayloadTooLargeError,
     ServiceUnavailableError,
 )
 from whenabouts.core.schemas import ErrorResponse
@@ -70,6 +71,10 @@ def register_error_handlers(api: FastAPI) -> None:
             code=InvalidInputError.code, message=InvalidInputError.user_message, fields=fields
         )
         return JSONResponse(body.model_dump(), InvalidInputError.status_code)
+
+    @api.exception_handler(PayloadTooLargeError.status_code)
+    async def handle_oversized_body(_: Request, error: HTTPException) -> JSONResponse:
+        return build_error_response(PayloadTooLargeError(user_message=error.detail))
 
     @api.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:

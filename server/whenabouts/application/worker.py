@@ -33,11 +33,6 @@ def keep_logging_configuration(**_: Any) -> None:
     """Celery replaces the entry's logging configuration unless this signal has a receiver."""
 
 
-@signals.worker_shutting_down.connect
-def log_shutdown(how: str, **_: Any) -> None:
-    logger.info("worker_stopping", mode=how)
-
-
 def _run_and_log(runtime: Runtime, task: TaskDefinition, arguments: tuple[str, ...]) -> None:
     start_time = time.perf_counter()
     try:

@@ -1,0 +1,11 @@
+import pytest
+
+from tests.guards.scenario import Scenario
+from tests.support.fakes import FakeAuthorizer
+from whenabouts.providers.channels.protocol import ChannelType
+
+
+@pytest.fixture
+def scenario(api, client, providers, create_user, create_request, connect_calendar):
+    providers.channel_authorizers[ChannelType.SLACK] = FakeAuthorizer()
+    return Scenario(api, client, create_user, create_request, connect_calendar)

@@ -1,0 +1,93 @@
+"""Generated calls to every operation of openapi.json, signed in and with real ids.
+
+For a longer run with other inputs, set FUZZ_SEED and FUZZ_EXAMPLE_COUNT.
+"""
+
+import os
+
+import hypothesis
+import pytest
+import schemathesis
+from hypothesis import strategies
+from schemathesis import GenerationMode
+from schemathesis.checks import not_a_server_error
+from schemathesis.specs.openapi.checks import (
+    content_type_conformance,
+    response_schema_conformance,
+    status_code_conformance,
+)
+
+from dev.settings import SERVER_DIRECTORY
+from tests.guards.access_rules import RULES_BY_ROUTE_NAME
+from tests.support.loopback import serve_on_loopback
+
+SEED = int(os.environ.get("FUZZ_SEED", "1"))
+EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "25"))
+CHECKS = [
+    not_a_server_error,
+    status_code_conformance,
+    content_type_conformance,
+    response_schema_conformance,
+]
+
+SCHEMA = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
+SCHEMA.config.generation.update(with_security_parameters=False)
+OPERATIONS = {
+    definition["operationId"]: SCHEMA[path][method]
+    for path, definitions in SCHEMA.raw_schema["paths"].items()
+    for method, definition in definitions.items()
+}
+
+
+@pytest.fixture(autouse=True)
+def raise_rate_limits(settings):
+    for name in type(settings).model_fields:
+        if name.endswith("_limit"):
+            setattr(settings, name, "100000/minute")
+
+
+@pytest.fixture
+def api_url(api):
+    with serve_on_loopback(api) as url:
+        yield url
+
+
+@strategies.composite
+def draw_case(draw, operation, path_parameters, valid_body):
+    """Mix generated values with real ones, since a wholly random call stops at validation."""
+    has_input = operation.body or operation.path_parameters or operation.query
+    modes = list(GenerationMode) if has_input else [GenerationMode.POSITIVE]
+    case = draw(strategies.one_of([operation.as_strategy(mode) for mode in modes]))
+    if case.path_parameters and draw(strategies.integers(0, 3)) < 3:
+        case.path_parameters = {name: path_parameters[name] for name in case.path_parameters}
+    if valid_body and isinstance(case.body, dict) and case.body:
+        generated_names = draw(strategies.sets(strategies.sampled_from(sorted(case.body))))
+        case.body = valid_body | {name: case.body[name] for name in generated_names}
+    return case
+
+
+@pytest.mark.parametrize("operation_id", OPERATIONS)
+def test_response_is_in_the_schema_and_is_no_server_error(
+    api_url, scenario, run_tasks, operation_id
+):
+    body = RULES_BY_ROUTE_NAME[operation_id].json
+    valid_body = body(scenario) if callable(body) else body
+    if operation_id == "reopen_request":
+        scenario.path_parameters["request_id"] = str(scenario.scheduled_request.id)
+
+    @hypothesis.seed(SEED)
+    @hypothesis.settings(
+        max_examples=EXAMPLE_COUNT,
+        database=None,
+        deadline=None,
+        # The calls change the data, so a failure cannot be replayed for shrinking.
+        phases=[hypothesis.Phase.generate],
+        suppress_health_check=list(hypothesis.HealthCheck),
+    )
+    @hypothesis.given(draw_case(OPERATIONS[operation_id], scenario.path_parameters, valid_body))
+    def check_call(case):
+        headers = {"Authorization": f"Bearer {scenario.owner.token}"}
+        case.call_and_validate(api_url, headers=headers, checks=CHECKS)
+        run_tasks()
+
+    check_call()
