@@ -425,6 +425,12 @@ def upgrade() -> None:
         postgresql_where="NOT are_handles_erased",
     )
     op.create_index(
+        op.f("ix_scheduling_requests_ends_at_id"),
+        "scheduling_requests",
+        ["ends_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_scheduling_requests_organizer_id"),
         "scheduling_requests",
         ["organizer_id"],
