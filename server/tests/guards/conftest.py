@@ -6,6 +6,6 @@ from whenabouts.providers.channels.protocol import ChannelType
 
 
 @pytest.fixture
-def scenario(api, client, providers, create_user, create_request, connect_calendar):
+def scenario(client, codes, providers, create_user, create_request, connect_calendar):
     providers.channel_authorizers[ChannelType.SLACK] = FakeAuthorizer()
-    return Scenario(api, client, create_user, create_request, connect_calendar)
+    return Scenario(client, codes, create_user, create_request, connect_calendar)

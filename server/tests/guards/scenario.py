@@ -6,7 +6,7 @@ from uuid import uuid4
 
 from PIL import Image
 
-from tests.support.codes import CodeFlows, build_code_body
+from tests.support.codes import build_code_body
 from tests.support.requests import GUEST
 
 RETURN_URL = "whenabouts://oauth"
@@ -30,9 +30,8 @@ def build_photo():
 class Scenario:
     """Maya owns everything. Sam is invited to her requests, and Lee has no tie to her."""
 
-    def __init__(self, api, client, create_user, create_request, connect_calendar):
-        providers = api.state.runtime.providers
-        self._codes = CodeFlows(api, providers.channels["sms"], providers.mailer)
+    def __init__(self, client, codes, create_user, create_request, connect_calendar):
+        self._codes = codes
         self.owner = create_user("Maya")
         self.participant = create_user("Sam")
         self.stranger = create_user("Lee")

@@ -9,11 +9,6 @@ from tests.support.requests import GUEST, build_request_body
 from whenabouts.conversations.models import MessageError
 
 
-@pytest.fixture
-def maya(create_user):
-    return create_user("Maya")
-
-
 def post_request(user, invitees, **fields):
     return user.client.post("/requests", json=build_request_body(invitees, **fields))
 
