@@ -16,6 +16,7 @@ import {
   formatDateSelection,
   formatTimeSelection,
   formatWeekdaySelection,
+  TIME_OF_DAY_LABELS,
 } from './labels';
 import { LineInput } from './LineInput';
 import { PeopleField } from './PeopleField';
@@ -45,7 +46,7 @@ export function RequestForm(props: RequestFormProps) {
   const form = useRequestForm(props);
   const { allowNavigation } = useUnsavedChangesGuard(form.isDirty);
   const [sheet, setSheet] = useState(initialSheet);
-  const { values, errors } = form;
+  const { values, errors, impliedTimeOfDay } = form;
   const clearsReplies = savedRequest && savedRequest.durationMin !== values.duration;
 
   function openSheet(nextSheet: OpenSheet) {
@@ -106,7 +107,11 @@ export function RequestForm(props: RequestFormProps) {
         <FormRow
           icon="sunset"
           label={FIELD_LABELS.time}
-          value={formatTimeSelection(values.time)}
+          value={
+            impliedTimeOfDay
+              ? TIME_OF_DAY_LABELS[impliedTimeOfDay]
+              : formatTimeSelection(values.time)
+          }
           error={errors.time}
           onPress={() => openSheet({ name: 'time' })}
         />

@@ -1,4 +1,4 @@
-import type { ParsedPerson, RequestPart, RequestPreview } from '@/lib/api/generated';
+import type { ParsedPerson, RequestPart, RequestPreview, TimeOfDay } from '@/lib/api/generated';
 import { getPersonKey, mergePeople, type Person } from '@/lib/people';
 
 import { convertPreviewToValues, type FormField, type FormValues } from './formValues';
@@ -55,9 +55,16 @@ export function listSourceTexts(state: FormState, person: Person): string[] {
     .map(({ text }) => text);
 }
 
-/** The text's problems whose field the user has not set by hand. */
+/** The text's problems that no edit overrides. Edits add to the text's people, so theirs stay. */
 export function listOpenProblems({ preview, edits }: FormState) {
   return (preview?.problems ?? [])
     .map(({ part, message }) => ({ field: part ? FIELDS_BY_PART[part] : 'title', message }))
-    .filter(({ field }) => !(field in edits));
+    .filter(({ field }) => field === 'people' || !(field in edits));
+}
+
+/** The preset that the title implies, which is known only for the title in the preview. */
+export function getImpliedTimeOfDay(state: FormState): TimeOfDay | null {
+  const { title, time } = resolveValues(state);
+  const isImplied = time.timeOfDay === 'automatic' && state.preview?.title === title;
+  return (isImplied && state.preview?.impliedTimeOfDay) || null;
 }

@@ -37,6 +37,14 @@ test('the chip of a missing part opens its field', async () => {
   expect(screen.getByText('When could it be?')).toBeOnTheScreen();
 });
 
+test('shows the time of day that the title implies', async () => {
+  await renderWithPreview({ title: 'Dinner', impliedTimeOfDay: 'evening' });
+
+  await typeLine('Dinner with Sam this week 2h');
+
+  expect(screen.getByRole('button', { name: 'Time of day' })).toHaveTextContent(/Evening/);
+});
+
 test('keeps a field that was set by hand', async () => {
   const app = await renderRequestForm();
   await pressControl('30 min', 'radio');
@@ -155,6 +163,18 @@ test('an unclear phrase blocks submission until its field is set by hand', async
   await pressControl('Find times');
 
   expect(app.listCreatedBodies()).toMatchObject([{ timeOfDay: 'evening' }]);
+});
+
+test('an unreadable number blocks submission also after the people were edited', async () => {
+  const message = '“555-1234” doesn’t look like a name or a full phone number.';
+  const ana = createSavedPerson('Ana', '+12125550144');
+  const app = await renderWithPreview({ people: [SAM, ana], problems: [{ part: 'who', message }] });
+  await typeLine('Dinner with Sam, Ana and 555-1234 this week 2h');
+  await pressControl('Remove Ana');
+
+  await pressControl('Find times');
+
+  expect(app.listCreatedBodies()).toEqual([]);
 });
 
 test('says that it needs a connection while offline', async () => {

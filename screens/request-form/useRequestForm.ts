@@ -8,6 +8,7 @@ import { getPersonKey, mergePeople, type Person } from '@/lib/people';
 
 import {
   type FormState,
+  getImpliedTimeOfDay,
   listManualPeople,
   listOpenProblems,
   listSourceTexts,
@@ -115,6 +116,7 @@ export function useRequestForm({ initialValues, draftValues, savedRequest }: Req
     },
     unresolvedPeople: listUnresolvedPeople(state),
     problems: listOpenProblems(state),
+    impliedTimeOfDay: getImpliedTimeOfDay(state),
     profiles,
     profile: findProfile(values.profileId),
     today: dateRules.today,

@@ -14,6 +14,7 @@ export function createRequestPreview(overrides: Partial<RequestPreview> = {}): R
     rangeEnd: '2027-03-14',
     weekdays: null,
     timeOfDay: 'automatic',
+    impliedTimeOfDay: 'evening',
     earliestStartTime: null,
     latestStartTime: null,
     profileId: null,

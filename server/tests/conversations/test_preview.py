@@ -44,6 +44,7 @@ def test_preview_reports_every_stated_part(runtime, maya):
         "rangeEnd": "2027-02-21",
         "weekdays": None,
         "timeOfDay": "custom",
+        "impliedTimeOfDay": "evening",
         "earliestStartTime": "18:00",
         "latestStartTime": None,
         "profileId": None,

@@ -1,7 +1,5 @@
 """What New Request's one-line input shows while its text is typed. It changes nothing."""
 
-from datetime import time
-
 from whenabouts.accounts.handles import load_channel_links
 from whenabouts.accounts.models import User
 from whenabouts.conversations.name_resolution import NameResolver, is_mention, is_phone_number
@@ -16,10 +14,11 @@ from whenabouts.conversations.schemas import (
     RequestPreview,
     RequestTextInput,
 )
-from whenabouts.message_parser import TIME_OF_DAY_PRESETS, StartTimeRange
+from whenabouts.message_parser import StartTimeRange, get_implied_time_of_day
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.request_schemas import TimeOfDayChoice
+from whenabouts.scheduling.time_filters import get_time_of_day_choice, serialize_time
 
 
 def build_preview(
@@ -41,8 +40,9 @@ def build_preview(
         range_end=parts.range_end,
         weekdays=parts.weekdays,
         time_of_day=_get_time_of_day(parts),
-        earliest_start_time=_format_time(parts.earliest_start_time),
-        latest_start_time=_format_time(parts.latest_start_time),
+        implied_time_of_day=get_implied_time_of_day(parts.display_title),
+        earliest_start_time=serialize_time(parts.earliest_start_time),
+        latest_start_time=serialize_time(parts.latest_start_time),
         profile_id=parts.profile_id,
         is_recurring=parts.is_recurring,
         missing_parts=parts.list_missing_parts(),
@@ -76,12 +76,7 @@ def _build_person(
 
 
 def _get_time_of_day(parts: RequestParts) -> TimeOfDayChoice:
-    start_times = StartTimeRange(parts.earliest_start_time, parts.latest_start_time)
-    if start_times == StartTimeRange(None, None):
-        return TimeOfDayChoice.ANY if parts.is_any_time else TimeOfDayChoice.AUTOMATIC
-    preset = next((key for key, value in TIME_OF_DAY_PRESETS.items() if value == start_times), None)
-    return TimeOfDayChoice(preset) if preset else TimeOfDayChoice.CUSTOM
-
-
-def _format_time(value: time | None) -> str | None:
-    return None if value is None else value.isoformat("minutes")
+    start_filter = StartTimeRange(parts.earliest_start_time, parts.latest_start_time)
+    choice = get_time_of_day_choice(start_filter)
+    is_implied = choice is TimeOfDayChoice.ANY and not parts.is_any_time
+    return TimeOfDayChoice.AUTOMATIC if is_implied else choice
