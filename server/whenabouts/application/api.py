@@ -1,6 +1,8 @@
 """Assembles the features' routers into the HTTP API."""
 
 import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from starlette.middleware.errors import ServerErrorMiddleware
@@ -12,6 +14,7 @@ from whenabouts.application.body_limit import BodyLimitMiddleware
 from whenabouts.application.error_handlers import handle_unexpected_error, register_error_handlers
 from whenabouts.application.request_logging import RequestLoggingMiddleware
 from whenabouts.application.security_headers import SecurityHeadersMiddleware
+from whenabouts.application.startup import prepare_process
 from whenabouts.calendars import routes as calendar_routes
 from whenabouts.contacts import routes as contact_routes
 from whenabouts.conversations import routes as conversation_routes
@@ -42,11 +45,18 @@ ROUTERS = [
 ]
 
 
+@asynccontextmanager
+async def _prepare_api_process(_: FastAPI) -> AsyncIterator[None]:
+    prepare_process()
+    yield
+
+
 def create_api(runtime: Runtime) -> FastAPI:
     api = FastAPI(
         title="Whenabouts",
         version="1.0.0",
         openapi_url=None,
+        lifespan=_prepare_api_process,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )

@@ -8,6 +8,7 @@ from celery import Celery, signals
 
 from whenabouts.account_deletion import tasks as deletion_tasks
 from whenabouts.accounts import tasks as account_tasks
+from whenabouts.application.startup import prepare_process
 from whenabouts.calendars import tasks as calendar_tasks
 from whenabouts.conversations import tasks as conversation_tasks
 from whenabouts.core.logging import HTTP_REQUEST_ID_KEY
@@ -31,6 +32,11 @@ logger = structlog.get_logger()
 @signals.setup_logging.connect
 def keep_logging_configuration(**_: Any) -> None:
     """Celery replaces the entry's logging configuration unless this signal has a receiver."""
+
+
+@signals.worker_init.connect
+def prepare_worker_process(**_: Any) -> None:
+    prepare_process()
 
 
 def _run_and_log(runtime: Runtime, task: TaskDefinition, arguments: tuple[str, ...]) -> None:

@@ -1,9 +1,10 @@
 """Lists a user's requests for Home, in a constant number of queries."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select, tuple_
-from sqlalchemy.orm import aliased, defer, joinedload, load_only, selectinload
+from sqlalchemy import ColumnExpressionArgument, Select, func, or_, select, tuple_
+from sqlalchemy.orm import aliased, contains_eager, defer, joinedload, load_only, selectinload
 
 from whenabouts.accounts.models import User
 from whenabouts.runtime.unit_of_work import UnitOfWork
@@ -21,7 +22,7 @@ PAGE_SIZE = 20
 
 # Only the columns that a summary reads; reading any other raises.
 _SUMMARY_OPTIONS = (
-    selectinload(SchedulingRequest.slots).options(
+    contains_eager(SchedulingRequest.slots).options(
         defer(CandidateSlot.unavailable_ids_at_search, raiseload=True),
         defer(CandidateSlot.busy_ids_at_search, raiseload=True),
     ),
@@ -47,7 +48,7 @@ _SUMMARY_OPTIONS = (
 def load_active_summaries(unit_of_work: UnitOfWork, user_id: UUID) -> list[RequestSummary]:
     """Return the undecided requests, newest first, and then the upcoming ones, soonest first."""
     query = (
-        _build_query(user_id)
+        _build_query(user_id, _build_shown_slot_id(unit_of_work.now))
         .where(
             build_active_condition(unit_of_work.now),
             or_(SchedulingRequest.status != RequestStatus.FAILED, Participant.position == 0),
@@ -65,7 +66,7 @@ def load_ended_page(
 ) -> EndedRequestPage:
     """Return the requests that ended before the one whose id is `cursor`, latest first."""
     query = (
-        _build_query(user_id)
+        _build_query(user_id, SchedulingRequest.chosen_slot_id)
         .where(~build_active_condition(unit_of_work.now))
         .order_by(SchedulingRequest.ends_at.desc(), SchedulingRequest.id.desc())
         .limit(PAGE_SIZE + 1)
@@ -81,10 +82,27 @@ def load_ended_page(
     )
 
 
-def _build_query(user_id: UUID) -> Select[SchedulingRequest]:
+def _build_shown_slot_id(now: datetime) -> ColumnExpressionArgument[UUID | None]:
+    """Select the chosen slot, or else the best one that has not started."""
+    slot = aliased(CandidateSlot)
+    best_slot_id = (
+        select(slot.id)
+        .where(slot.request_id == SchedulingRequest.id, slot.start >= now)
+        .order_by(slot.rank)
+        .limit(1)
+        .scalar_subquery()
+    )
+    return func.coalesce(SchedulingRequest.chosen_slot_id, best_slot_id)
+
+
+def _build_query(
+    user_id: UUID, slot_id: ColumnExpressionArgument[UUID | None]
+) -> Select[SchedulingRequest]:
+    """A summary shows one slot, so each request's `slots` holds only the one with `slot_id`."""
     return (
         select(SchedulingRequest)
         .join(SchedulingRequest.participants)
+        .outerjoin(CandidateSlot, CandidateSlot.id == slot_id)
         .where(Participant.user_id == user_id, HAS_ACCESS)
         .options(*_SUMMARY_OPTIONS)
     )
@@ -95,7 +113,7 @@ def _load_summaries(
 ) -> list[RequestSummary]:
     return [
         build_summary(request, participant, unit_of_work.now)
-        for request in unit_of_work.session.scalars(query)
+        for request in unit_of_work.session.scalars(query).unique()
         for participant in request.participants
         if participant.user_id == user_id
     ]

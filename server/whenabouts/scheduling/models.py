@@ -4,7 +4,16 @@ from datetime import date, datetime, time
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Index, SmallInteger, UniqueConstraint, Uuid, exists
+from sqlalchemy import (
+    ARRAY,
+    ForeignKey,
+    Index,
+    SmallInteger,
+    UniqueConstraint,
+    Uuid,
+    exists,
+    select,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
@@ -57,6 +66,7 @@ class SchedulingRequest(Entity):
     __tablename__ = "scheduling_requests"
     __table_args__ = (
         Index(None, "status", "ends_at"),
+        Index(None, "ends_at", "id"),
         Index(None, "ends_at", postgresql_where="NOT are_handles_erased"),
     )
 
@@ -200,10 +210,14 @@ class Participant(Entity):
         exists()
         .where(
             Block.user_id == user_id,
-            Block.blocked_user_id == SchedulingRequest.organizer_id,
-            SchedulingRequest.id == request_id,
+            # With a join here, PostgreSQL can choose to hash every user's blocks for each query.
+            Block.blocked_user_id
+            == select(SchedulingRequest.organizer_id)
+            .where(SchedulingRequest.id == request_id)
+            .correlate_except(SchedulingRequest)
+            .scalar_subquery(),
         )
-        .correlate_except(Block, SchedulingRequest),
+        .correlate_except(Block),
         expire_on_flush=False,
     )
     user: Mapped[User | None] = relationship(lazy="raise")

@@ -1,7 +1,4 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
-
-from fastapi import APIRouter, FastAPI
+from fastapi import APIRouter
 
 from whenabouts.accounts.channel_links import is_channel_available
 from whenabouts.accounts.destinations import list_available_methods
@@ -10,15 +7,7 @@ from whenabouts.accounts.schemas import HolidayRegion, ServiceInfo
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.dependencies import RuntimeDependency
 
-
-@asynccontextmanager
-async def preload_holiday_regions(_: FastAPI) -> AsyncIterator[None]:
-    """The first load takes about a second, for which validation would block the event loop."""
-    load_holiday_regions()
-    yield
-
-
-router = APIRouter(tags=["service"], lifespan=preload_holiday_regions)
+router = APIRouter(tags=["service"])
 
 
 @router.get("/service")
