@@ -49,7 +49,11 @@ test('takes the code from a pasted message', async () => {
 
   await enterText('6-digit code', '123456 is your Whenabouts code. It works for 10 minutes.');
 
-  expect(app.api.getCalls('POST /auth/verify')[0].body).toEqual({ ...TARGET, code: '123456' });
+  expect(app.api.getCalls('POST /auth/verify')[0].body).toEqual({
+    ...TARGET,
+    code: '123456',
+    idempotencyKey: expect.any(String),
+  });
 });
 
 test('clears a wrong code and says why', async () => {
@@ -81,6 +85,16 @@ test('submits the same code again after a lost response', async () => {
 
   const codes = app.api.getCalls('POST /auth/verify').map(({ body }) => body.code);
   expect(codes).toEqual(['123456', '123456']);
+});
+
+test('repeats the idempotency key after a lost response', async () => {
+  const app = await renderVerify({ 'POST /auth/verify': LOST_RESPONSE });
+  await enterText('6-digit code', '123456');
+
+  await press('Try again');
+
+  const [first, second] = app.api.getCalls('POST /auth/verify');
+  expect(second.body.idempotencyKey).toBe(first.body.idempotencyKey);
 });
 
 test('counts down before it offers a new code', async () => {

@@ -1,4 +1,6 @@
+import { randomUUID } from 'expo-crypto';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { AppBar, IconCircle, Screen, ScreenTitle, Text } from '@/components/design-system';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -14,11 +16,14 @@ const returnToWelcome = () => router.dismissTo('/welcome');
 
 export function VerifyScreen() {
   const { signIn } = useSession();
+  // Lets the server accept the same code again when its response was lost.
+  const [idempotencyKey] = useState(randomUUID);
   const { data: target } = zCodeRequest.safeParse(useLocalSearchParams());
   if (!target) return <Redirect href="/welcome" />;
 
   async function verifyCode(verifiedTarget: CodeRequest, code: string) {
-    const { data: session } = await verifySignInCode({ body: { ...verifiedTarget, code } });
+    const body = { ...verifiedTarget, code, idempotencyKey };
+    const { data: session } = await verifySignInCode({ body });
     await signIn(session);
   }
 

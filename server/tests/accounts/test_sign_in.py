@@ -1,5 +1,6 @@
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import select, update
@@ -9,6 +10,7 @@ from whenabouts.accounts.models import User, VerificationCode
 from whenabouts.runtime.task_queue import TaskName
 
 PHONE = "+12125550142"
+IDEMPOTENCY_KEY = str(uuid4())
 
 
 def submit_in_parallel(codes, code, *, request_count):
@@ -52,6 +54,23 @@ def test_code_works_once(codes):
     responses = submit_in_parallel(codes, code, request_count=4)
 
     assert Counter(response.status_code for response in responses) == {200: 1, 422: 3}
+
+
+def test_sign_in_can_be_repeated_after_a_lost_response(codes):
+    code = codes.request_code(PHONE)
+    first_response = codes.submit_code(PHONE, code, idempotencyKey=IDEMPOTENCY_KEY)
+
+    second_response = codes.submit_code(PHONE, code, idempotencyKey=IDEMPOTENCY_KEY)
+
+    assert second_response.json()["account"] == first_response.json()["account"]
+
+
+@pytest.mark.parametrize("other_key", [None, str(uuid4())], ids=["no key", "another key"])
+def test_used_code_is_refused_without_its_idempotency_key(codes, other_key):
+    code = codes.request_code(PHONE)
+    codes.submit_code(PHONE, code, idempotencyKey=IDEMPOTENCY_KEY)
+
+    assert codes.submit_code(PHONE, code, idempotencyKey=other_key).status_code == 422
 
 
 @pytest.mark.parametrize(("age_seconds", "expected_status_code"), [(599, 200), (600, 422)])

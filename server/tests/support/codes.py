@@ -33,9 +33,10 @@ class CodeFlows:
         inboxes = self._mailer.texts_by_address if "@" in address else self._sms.texts_by_handle
         return read_code(inboxes[address][-1])
 
-    def submit_code(self, destination, code, *, client=None):
+    def submit_code(self, destination, code, *, client=None, **fields):
         path = "/account/verify" if client else "/auth/verify"
-        return (client or self._client).post(path, json=build_code_body(destination, code=code))
+        body = build_code_body(destination, code=code, **fields)
+        return (client or self._client).post(path, json=body)
 
     def verify_destination(self, destination, *, client=None):
         code = self.request_code(destination, client=client)

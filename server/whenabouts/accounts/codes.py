@@ -6,6 +6,7 @@ message may arrive after all. Every guess counts against each valid code of its 
 
 import hmac
 import secrets
+from collections.abc import Collection, Iterable
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -80,12 +81,31 @@ def send_code(
     return expires_at
 
 
+def _find_code(
+    rows: Iterable[VerificationCode], code_hashes: Collection[str]
+) -> VerificationCode | None:
+    for row in rows:
+        if any(hmac.compare_digest(row.code_hash, code_hash) for code_hash in code_hashes):
+            return row
+    return None
+
+
 def consume_code(
-    unit_of_work: UnitOfWork, destination: Destination, code: str, *, user_id: UUID | None
+    unit_of_work: UnitOfWork,
+    destination: Destination,
+    code: str,
+    *,
+    user_id: UUID | None,
+    idempotency_key: UUID | None = None,
 ) -> None:
-    """Use up the codes of `destination` if `code` is one of them, and raise otherwise."""
+    """Use up the codes of `destination` if `code` is one of them, and raise otherwise.
+
+    Until it expires, a used code is accepted again together with its first `idempotency_key`.
+    """
     destination_hash = _compute_destination_hash(unit_of_work, destination, user_id)
-    code_hash = _compute_code_hash(unit_of_work, destination_hash, code)
+    unused_hash = _compute_code_hash(unit_of_work, destination_hash, code)
+    used_hash = _compute_code_hash(unit_of_work, destination_hash, f"{code}:{idempotency_key}")
+
     # A failed attempt must survive the refusal, and the row locks serialize parallel guesses.
     with UnitOfWork(unit_of_work.runtime) as separate_unit:
         valid_codes = separate_unit.session.scalars(
@@ -98,9 +118,11 @@ def consume_code(
             .order_by(VerificationCode.id)
             .with_for_update()
         ).all()
-        if any(hmac.compare_digest(row.code_hash, code_hash) for row in valid_codes):
+        if matching_code := _find_code(valid_codes, (unused_hash, used_hash)):
+            matching_code.code_hash = used_hash
             for row in valid_codes:
-                separate_unit.session.delete(row)
+                if row is not matching_code or idempotency_key is None:
+                    separate_unit.session.delete(row)
             return
         for row in valid_codes:
             row.attempt_count += 1

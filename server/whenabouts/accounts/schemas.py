@@ -47,6 +47,12 @@ class CodeVerification(CodeRequest):
     code: Annotated[str, Field(max_length=32), SINGLE_LINE, AfterValidator(_normalize_code)]
 
 
+class SignInVerification(CodeVerification):
+    idempotency_key: UUID | None = Field(
+        None, description="Random. With the same key, the call can be repeated after it succeeded."
+    )
+
+
 class SentCode(ApiModel):
     destination: str = Field(description="The number in E.164, or the address in lower case.")
     expires_at: AwareDatetime

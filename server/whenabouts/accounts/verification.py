@@ -1,5 +1,7 @@
 """What a correct code achieves: a sign-in, or a new phone number or email address."""
 
+from uuid import UUID
+
 from sqlalchemy.exc import IntegrityError
 
 from whenabouts.accounts.codes import consume_code
@@ -27,9 +29,11 @@ class DestinationTakenError(ConflictError):
         )
 
 
-def verify_sign_in(unit_of_work: UnitOfWork, destination: Destination, code: str) -> User:
+def verify_sign_in(
+    unit_of_work: UnitOfWork, destination: Destination, code: str, idempotency_key: UUID | None
+) -> User:
     """Return the owner of `destination`, who is created on their first sign-in."""
-    consume_code(unit_of_work, destination, code, user_id=None)
+    consume_code(unit_of_work, destination, code, user_id=None, idempotency_key=idempotency_key)
     user = find_or_create_user(unit_of_work, destination)
     if destination.method is SignInMethod.PHONE:
         unit_of_work.enqueue(TaskName.CLAIM_PARTICIPATIONS, user.id)

@@ -7,9 +7,9 @@ from whenabouts.accounts.schemas import (
     Account,
     AuthToken,
     CodeRequest,
-    CodeVerification,
     SentCode,
     SignInResult,
+    SignInVerification,
 )
 from whenabouts.accounts.tokens import renew_token, revoke_session, start_session
 from whenabouts.accounts.verification import verify_sign_in
@@ -31,8 +31,11 @@ def send_sign_in_code(
 
 
 @router.post("/verify")
-def verify_sign_in_code(body: CodeVerification, unit_of_work: UnitOfWorkDependency) -> SignInResult:
-    user = verify_sign_in(unit_of_work, read_destination(unit_of_work, body), body.code)
+def verify_sign_in_code(
+    body: SignInVerification, unit_of_work: UnitOfWorkDependency
+) -> SignInResult:
+    destination = read_destination(unit_of_work, body)
+    user = verify_sign_in(unit_of_work, destination, body.code, body.idempotency_key)
     return SignInResult(
         token=start_session(unit_of_work, user), account=Account.model_validate(user)
     )
