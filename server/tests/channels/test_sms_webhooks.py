@@ -110,7 +110,7 @@ def test_late_sent_report_does_not_undo_a_failure(runtime, sms_gateway, sent_mes
 
 
 def test_unsigned_report_changes_nothing(client, runtime, sent_message):
-    form = {"MessageSid": sent_message.sid, "MessageStatus": "failed"}
+    form = {"MessageSid": sent_message.sid, "To": SAM, "MessageStatus": "failed"}
 
     assert client.post("/webhooks/sms/status", data=form).status_code == 403
     assert load_failure(runtime) is None

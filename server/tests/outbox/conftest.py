@@ -10,17 +10,17 @@ from whenabouts.runtime.unit_of_work import UnitOfWork
 def queue_text(runtime):
     """Commit one message and return it."""
 
-    def queue(handle, text, channel=ChannelType.SMS, **options):
+    def commit_message(handle, text, channel=ChannelType.SMS, **options):
         with UnitOfWork(runtime) as unit_of_work:
             return queue_message(unit_of_work, channel, handle, text, **options)
 
-    return queue
+    return commit_message
 
 
 @pytest.fixture
 def reload_message(runtime):
-    def reload(message):
+    def load_row(message):
         with runtime.session_factory() as session:
             return session.get(OutboundMessage, message.id)
 
-    return reload
+    return load_row

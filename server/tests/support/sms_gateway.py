@@ -78,7 +78,7 @@ class FakeSmsGateway:
         } | fields
 
     def report_status(self, message, status, error_code=None):
-        form = {"MessageSid": message.sid, "MessageStatus": status}
+        form = {"MessageSid": message.sid, "To": message.form["To"], "MessageStatus": status}
         if error_code:
             form["ErrorCode"] = str(error_code)
         path = message.form["StatusCallback"].removeprefix(self.public_url)

@@ -1,12 +1,16 @@
 """Delivers each recipient's messages in order, at least once."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import structlog
-from sqlalchemy import exists, func, select
+from sqlalchemy import ColumnElement, bindparam, exists, func, select
 
 from whenabouts.outbox.models import DeliveryStatus, OutboundMessage
-from whenabouts.outbox.recipients import is_opted_out, is_sms_country_supported
+from whenabouts.outbox.recipients import (
+    compute_recipient_hash,
+    is_opted_out,
+    is_sms_country_supported,
+)
 from whenabouts.providers.channels.protocol import (
     ChannelType,
     DeliveryFailure,
@@ -46,17 +50,25 @@ def deliver_messages(runtime: Runtime, recipient_hash: str) -> None:
 def record_failure_report(
     unit_of_work: UnitOfWork,
     channel: ChannelType,
+    handle: str,
     provider_message_id: str,
     error: TransientChannelError | PermanentChannelError,
 ) -> None:
     """Apply a provider's report that a message which it had accepted was not delivered."""
+    recipient_hash = compute_recipient_hash(unit_of_work, channel, handle)
+    # The report can arrive before the worker that sent the message has committed its id.
+    unit_of_work.session.execute(
+        select(func.pg_advisory_xact_lock(_build_lock_key(recipient_hash)))
+    )
+    # Replaces a worker that finds the lock taken and leaves.
+    unit_of_work.enqueue(TaskName.DELIVER_MESSAGES, recipient_hash)
+
     message = unit_of_work.session.scalar(
         select(OutboundMessage)
         .where(
-            OutboundMessage.channel == channel,
+            OutboundMessage.recipient_hash == recipient_hash,
             OutboundMessage.provider_message_id == provider_message_id,
             OutboundMessage.status == DeliveryStatus.SENT,
-            OutboundMessage.handle != "",
         )
         .with_for_update()
     )
@@ -72,17 +84,34 @@ def record_failure_report(
     message.failure_report_count += 1
 
 
+def build_queued_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+    """Match the pending messages, except resends that are not due.
+
+    A resend can be an hour away, and its recipient may be reachable and writing long before that.
+    """
+    is_deferred = (OutboundMessage.failure_report_count > 0) & (
+        OutboundMessage.next_attempt_at > now
+    )
+    return (OutboundMessage.status == DeliveryStatus.PENDING) & ~is_deferred
+
+
+# Built once, since it runs three times for each message and building it costs as much as a run.
+_OLDEST_QUEUED_QUERY = (
+    select(OutboundMessage)
+    .where(
+        OutboundMessage.recipient_hash == bindparam("recipient_hash"),
+        build_queued_condition(bindparam("now")),
+    )
+    .order_by(OutboundMessage.sequence_number)
+    .limit(1)
+    .execution_options(populate_existing=True)
+)
+
+
 def _find_due_message(unit_of_work: UnitOfWork, recipient_hash: str) -> OutboundMessage | None:
-    """Return the oldest pending message if it is due. Later ones wait behind it."""
+    """Return the oldest queued message if it is due. Later ones wait behind it."""
     message = unit_of_work.session.scalar(
-        select(OutboundMessage)
-        .where(
-            OutboundMessage.recipient_hash == recipient_hash,
-            OutboundMessage.status == DeliveryStatus.PENDING,
-        )
-        .order_by(OutboundMessage.sequence_number)
-        .limit(1)
-        .execution_options(populate_existing=True)
+        _OLDEST_QUEUED_QUERY, {"recipient_hash": recipient_hash, "now": unit_of_work.now}
     )
     if message is None:
         return None
@@ -91,8 +120,12 @@ def _find_due_message(unit_of_work: UnitOfWork, recipient_hash: str) -> Outbound
     return message if is_due else None
 
 
+def _build_lock_key(recipient_hash: str) -> ColumnElement[int]:
+    return func.hashtextextended(f"outbox:{recipient_hash}", 0)
+
+
 def _try_lock_recipient(unit_of_work: UnitOfWork, recipient_hash: str) -> bool:
-    lock_key = func.hashtextextended(f"outbox:{recipient_hash}", 0)
+    lock_key = _build_lock_key(recipient_hash)
     return bool(unit_of_work.session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))))
 
 

@@ -2,9 +2,9 @@ from datetime import timedelta
 
 from sqlalchemy import func, select
 
-from whenabouts.outbox.delivery import deliver_messages
+from whenabouts.outbox.delivery import build_queued_condition, deliver_messages
 from whenabouts.outbox.erasure import erase_expired_messages
-from whenabouts.outbox.models import DeliveryStatus, OutboundMessage
+from whenabouts.outbox.models import OutboundMessage
 from whenabouts.runtime.runtime import Runtime, TaskDefinition
 from whenabouts.runtime.task_queue import TaskName
 from whenabouts.runtime.unit_of_work import UnitOfWork
@@ -17,7 +17,7 @@ def recover_deliveries(runtime: Runtime) -> None:
     with UnitOfWork(runtime) as unit_of_work:
         recipient_hashes = unit_of_work.session.scalars(
             select(OutboundMessage.recipient_hash)
-            .where(OutboundMessage.status == DeliveryStatus.PENDING)
+            .where(build_queued_condition(unit_of_work.now))
             .group_by(OutboundMessage.recipient_hash)
             # A recipient whose oldest message is in backoff has no overdue delivery.
             .having(

@@ -66,13 +66,14 @@ def receive_sms(
 def receive_sms_status(
     unit_of_work: UnitOfWorkDependency,
     message_id: Annotated[str, Form(alias="MessageSid")],
+    recipient: Annotated[str, Form(alias="To")],
     status: Annotated[str, Form(alias="MessageStatus")],
     error_code: Annotated[str, Form(alias="ErrorCode")] = "",
 ) -> None:
     """Reports arrive in any order, so only a failure changes the message."""
     if status in FAILED_STATUSES:
         error = classify_error_code(error_code)
-        record_failure_report(unit_of_work, ChannelType.SMS, message_id, error)
+        record_failure_report(unit_of_work, ChannelType.SMS, recipient, message_id, error)
 
 
 def _build_empty_reply() -> Response:
