@@ -19,6 +19,14 @@ def test_calendar_file_has_the_chosen_time(plan, page, client):
     assert download_event(client, page).start == datetime(2027, 2, 9, 23, tzinfo=UTC)
 
 
+def test_calendar_file_of_an_attendee_has_the_location_and_note(plan, page, client):
+    plan.choose(2)
+
+    event = download_event(client, page)
+
+    assert (event["location"], event["description"]) == ("Noodle bar", "Door code 4711")
+
+
 def test_calendar_file_of_a_cancelled_plan_cancels_the_event(plan, page, client):
     plan.choose(2)
     plan.cancel()

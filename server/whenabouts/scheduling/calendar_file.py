@@ -26,9 +26,10 @@ def build_calendar_file(
     event.add("summary", request.title)
     event.add("status", "CONFIRMED" if is_scheduled else "CANCELLED")
     event.add("url", build_personal_url(unit_of_work.settings, participant))
-    if request.location and is_scheduled:
+    shows_details = is_scheduled and participant.attends
+    if request.location and shows_details:
         event.add("location", request.location)
-    if request.note and is_scheduled:
+    if request.note and shows_details:
         event.add("description", request.note)
 
     calendar = Calendar()
