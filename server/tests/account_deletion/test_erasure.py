@@ -130,6 +130,18 @@ def test_erasure_leaves_no_trace_in_any_table(
     assert find_traces(session_factory, maya) == []
 
 
+def test_erasure_deletes_a_contact_that_holds_the_replaced_number(
+    maya, sam, create_request, codes, delete_account, run_erasure
+):
+    create_request(sam, {"name": "Mimi", "handle": maya.phone}, GUEST)
+    codes.verify_destination("+12125550177", client=maya.client).raise_for_status()
+    delete_account(maya.client)
+
+    run_erasure(days=28)
+
+    assert [contact["name"] for contact in sam.client.get("/contacts").json()] == ["Raj"]
+
+
 def test_erasure_deletes_the_photo_file(
     maya_with_full_account, maya, delete_account, run_erasure, settings
 ):

@@ -1,12 +1,14 @@
 """Erases the accounts whose deletion has been pending for `ERASURE_DELAY`."""
 
+from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, delete, select, tuple_
+from sqlalchemy.orm import aliased
 
 from whenabouts.account_deletion.mentions import erase_mentions
-from whenabouts.accounts.handles import load_user_handles
+from whenabouts.accounts.handles import ChannelHandle, load_user_handles
 from whenabouts.accounts.models import ERASURE_DELAY, User
 from whenabouts.accounts.photos import remove_photo
 from whenabouts.contacts.models import SavedContact
@@ -16,6 +18,7 @@ from whenabouts.runtime.runtime import Runtime
 from whenabouts.runtime.task_queue import TaskName
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.erasure import anonymize_user
+from whenabouts.scheduling.models import Participant
 
 
 def enqueue_due_erasures(runtime: Runtime) -> None:
@@ -39,12 +42,30 @@ def _select_due_users(now: datetime) -> Select[User]:
 def _erase_account(unit_of_work: UnitOfWork, user: User) -> None:
     handles = load_user_handles(unit_of_work, user)
     erase_mentions(unit_of_work, user, handles)
+    _delete_contacts_of_others(unit_of_work, user, handles)
     anonymize_user(unit_of_work, user)
     erase_messages_to(unit_of_work, handles)
     erase_messages_from(unit_of_work, handles)
-    unit_of_work.session.execute(
-        delete(SavedContact).where(tuple_(SavedContact.channel, SavedContact.handle).in_(handles))
-    )
     remove_photo(unit_of_work, user)
     # The foreign keys cascade to every row that the user owns.
     unit_of_work.session.execute(delete(User).where(User.id == user.id))
+
+
+def _delete_contacts_of_others(
+    unit_of_work: UnitOfWork, user: User, handles: Collection[ChannelHandle]
+) -> None:
+    """Call it while the participations still name the handles that the user has since replaced."""
+    peer = aliased(Participant)
+    invitations = (
+        select(peer.user_id, Participant.channel, Participant.handle)
+        .join_from(Participant, peer, peer.request_id == Participant.request_id)
+        .where(Participant.user_id == user.id)
+    )
+    unit_of_work.session.execute(
+        delete(SavedContact).where(
+            tuple_(SavedContact.channel, SavedContact.handle).in_(handles)
+            | tuple_(SavedContact.user_id, SavedContact.channel, SavedContact.handle).in_(
+                invitations
+            )
+        )
+    )
