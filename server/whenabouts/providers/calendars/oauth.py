@@ -1,15 +1,19 @@
-"""The OAuth authorization code flow with PKCE, which Google and Microsoft share."""
+"""The OAuth authorization code flow with PKCE, which Google and Microsoft share.
 
-from collections.abc import Callable, Collection, Mapping
+Authlib builds the requests and httpx sends them, since Authlib's own httpx client is deprecated.
+"""
+
+from collections.abc import Collection, Mapping
 from datetime import timedelta
 
 import httpx
-from authlib.integrations.base_client import OAuthError
-from authlib.integrations.httpx_client import OAuth2Client
-from pydantic import BaseModel, SecretStr
+from authlib.oauth2.rfc6749.parameters import prepare_grant_uri, prepare_token_request
+from authlib.oauth2.rfc7636 import create_s256_code_challenge
+from pydantic import BaseModel, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 from whenabouts.providers.calendars.protocol import (
+    CalendarProviderError,
     GrantRefusedError,
     MissingScopeError,
     ProviderUnavailableError,
@@ -43,6 +47,13 @@ class _TokenResponse(BaseModel):
     scope: str | None = None
     """Omitted only when it equals the requested scope (RFC 6749, section 5.1)."""
 
+    def to_tokens(self, refresh_token: str) -> Tokens:
+        return Tokens(self.access_token, timedelta(seconds=self.expires_in), refresh_token)
+
+
+class _ErrorResponse(BaseModel):
+    error: str
+
 
 class OAuthFlow:
     def __init__(
@@ -54,74 +65,66 @@ class OAuthFlow:
         self._settings = settings
         self._required_scopes = required_scopes
         self._authorization_parameters = authorization_parameters
-        # Loading the root certificates is slow, so every client shares one context.
-        self._ssl_context = httpx.create_ssl_context()
+        self._client = httpx.Client(
+            headers={"Content-Type": "application/x-www-form-urlencoded"},
+            timeout=settings.timeout_seconds,
+        )
 
     def build_authorization_url(self, *, state: str, redirect_uri: str, code_verifier: str) -> str:
-        with self._create_client() as client:
-            url, _ = client.create_authorization_url(
-                self._settings.authorization_url,
-                state=state,
-                code_verifier=code_verifier,
-                redirect_uri=redirect_uri,
-                **self._authorization_parameters,
-            )
-        return str(url)
+        return prepare_grant_uri(
+            self._settings.authorization_url,
+            self._settings.client_id,
+            response_type="code",
+            redirect_uri=redirect_uri,
+            state=state,
+            code_challenge=create_s256_code_challenge(code_verifier),
+            code_challenge_method="S256",
+            **self._authorization_parameters,
+        )
 
     def exchange_code(self, *, code: str, redirect_uri: str, code_verifier: str) -> Tokens:
-        return self._request_tokens(
-            lambda client: client.fetch_token(
-                self._settings.token_url,
-                grant_type="authorization_code",
-                code=code,
-                redirect_uri=redirect_uri,
-                code_verifier=code_verifier,
-            )
+        response = self._request_tokens(
+            "authorization_code", code=code, redirect_uri=redirect_uri, code_verifier=code_verifier
         )
-
-    def refresh_tokens(self, refresh_token: str) -> Tokens:
-        # Authlib puts `refresh_token` into a response that has no new one.
-        return self._request_tokens(
-            lambda client: client.refresh_token(self._settings.token_url, refresh_token)
-        )
-
-    def _create_client(self) -> OAuth2Client:
-        """Return a client for one call, because a client remembers the last user's tokens."""
-        return OAuth2Client(
-            self._settings.client_id,
-            self._settings.client_secret.get_secret_value(),
-            token_endpoint_auth_method="client_secret_post",
-            code_challenge_method="S256",
-            timeout=self._settings.timeout_seconds,
-            verify=self._ssl_context,
-        )
-
-    def _request_tokens(self, send_request: Callable[[OAuth2Client], object]) -> Tokens:
-        try:
-            with self._create_client() as client:
-                response = _TokenResponse.model_validate(send_request(client))
-        except OAuthError as error:
-            if error.error in _REFUSED_GRANT_ERRORS:
-                raise GrantRefusedError(f"oauth_error={error.error}") from None
-            raise ProviderUnavailableError(f"oauth_error={error.error}") from None
-        except (httpx.HTTPError, ValueError) as error:
-            raise ProviderUnavailableError(f"error_type={type(error).__name__}") from None
-
-        if response.scope is not None:
-            self._check_scopes(response.scope.split())
         if response.refresh_token is None:
             raise GrantRefusedError("the token response has no refresh_token")
-        return Tokens(
-            access_token=response.access_token,
-            access_token_lifetime=timedelta(seconds=response.expires_in),
-            refresh_token=response.refresh_token,
+        return response.to_tokens(response.refresh_token)
+
+    def refresh_tokens(self, refresh_token: str) -> Tokens:
+        response = self._request_tokens("refresh_token", refresh_token=refresh_token)
+        return response.to_tokens(response.refresh_token or refresh_token)
+
+    def _request_tokens(self, grant_type: str, **fields: str) -> _TokenResponse:
+        body = prepare_token_request(
+            grant_type,
+            client_id=self._settings.client_id,
+            client_secret=self._settings.client_secret.get_secret_value(),
+            **fields,
         )
+        try:
+            response = self._client.post(self._settings.token_url, content=body)
+            if response.is_client_error:
+                raise _classify_error(_ErrorResponse.model_validate_json(response.content).error)
+            tokens = _TokenResponse.model_validate_json(response.raise_for_status().content)
+        except (httpx.HTTPError, ValidationError) as error:
+            raise ProviderUnavailableError(f"error_type={type(error).__name__}") from None
+
+        if tokens.scope is not None:
+            self._check_scopes(tokens.scope.split())
+        return tokens
 
     def _check_scopes(self, granted_scopes: Collection[str]) -> None:
         granted_names = {_get_scope_name(scope) for scope in granted_scopes}
         for scope in self._required_scopes:
             if _get_scope_name(scope) not in granted_names:
                 raise MissingScopeError(f"scope={scope} was not granted")
+
+
+def _classify_error(error_code: str) -> CalendarProviderError:
+    detail = f"oauth_error={error_code}"
+    if error_code in _REFUSED_GRANT_ERRORS:
+        return GrantRefusedError(detail)
+    return ProviderUnavailableError(detail)
 
 
 def _get_scope_name(scope: str) -> str:
