@@ -39,7 +39,7 @@ class ConsoleAuthorizer:
         self._public_url = public_url
 
     def build_authorization_url(self, *, state: str, redirect_uri: str, code_verifier: str) -> str:
-        query = urlencode({"state": state, "redirect_uri": redirect_uri})
+        query = urlencode({"state": state})
         return f"{self._public_url}/dev/console/consent/{self._channel_type}?{query}"
 
     def exchange_code(self, *, code: str, redirect_uri: str, code_verifier: str) -> ChannelPerson:

@@ -13,12 +13,12 @@ from sqlalchemy import select
 from dev.console.directory import PEOPLE_BY_CHANNEL
 from dev.console.threads import ConsoleMessage, ThreadChannel, ThreadStore
 from whenabouts.accounts.models import ChannelLink, User
+from whenabouts.accounts.oauth import CALLBACK_PATH
 from whenabouts.conversations.inbound import receive_message
-from whenabouts.core.errors import InvalidInputError
 from whenabouts.core.phone_numbers import normalize_phone_number
 from whenabouts.core.schemas import ApiModel
 from whenabouts.providers.channels.protocol import ChannelType
-from whenabouts.runtime.dependencies import RuntimeDependency, UnitOfWorkDependency
+from whenabouts.runtime.dependencies import UnitOfWorkDependency
 from whenabouts.runtime.runtime import Runtime
 
 CONSOLE_DIRECTORY = Path(__file__).parent
@@ -122,20 +122,12 @@ def send_console_message(
 
 
 @router.get("/consent/{channel}")
-def show_channel_consent(
-    request: Request,
-    runtime: RuntimeDependency,
-    channel: ChannelType,
-    state: str,
-    redirect_uri: str,
-) -> HTMLResponse:
-    if not redirect_uri.startswith(f"{runtime.settings.public_url}/"):
-        raise InvalidInputError("redirect_uri is not under public_url")
+def show_channel_consent(request: Request, channel: ChannelType, state: str) -> HTMLResponse:
     context = {
         "channel": channel,
         "people": PEOPLE_BY_CHANNEL[channel],
         "state": state,
-        "redirect_uri": redirect_uri,
+        "callback_path": CALLBACK_PATH,
     }
     return templates.TemplateResponse(request, "consent.html", context)
 

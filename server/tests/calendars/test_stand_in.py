@@ -23,6 +23,12 @@ def test_consent_page_offers_the_providers_accounts(maya, client):
     assert "maya@example.com" not in page
 
 
+def test_expo_go_on_an_address_of_this_machine_can_start_an_authorization(maya):
+    body = {"returnUrl": "exp://127.0.0.1:8081/--/oauth"}
+
+    assert maya.client.post("/calendars/oauth/google/start", json=body).status_code == 200
+
+
 def test_account_is_busy_on_tuesday_evening_in_the_users_zone(runtime, maya):
     connect_stand_in_calendar(runtime, maya.id, "maya@example.com")
 

@@ -174,7 +174,7 @@ function createChat(thread) {
     sendText(thread, element);
   });
   // Opening another thread narrows this one, which would push its last message out of view.
-  const log = element.querySelector('.messages');
+  const log = element.querySelector(".messages");
   new ResizeObserver(() => scrollToEnd(log)).observe(log);
   chatList.append(element);
   return { thread, element };

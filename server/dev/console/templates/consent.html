@@ -7,7 +7,7 @@
     <link rel="stylesheet" href="/dev/console/static/console.css" />
   </head>
   <body class="consent">
-    <form action="{{ redirect_uri }}">
+    <form action="{{ callback_path }}">
       <input type="hidden" name="state" value="{{ state }}" />
       <p class="label">Stand-in for {{ channel | title }}</p>
       <h1>Connect to Whenabouts</h1>
