@@ -6,7 +6,7 @@ from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import text
+from sqlalchemy import event, text
 
 from dev.database import (
     create_database_if_missing,
@@ -16,6 +16,7 @@ from dev.database import (
 )
 from dev.settings import DevelopmentSettings
 from tests.support.calendars import CalendarFactory, FakeCalendarProvider
+from tests.support.codes import CodeFlows
 from tests.support.fakes import FakeChannel, FakeClock, FakeMailer, FakeTaskQueue
 from tests.support.requests import RequestFactory
 from tests.support.users import UserFactory
@@ -132,6 +133,21 @@ def create_user(runtime, api):
 
 
 @pytest.fixture
+def maya(create_user):
+    return create_user("Maya")
+
+
+@pytest.fixture
+def sam(create_user):
+    return create_user("Sam")
+
+
+@pytest.fixture
+def codes(api, sms, mailer):
+    return CodeFlows(api, sms, mailer)
+
+
+@pytest.fixture
 def calendar_provider(providers):
     """A fake Google. Without this fixture, no calendar provider is available."""
     providers.calendars[CalendarProviderType.GOOGLE] = FakeCalendarProvider()
@@ -146,3 +162,20 @@ def connect_calendar(runtime, calendar_provider):
 @pytest.fixture
 def create_request(runtime, run_tasks):
     return RequestFactory(runtime, run_tasks)
+
+
+@pytest.fixture
+def count_queries(session_factory):
+    def count_queries_of_get(user, path):
+        statements = []
+
+        def record_statement(**arguments):
+            statements.append(arguments["statement"])
+
+        engine = session_factory.kw["bind"]
+        event.listen(engine, "before_cursor_execute", record_statement, named=True)
+        user.client.get(path).raise_for_status()
+        event.remove(engine, "before_cursor_execute", record_statement)
+        return len(statements)
+
+    return count_queries_of_get

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 
 from dev.calendars.seed import connect_stand_in_calendar
 from whenabouts.accounts.models import ChannelLink, User
+from whenabouts.core.phone_numbers import format_phone_number
 from whenabouts.profiles.models import Profile, StoredWindow
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.runtime import Runtime
@@ -74,12 +75,13 @@ def _add_profile(
 
 
 def _add_link(unit_of_work: UnitOfWork, user: User, link: Person) -> None:
+    is_sms = link.channel is ChannelType.SMS
     unit_of_work.session.add(
         ChannelLink(
             user_id=user.id,
             type=link.channel,
             external_handle=link.handle,
-            label=link.handle if link.channel is ChannelType.SMS else link.name,
+            label=format_phone_number(link.handle) if is_sms else link.name,
             connected_at=unit_of_work.now,
         )
     )

@@ -1,22 +1,11 @@
 import pytest
 
-from tests.support.codes import CodeFlows
 from whenabouts.account_deletion.erasure import enqueue_due_erasures
 
 
 @pytest.fixture
 def maya(create_user):
     return create_user("Maya Okonkwo", phone="+12125550163")
-
-
-@pytest.fixture
-def sam(create_user):
-    return create_user("Sam")
-
-
-@pytest.fixture
-def codes(api, sms, mailer):
-    return CodeFlows(api, sms, mailer)
 
 
 @pytest.fixture

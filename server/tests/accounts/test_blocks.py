@@ -1,17 +1,5 @@
 from uuid import uuid4
 
-import pytest
-
-
-@pytest.fixture
-def maya(create_user):
-    return create_user("Maya")
-
-
-@pytest.fixture
-def sam(create_user):
-    return create_user("Sam")
-
 
 def test_blocked_user_is_listed_once_and_without_handles(maya, sam):
     maya.client.put(f"/blocks/{sam.id}")

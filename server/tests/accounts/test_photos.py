@@ -13,11 +13,6 @@ def encode_image(image, image_format="JPEG", **options):
 RED_JPEG = encode_image(Image.new("RGB", (800, 600), "red"))
 
 
-@pytest.fixture
-def maya(create_user):
-    return create_user("Maya")
-
-
 def upload_photo(user, content):
     return user.client.put("/account/photo", files={"photo": ("photo.jpg", content)})
 

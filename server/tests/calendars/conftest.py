@@ -31,7 +31,7 @@ def loopback_server():
 def install_fake_api(loopback_server, settings, providers, monkeypatch):
     """Build the production adapter from the environment, pointed at the fake."""
 
-    def install(fake_api, **overrides):
+    def point_adapter_at_fake(fake_api, **overrides):
         loopback_server.app = fake_api.app
         environment = fake_api.build_environment(loopback_server.base_url) | overrides
         for name, value in environment.items():
@@ -39,7 +39,7 @@ def install_fake_api(loopback_server, settings, providers, monkeypatch):
         providers.calendars.update(create_production_providers(settings).calendars)
         return fake_api
 
-    return install
+    return point_adapter_at_fake
 
 
 @pytest.fixture

@@ -39,13 +39,13 @@ def connected_maya(maya, microsoft):
 def sync_events(runtime, microsoft, maya):
     """Connect a calendar that holds `events`, and return the resulting blocks."""
 
-    def sync(*events, user=maya, device_time_zone="America/New_York"):
+    def connect_and_load_blocks(*events, user=maya, device_time_zone="America/New_York"):
         microsoft.default_calendar.events = list(events)
         connection = connect_through_consent(user, "outlook", device_time_zone).json()
         assert connection["lastSyncAt"] is not None
         return load_blocks(runtime, user)
 
-    return sync
+    return connect_and_load_blocks
 
 
 def test_authorization_asks_only_for_basic_calendar_data(maya, microsoft):

@@ -161,16 +161,20 @@ def test_sync_on_demand_is_rate_limited(settings, maya, connect_calendar):
     assert sync_now(maya)["code"] == "rate_limit_exceeded"
 
 
-def test_stranger_cannot_list_change_or_sync_a_connection(maya, create_user, connect_calendar):
-    path = f"/calendars/{connect_calendar(maya).connection_id}"
-    stranger = create_user("Sam").client
+def test_another_users_connection_is_not_listed(maya, sam, connect_calendar):
+    connect_calendar(maya)
 
-    assert stranger.get("/calendars").json() == []
-    assert stranger.patch(path, json={"included": False}).status_code == 404
-    assert stranger.post(f"{path}/sync").status_code == 404
+    assert sam.client.get("/calendars").json() == []
 
 
-def test_stranger_cannot_remove_a_connection(runtime, maya, create_user, connect_calendar):
+@pytest.mark.parametrize(("method", "suffix"), [("PATCH", ""), ("POST", "/sync")])
+def test_another_users_connection_is_not_found(maya, sam, connect_calendar, method, suffix):
+    path = f"/calendars/{connect_calendar(maya).connection_id}{suffix}"
+
+    assert sam.client.request(method, path, json={"included": False}).status_code == 404
+
+
+def test_another_users_connection_is_not_removed(runtime, maya, create_user, connect_calendar):
     account = connect_calendar(maya, [DENTIST])
 
     create_user("Sam").client.delete(f"/calendars/{account.connection_id}")

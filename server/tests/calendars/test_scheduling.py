@@ -23,7 +23,7 @@ def sam(create_user):
 def search_date(maya, sam, run_tasks):
     """Search one date for an hour with Maya and Sam, and return the request's detail."""
 
-    def search(date):
+    def create_and_load_request(date):
         body = {
             "id": str(uuid4()),
             "title": "Catch up",
@@ -36,7 +36,7 @@ def search_date(maya, sam, run_tasks):
         run_tasks()
         return maya.client.get(f"/requests/{body['id']}").json()
 
-    return search
+    return create_and_load_request
 
 
 def list_local_starts(request):

@@ -21,7 +21,7 @@ CODE_VERIFIER = "v" * 43
 
 @pytest.fixture
 def install_adapter(settings, providers, monkeypatch):
-    def install(channel_type, environment):
+    def install_from_environment(channel_type, environment):
         for name, value in environment.items():
             monkeypatch.setenv(name, value)
         real_providers = create_production_providers(settings)
@@ -29,7 +29,7 @@ def install_adapter(settings, providers, monkeypatch):
         if authorizer := real_providers.channel_authorizers.get(channel_type):
             providers.channel_authorizers[channel_type] = authorizer
 
-    return install
+    return install_from_environment
 
 
 @pytest.fixture
@@ -76,14 +76,14 @@ def discord_listener(runtime, discord):
 def authorize_channel(providers):
     """Consent on the fake's page and exchange the code. Keywords alter the exchange."""
 
-    def authorize(channel_type, **overrides):
+    def complete_consent(channel_type, **overrides):
         authorizer = providers.channel_authorizers[channel_type]
         parameters = {"redirect_uri": REDIRECT_URI, "code_verifier": CODE_VERIFIER}
         response = httpx.get(authorizer.build_authorization_url(state="state", **parameters))
         [code] = parse_qs(urlsplit(response.headers["Location"]).query)["code"]
         return authorizer.exchange_code(**{"code": code} | parameters | overrides)
 
-    return authorize
+    return complete_consent
 
 
 @pytest.fixture

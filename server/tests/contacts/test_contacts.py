@@ -1,6 +1,6 @@
 import pytest
 
-from whenabouts.contacts.service import find_contacts_by_name, save_contact
+from whenabouts.contacts.service import save_contacts
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
 
@@ -9,16 +9,11 @@ SECOND_PHONE = "+12125550143"
 
 
 @pytest.fixture
-def maya(create_user):
-    return create_user("Maya")
-
-
-@pytest.fixture
 def add_contact(runtime, clock):
     def add_contact(user, name, handle=FIRST_PHONE):
         clock.advance(minutes=1)
         with UnitOfWork(runtime) as unit_of_work:
-            save_contact(unit_of_work, user.id, name=name, channel=ChannelType.SMS, handle=handle)
+            save_contacts(unit_of_work, user.id, {(ChannelType.SMS, handle): name})
 
     return add_contact
 
@@ -31,11 +26,6 @@ def get_first_contact_path(user):
     return f"/contacts/{user.client.get('/contacts').json()[0]['id']}"
 
 
-def find_names(runtime, user, name):
-    with UnitOfWork(runtime) as unit_of_work:
-        return [contact.name for contact in find_contacts_by_name(unit_of_work, user.id, name)]
-
-
 def test_most_recently_used_contact_comes_first(maya, add_contact):
     add_contact(maya, "Sam", FIRST_PHONE)
     add_contact(maya, "Lee", SECOND_PHONE)
@@ -46,7 +36,7 @@ def test_most_recently_used_contact_comes_first(maya, add_contact):
 
 
 @pytest.mark.parametrize(
-    ("new_name", "expected_name"), [(None, "Sam Rivera"), ("sam", "Sam Rivera"), ("Dad", "Dad")]
+    ("new_name", "expected_name"), [("", "Sam Rivera"), ("sam", "Sam Rivera"), ("Dad", "Dad")]
 )
 def test_only_a_different_name_replaces_the_saved_one(maya, add_contact, new_name, expected_name):
     add_contact(maya, "Sam Rivera")
@@ -56,17 +46,10 @@ def test_only_a_different_name_replaces_the_saved_one(maya, add_contact, new_nam
     assert list_names(maya) == [expected_name]
 
 
-def test_first_name_finds_every_match(runtime, maya, add_contact):
-    add_contact(maya, "Sam Rivera", FIRST_PHONE)
-    add_contact(maya, "Sam", SECOND_PHONE)
+def test_another_users_contacts_are_not_listed(maya, sam, add_contact):
+    add_contact(maya, "Lee")
 
-    assert find_names(runtime, maya, "sam") == ["Sam", "Sam Rivera"]
-
-
-def test_another_users_contacts_are_not_found(runtime, maya, add_contact, create_user):
-    add_contact(maya, "Sam")
-
-    assert find_names(runtime, create_user("Lee"), "Sam") == []
+    assert list_names(sam) == []
 
 
 def test_contact_can_be_renamed(maya, add_contact):

@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 
 from whenabouts.accounts.models import ChannelLink
 from whenabouts.contacts.models import SavedContact
-from whenabouts.contacts.service import save_contact
+from whenabouts.contacts.service import save_contacts
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.models import SchedulingRequest
@@ -24,7 +24,7 @@ def parse_line(user, text, **fields):
 
 def save_sms_contact(runtime, user, name, handle):
     with UnitOfWork(runtime) as unit_of_work:
-        save_contact(unit_of_work, user.id, name=name, channel=ChannelType.SMS, handle=handle)
+        save_contacts(unit_of_work, user.id, {(ChannelType.SMS, handle): name})
 
 
 def test_preview_reports_every_stated_part(runtime, maya):

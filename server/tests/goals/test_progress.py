@@ -1,21 +1,10 @@
 from datetime import UTC, datetime
 
 import pytest
-from sqlalchemy import event
 
 from tests.support.requests import GUEST
 
 SUNDAY_AT_SIX = [{"weekday": 6, "start": "18:00", "end": "19:00"}]
-
-
-@pytest.fixture
-def maya(create_user):
-    return create_user("Maya")
-
-
-@pytest.fixture
-def sam(create_user):
-    return create_user("Sam")
 
 
 def get_overview(user):
@@ -128,22 +117,13 @@ def test_plan_shows_a_member_the_attendees_names_and_no_handle(maya, sam, create
     assert [person["name"] for person in plan["people"]] == ["Maya", "Sam", "Guest"]
 
 
-def test_query_count_is_independent_of_the_number_of_meetings(maya, sam, create_request, runtime):
-    def count_queries():
-        statements = []
-
-        def record_statement(connection, cursor, statement, *_):
-            statements.append(statement)
-
-        engine = runtime.session_factory.kw["bind"]
-        event.listen(engine, "before_cursor_execute", record_statement)
-        get_overview(maya)
-        event.remove(engine, "before_cursor_execute", record_statement)
-        return len(statements)
-
+def test_query_count_is_independent_of_the_number_of_meetings(
+    maya, sam, create_request, count_queries
+):
     create_request(maya, sam).choose(1)
-    expected_count = count_queries()
+    expected_count = count_queries(maya, "/goals")
+
     create_request(maya, sam, GUEST).choose(2)
     create_request(sam, maya).choose(3)
 
-    assert count_queries() == expected_count
+    assert count_queries(maya, "/goals") == expected_count

@@ -3,11 +3,6 @@ import pytest
 FOUR_GET_TOGETHERS = {"metric": "count", "target": 4}
 
 
-@pytest.fixture
-def maya(create_user):
-    return create_user("Maya")
-
-
 def test_new_user_has_twelve_empty_months_ending_with_the_current_one(maya):
     overview = maya.client.get("/goals").json()
 

@@ -5,16 +5,6 @@ from tests.support.requests import GUEST, GUEST_PHONE
 
 
 @pytest.fixture
-def maya(create_user):
-    return create_user("Maya")
-
-
-@pytest.fixture
-def sam(create_user):
-    return create_user("Sam")
-
-
-@pytest.fixture
 def plan(create_request, maya, sam):
     """Its options are Monday 8 to Friday 12 February, from 18:00 to 19:00 in New York."""
     return create_request(maya, sam, GUEST, location="Noodle bar", note="Door code 4711")

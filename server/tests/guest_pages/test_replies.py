@@ -56,12 +56,18 @@ def test_none_work_responds_with_no_time_even_if_one_is_checked(plan, page):
     assert (get_guest(plan)["status"], list_confirmed_counts(plan)) == ("responded", [0] * 5)
 
 
-def test_sending_no_time_asks_for_one_and_keeps_the_name_unsaved(plan, page):
-    document = page.submit("pick", name="Rajesh")
+def test_sending_no_time_asks_for_one(page):
+    assert "Pick at least one time" in page.submit("pick").text
 
-    assert "Pick at least one time" in document.text
-    assert document.find_all("input", name="name", value="Rajesh")
-    assert get_guest(plan)["status"] == "invited"
+
+def test_refused_reply_keeps_the_name_in_the_form(page):
+    assert page.submit("pick", name="Rajesh").find_all("input", name="name", value="Rajesh")
+
+
+def test_refused_reply_saves_nothing(plan, page):
+    page.submit("pick", name="Rajesh")
+
+    assert get_guest(plan, "Raj")["status"] == "invited"
 
 
 def test_guest_gives_their_name_with_the_reply(plan, page):

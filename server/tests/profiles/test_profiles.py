@@ -17,12 +17,6 @@ WORK_PROFILE = {
 }
 
 
-@pytest.fixture
-def maya(create_user):
-    """Has one profile, "Social"."""
-    return create_user("Maya")
-
-
 def save_profile(user, profile_id=None, **fields):
     return user.client.put(f"/profiles/{profile_id or uuid4()}", json=WORK_PROFILE | fields)
 

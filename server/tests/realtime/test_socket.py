@@ -10,11 +10,6 @@ from whenabouts.runtime.unit_of_work import UnitOfWork
 
 
 @pytest.fixture
-def maya(create_user):
-    return create_user("Maya")
-
-
-@pytest.fixture
 def open_socket(api):
     with TestClient(api) as client, ExitStack() as stack:
         yield lambda: stack.enter_context(client.websocket_connect("/events"))

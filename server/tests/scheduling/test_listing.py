@@ -1,24 +1,4 @@
-import pytest
-from sqlalchemy import event
-
 from tests.support.requests import GUEST
-
-
-@pytest.fixture
-def count_queries(session_factory):
-    def count(user, path):
-        statements = []
-
-        def record_statement(**arguments):
-            statements.append(arguments["statement"])
-
-        engine = session_factory.kw["bind"]
-        event.listen(engine, "before_cursor_execute", record_statement, named=True)
-        user.client.get(path).raise_for_status()
-        event.remove(engine, "before_cursor_execute", record_statement)
-        return len(statements)
-
-    return count
 
 
 def list_groups(summaries):

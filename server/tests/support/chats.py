@@ -5,7 +5,7 @@ from uuid import uuid4
 from sqlalchemy import select
 
 from whenabouts.accounts.models import ChannelLink
-from whenabouts.contacts.service import save_contact
+from whenabouts.contacts.service import save_contacts
 from whenabouts.conversations.inbound import receive_message
 from whenabouts.conversations.models import InboundMessage
 from whenabouts.providers.channels.protocol import ChannelType
@@ -64,9 +64,7 @@ class Chat:
 
     def save_contact(self, name, phone_number):
         with UnitOfWork(self._runtime) as unit_of_work:
-            save_contact(
-                unit_of_work, self.user.id, name=name, channel=ChannelType.SMS, handle=phone_number
-            )
+            save_contacts(unit_of_work, self.user.id, {(ChannelType.SMS, phone_number): name})
 
     def link_channel(self, channel, handle):
         """Connect Slack or Discord to this user's account, and return their chat there."""

@@ -1,4 +1,4 @@
-"""Saving, finding and editing an organizer's contacts."""
+"""Saving, listing and removing an organizer's contacts."""
 
 from collections.abc import Mapping, Sequence
 from uuid import UUID
@@ -10,14 +10,7 @@ from whenabouts.accounts.handles import ChannelHandle
 from whenabouts.contacts.models import SavedContact
 from whenabouts.contacts.names import matches_name
 from whenabouts.core.errors import NotFoundError
-from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
-
-
-def save_contact(
-    unit_of_work: UnitOfWork, user_id: UUID, *, name: str | None, channel: ChannelType, handle: str
-) -> None:
-    save_contacts(unit_of_work, user_id, {(channel, handle): name or ""})
 
 
 def save_contacts(
@@ -56,11 +49,6 @@ def load_contacts(unit_of_work: UnitOfWork, user_id: UUID) -> Sequence[SavedCont
         .where(SavedContact.user_id == user_id)
         .order_by(SavedContact.last_used_at.desc(), SavedContact.name, SavedContact.id)
     ).all()
-
-
-def find_contacts_by_name(unit_of_work: UnitOfWork, user_id: UUID, name: str) -> list[SavedContact]:
-    contacts = load_contacts(unit_of_work, user_id)
-    return [contact for contact in contacts if matches_name(name, contact.name)]
 
 
 def get_contact(unit_of_work: UnitOfWork, user_id: UUID, contact_id: UUID) -> SavedContact:

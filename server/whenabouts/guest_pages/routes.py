@@ -84,8 +84,8 @@ def submit_guest_reply(
 ) -> Response:
     try:
         # A refusal rolls this unit back, and the route's own unit then renders the page.
-        with UnitOfWork(unit_of_work.runtime) as write_unit:
-            apply_reply(write_unit, token, form)
+        with UnitOfWork(unit_of_work.runtime) as separate_unit:
+            apply_reply(separate_unit, token, form)
     except DomainError as error:
         return _render_plan(unit_of_work, token, is_editing=True, form=form, error=error)
     return RedirectResponse(f"/r/{token}", status.HTTP_303_SEE_OTHER)

@@ -21,9 +21,13 @@ MEMBER_CACHE_LIFETIME = timedelta(minutes=10)
 USER_ID_PATTERN = re.compile(r"[UW](?=[A-Z]*\d)[A-Z0-9]+")
 
 
+class PageMetadata(BaseModel):
+    next_cursor: str | None = None
+
+
 class MemberPage(BaseModel):
     members: list[SlackMember]
-    response_metadata: dict[str, object] = {}
+    response_metadata: PageMetadata = PageMetadata()
 
 
 _MEMBER_PAGE_TYPE = TypeAdapter(MemberPage)
@@ -83,7 +87,7 @@ class SlackChannel:
                 partial(self._fetch_member_page, bot_token, cursor),
             )
             yield from page.members
-            cursor = str(page.response_metadata.get("next_cursor", ""))
+            cursor = page.response_metadata.next_cursor or ""
             if not cursor:
                 return
 
