@@ -55,10 +55,14 @@ async function exportPreview(outputDirectory) {
   await promisify(execFile)('npx', args, { env: { ...process.env, EXPO_OFFLINE: '1' } });
 }
 
-async function waitUntilReady(apiUrl) {
-  await expect(async () => {
-    expect((await fetch(`${apiUrl}/health/ready`)).ok).toBe(true);
-  }).toPass({ timeout: STARTUP_TIMEOUT_MS });
+async function waitUntilReady(apiUrl, hasExited) {
+  const isReady = () =>
+    fetch(`${apiUrl}/health/ready`).then(
+      (response) => response.ok,
+      () => false,
+    );
+  await expect.poll(() => hasExited() || isReady(), { timeout: STARTUP_TIMEOUT_MS }).toBe(true);
+  if (hasExited()) throw new Error('A server process exited during startup; see its output.');
 }
 
 /** Returns the teardown function. */
@@ -75,8 +79,10 @@ export default async function startStack() {
   runServerModule('dev.prepare', ['--quiet']);
   const server = concurrently(listServerCommands(`--host ${HOST} --port ${apiPort}`), {
     raw: true,
+    killOthersOn: ['success', 'failure'],
   });
   const serverExit = Promise.allSettled([server.result]);
+  const hasExited = () => server.commands.some((command) => command.exited);
 
   async function stopStack() {
     for (const command of server.commands) command.kill('SIGKILL');
@@ -88,7 +94,7 @@ export default async function startStack() {
 
   try {
     await exportPreview(previewDirectory);
-    await waitUntilReady(apiUrl);
+    await waitUntilReady(apiUrl, hasExited);
   } catch (error) {
     await stopStack();
     throw error;
