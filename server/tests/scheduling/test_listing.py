@@ -43,6 +43,15 @@ def test_pages_hold_every_ended_request_once(create_request, settings, maya):
     assert (len(second["items"]), second["nextCursor"]) == (1, None)
 
 
+def test_summary_shows_the_best_option_that_has_not_started(create_request, clock, maya):
+    second_slot = create_request(maya, GUEST).get_detail()["slots"][1]
+    clock.advance(days=1)
+
+    [summary] = maya.client.get("/requests").json()
+
+    assert summary["bestSlot"]["id"] == second_slot["id"]
+
+
 def test_failed_request_is_listed_only_for_its_organizer(create_request, maya, sam):
     create_request(maya, sam).edit(timeOfDay="morning")
 

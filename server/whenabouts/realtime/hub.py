@@ -22,6 +22,7 @@ from whenabouts.runtime.runtime import REDIS_TIMEOUT_SECONDS, Runtime
 from whenabouts.runtime.unit_of_work import UnitOfWork
 
 RESUBSCRIBE_DELAY_SECONDS = 0.5
+MAX_QUEUED_ENVELOPE_COUNT = 1000
 
 logger = structlog.get_logger()
 
@@ -90,9 +91,11 @@ class EventHub:
         )
         async with redis, redis.pubsub() as pubsub, asyncio.TaskGroup() as tasks:
             await pubsub.subscribe(topic)
+            envelopes: asyncio.Queue[EventEnvelope] = asyncio.Queue(MAX_QUEUED_ENVELOPE_COUNT)
+            tasks.create_task(self._forward_events(envelopes))
             tasks.create_task(self._check_periodically(pubsub))
             while True:
-                await self._receive_message(pubsub)
+                await self._receive_message(pubsub, envelopes)
 
     async def _check_periodically(self, pubsub: PubSub) -> None:
         while True:
@@ -100,7 +103,9 @@ class EventHub:
             await pubsub.ping()
             await self._close_signed_out(self._list_subscribers(self._subscribers_by_user_id))
 
-    async def _receive_message(self, pubsub: PubSub) -> None:
+    async def _receive_message(
+        self, pubsub: PubSub, envelopes: asyncio.Queue[EventEnvelope]
+    ) -> None:
         # The replies to the pings arrive here too, so a longer silence means a dead connection.
         timeout = self._runtime.settings.socket_check_interval_seconds + REDIS_TIMEOUT_SECONDS
         async with asyncio.timeout(timeout):
@@ -110,14 +115,21 @@ class EventHub:
         if message["type"] == "subscribe":
             self._is_subscribed.set()
         elif message["type"] == "message":
-            await self._forward_event(EventEnvelope.model_validate_json(message["data"]))
+            await envelopes.put(EventEnvelope.model_validate_json(message["data"]))
 
-    async def _forward_event(self, envelope: EventEnvelope) -> None:
-        subscribers = self._list_subscribers(envelope.user_ids)
-        await self._close_signed_out(subscribers)
-        frame = envelope.event.model_dump_json(by_alias=True)
-        for subscriber in subscribers:
-            subscriber.queue_frame(frame)
+    async def _forward_events(self, envelopes: asyncio.Queue[EventEnvelope]) -> None:
+        """The events that arrive during one check share the next, so no backlog builds up."""
+        while True:
+            batch = [await envelopes.get()]
+            batch += [envelopes.get_nowait() for _ in range(envelopes.qsize())]
+            user_ids = [user_id for envelope in batch for user_id in envelope.user_ids]
+            await self._close_signed_out(self._list_subscribers(user_ids))
+            for envelope in batch:
+                frame = envelope.event.model_dump_json(by_alias=True)
+                for subscriber in self._list_subscribers(envelope.user_ids):
+                    subscriber.queue_frame(frame)
+                # Lets the sockets send, so that a large batch does not overflow their queues.
+                await asyncio.sleep(0)
 
     async def _close_signed_out(self, subscribers: list[Subscriber]) -> None:
         if not subscribers:

@@ -1,9 +1,19 @@
 """Lists a user's requests for Home, in a constant number of queries."""
 
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnExpressionArgument, Select, func, or_, select, tuple_
+from sqlalchemy import (
+    BindParameter,
+    ColumnExpressionArgument,
+    Select,
+    bindparam,
+    func,
+    or_,
+    select,
+    tuple_,
+)
 from sqlalchemy.orm import aliased, contains_eager, defer, joinedload, load_only, selectinload
 
 from whenabouts.accounts.models import User
@@ -47,15 +57,7 @@ _SUMMARY_OPTIONS = (
 
 def load_active_summaries(unit_of_work: UnitOfWork, user_id: UUID) -> list[RequestSummary]:
     """Return the undecided requests, newest first, and then the upcoming ones, soonest first."""
-    query = (
-        _build_query(user_id, _build_shown_slot_id(unit_of_work.now))
-        .where(
-            build_active_condition(unit_of_work.now),
-            or_(SchedulingRequest.status != RequestStatus.FAILED, Participant.position == 0),
-        )
-        .order_by(SchedulingRequest.created_at.desc(), SchedulingRequest.id)
-    )
-    summaries = _load_summaries(unit_of_work, query, user_id)
+    summaries = _load_summaries(unit_of_work, _build_active_query(), user_id)
     return sorted(
         summaries, key=lambda item: item.chosen_slot.start.timestamp() if item.chosen_slot else 0
     )
@@ -66,7 +68,7 @@ def load_ended_page(
 ) -> EndedRequestPage:
     """Return the requests that ended before the one whose id is `cursor`, latest first."""
     query = (
-        _build_query(user_id, SchedulingRequest.chosen_slot_id)
+        _build_query(SchedulingRequest.chosen_slot_id)
         .where(~build_active_condition(unit_of_work.now))
         .order_by(SchedulingRequest.ends_at.desc(), SchedulingRequest.id.desc())
         .limit(PAGE_SIZE + 1)
@@ -82,8 +84,9 @@ def load_ended_page(
     )
 
 
-def _build_shown_slot_id(now: datetime) -> ColumnExpressionArgument[UUID | None]:
-    """Select the chosen slot, or else the best one that has not started."""
+@cache
+def _build_active_query() -> Select[SchedulingRequest]:
+    now: BindParameter[datetime] = bindparam("now")
     slot = aliased(CandidateSlot)
     best_slot_id = (
         select(slot.id)
@@ -92,18 +95,23 @@ def _build_shown_slot_id(now: datetime) -> ColumnExpressionArgument[UUID | None]
         .limit(1)
         .scalar_subquery()
     )
-    return func.coalesce(SchedulingRequest.chosen_slot_id, best_slot_id)
+    return (
+        _build_query(func.coalesce(SchedulingRequest.chosen_slot_id, best_slot_id))
+        .where(
+            build_active_condition(now),
+            or_(SchedulingRequest.status != RequestStatus.FAILED, Participant.position == 0),
+        )
+        .order_by(SchedulingRequest.created_at.desc(), SchedulingRequest.id)
+    )
 
 
-def _build_query(
-    user_id: UUID, slot_id: ColumnExpressionArgument[UUID | None]
-) -> Select[SchedulingRequest]:
+def _build_query(slot_id: ColumnExpressionArgument[UUID | None]) -> Select[SchedulingRequest]:
     """A summary shows one slot, so each request's `slots` holds only the one with `slot_id`."""
     return (
         select(SchedulingRequest)
         .join(SchedulingRequest.participants)
         .outerjoin(CandidateSlot, CandidateSlot.id == slot_id)
-        .where(Participant.user_id == user_id, HAS_ACCESS)
+        .where(Participant.user_id == bindparam("user_id"), HAS_ACCESS)
         .options(*_SUMMARY_OPTIONS)
     )
 
@@ -111,9 +119,10 @@ def _build_query(
 def _load_summaries(
     unit_of_work: UnitOfWork, query: Select[SchedulingRequest], user_id: UUID
 ) -> list[RequestSummary]:
+    parameters = {"user_id": user_id, "now": unit_of_work.now}
     return [
         build_summary(request, participant, unit_of_work.now)
-        for request in unit_of_work.session.scalars(query).unique()
+        for request in unit_of_work.session.scalars(query, parameters).unique()
         for participant in request.participants
         if participant.user_id == user_id
     ]

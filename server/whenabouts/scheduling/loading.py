@@ -1,9 +1,10 @@
 """Loads requests with their participants and slots, in a constant number of queries."""
 
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from whenabouts.providers.channels.protocol import ChannelType
@@ -24,7 +25,7 @@ HAS_ACCESS = and_(
 """The SQL form of `Participant.has_access`."""
 
 
-def build_active_condition(now: datetime) -> ColumnElement[bool]:
+def build_active_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     """Match the requests that are undecided or upcoming."""
     return and_(
         SchedulingRequest.ends_at > now, SchedulingRequest.status != RequestStatus.CANCELLED
@@ -54,11 +55,16 @@ def build_request_query() -> Select[SchedulingRequest]:
     )
 
 
+@cache
+def _build_query_by_id(lock: bool) -> Select[SchedulingRequest]:
+    query = build_request_query().where(SchedulingRequest.id == bindparam("request_id"))
+    return query.with_for_update(key_share=True) if lock else query
+
+
 def find_request(
     unit_of_work: UnitOfWork, request_id: UUID, *, lock: bool = False
 ) -> SchedulingRequest | None:
-    query = build_request_query().where(SchedulingRequest.id == request_id)
-    return unit_of_work.session.scalar(query.with_for_update(key_share=True) if lock else query)
+    return unit_of_work.session.scalar(_build_query_by_id(lock), {"request_id": request_id})
 
 
 def load_request(
