@@ -30,7 +30,9 @@ def test_command_ignores_case_and_punctuation(text, expected):
     assert parse_command_text(text) == ParsedCommand(expected)
 
 
-@pytest.mark.parametrize("text", ["PICK 2", "pick2", "Pick #2!", "pick option two", "pick ２"])
+@pytest.mark.parametrize(
+    "text", ["PICK 2", "pick2", "Pick #2!", "pick option two", "pick ２", "book 2"]
+)
 def test_pick_has_an_option_number(text):
     assert parse_command_text(text) == ParsedCommand(CommandType.PICK, option_number=2)
 
@@ -71,6 +73,8 @@ def test_search_keeps_the_remaining_text(text, expected_letter, expected_text):
         "search committee lunch with Ines tomorrow 1h",
         "stop by with Ravi tomorrow",
         "help with taxes",
+        "book club with Ravi Friday 1h",
+        "book a table",
         "join the gym with Ravi",
     ],
 )

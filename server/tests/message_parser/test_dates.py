@@ -176,3 +176,7 @@ def test_unclear_date_is_quoted_as_typed():
 def test_rejected_range_has_an_error_code(phrase, expected):
     request = parse_dates(phrase)
     assert (request.error_code, request.range_start) == (expected, None)
+
+
+def test_range_of_several_months_is_too_long():
+    assert parse_request("in the next two months").error_code == "range_too_long"

@@ -65,6 +65,7 @@ def test_refusal_selects_no_option(text):
         "2, not sure yet",
         "free after 5",
         "2 kids are sick",
+        "1 works for 2 of us",
         "who is this?",
     ],
 )

@@ -27,6 +27,7 @@ def get_filters(request):
         ("Friday not before 10 a.m.", (time(10), None)),
         ("Friday before noon", (None, time(11, 45))),
         ("Friday at 7pm", (time(19), time(19))),
+        ("Friday 7pm my time", (time(19), time(19))),
         ("Friday @7pm", (time(19), time(19))),
         ("Friday 19:40", (time(19, 45), time(19, 45))),
         ("Friday at 3", (time(15), time(15))),
@@ -58,6 +59,9 @@ def test_clock_range_states_start_and_duration():
         "Friday morning or Saturday afternoon",
         "Friday, no mornings",
         "Friday 3pm PST",
+        "Friday 3pm (PT)",
+        "Friday at 3pm New York time",
+        "Friday morning her time",
         "Friday after class",
     ],
 )
@@ -100,3 +104,7 @@ def test_title_implies_the_preset_of_its_first_meal_word(title, expected):
 
 def test_title_without_a_meal_implies_six_onward():
     assert get_implied_start_time_range("chess") == StartTimeRange(time(6), None)
+
+
+def test_heart_emoticon_is_not_a_time():
+    assert parse_request("chess with Ravi Friday 1h <3").unclear_phrases == []

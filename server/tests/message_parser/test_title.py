@@ -65,7 +65,15 @@ def test_title_is_one_line():
 
 
 @pytest.mark.parametrize(
-    "text", ["find a time with Ines", "ok Friday then", "make it 45 mins", "2h is fine", "hello"]
+    "text",
+    [
+        "find a time with Ines",
+        "schedule something with Ines",
+        "ok Friday then",
+        "make it 45 mins",
+        "2h is fine",
+        "hello",
+    ],
 )
 def test_text_without_a_subject_has_no_title(text):
     assert parse_request(text).title is None

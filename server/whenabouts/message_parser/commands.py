@@ -18,7 +18,7 @@ _KEYWORDS = {
     CommandType.HELP: "help|info",
 }
 _COMMAND_WORDS = {
-    CommandType.PICK: "pick",
+    CommandType.PICK: "pick|book",
     CommandType.STATUS: "status",
     CommandType.CALL_OFF: "call off|calloff|call it off",
     CommandType.DECLINE: "decline|i decline",

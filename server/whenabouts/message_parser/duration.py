@@ -6,10 +6,10 @@ from fractions import Fraction
 
 from whenabouts.message_parser.cursor import Cursor, restore_on_failure
 from whenabouts.message_parser.numerals import read_cardinal, read_digits
+from whenabouts.message_parser.results import DURATION_STEP_MINUTES
 from whenabouts.message_parser.tokens import Token
 from whenabouts.message_parser.vocabulary import MONTHS
 
-_STEP_MINUTES = 15
 _MAX_BARE_HOURS = 4
 _HOUR_UNITS = "h|hr|hrs|hour|hours|hs"
 _MINUTE_UNITS = "m|min|mins|minute|minutes|mn"
@@ -46,7 +46,7 @@ def parse_bare_duration(tokens: list[Token]) -> DurationTerm | None:
         return None
     if amount <= _MAX_BARE_HOURS:
         return DurationTerm(_round_up(amount * 60))
-    return DurationTerm(_round_up(amount) if amount >= _STEP_MINUTES else None)
+    return DurationTerm(_round_up(amount) if amount >= DURATION_STEP_MINUTES else None)
 
 
 @restore_on_failure
@@ -155,8 +155,8 @@ def _read_added_minutes(cursor: Cursor) -> int | None:
         or cursor.is_at("of|to|st|th")
         or (cursor.is_at("/|-|.|:") and cursor.peek(1).is_digits)
     )
-    return minutes if minutes % _STEP_MINUTES == 0 and not starts_date else None
+    return minutes if minutes % DURATION_STEP_MINUTES == 0 and not starts_date else None
 
 
 def _round_up(minutes: Fraction) -> int:
-    return math.ceil(minutes / _STEP_MINUTES) * _STEP_MINUTES
+    return math.ceil(minutes / DURATION_STEP_MINUTES) * DURATION_STEP_MINUTES

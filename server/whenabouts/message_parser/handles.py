@@ -8,7 +8,7 @@ from whenabouts.message_parser.cursor import Cursor
 from whenabouts.message_parser.time_of_day import is_at_quantity
 from whenabouts.message_parser.tokens import Token, TokenType, join_tokens
 
-_MIN_PHONE_DIGITS = 7
+MIN_PHONE_DIGITS = 7
 _MAX_PHONE_DIGITS = 17
 _MAX_PHONE_TOKENS = 20
 _PHONE_PUNCTUATION = frozenset("()-.")
@@ -65,7 +65,7 @@ def _find_phone_end_indexes(start: Cursor) -> list[int]:
         digit_count += len(token.text)
         if digit_count > _MAX_PHONE_DIGITS or cursor.is_inside_word or _is_at_date_slash(cursor):
             break
-        if digit_count >= _MIN_PHONE_DIGITS:
+        if digit_count >= MIN_PHONE_DIGITS:
             end_indexes.append(cursor.index)
     return end_indexes
 

@@ -19,17 +19,18 @@ from whenabouts.message_parser.vocabulary import (
 )
 
 _MAX_NAME_WORDS = 4
-_INTRODUCERS = "with|with :|with \n|with : \n|invite|inviting|invite :|when is|when are"
+_INTRODUCERS = "with|with .|with :|with \n|with : \n|invite|inviting|invite :|when is|when are"
 _CONJUNCTIONS = "and|&|+|plus|n"
 _SEPARATORS = f"{_CONJUNCTIONS}|,|/|;|, and|, &|, +|, plus|, \n"
 _SENDER = "me|myself|i|us"
 _RELATIONSHIPS = "my friend|my friends|my buddy|my coworker|my colleague|both"
 _HONORIFICS = create_word_set("dr mr mrs ms prof st")
 _LOCATION_WORDS = create_word_set(
-    "near nearby downtown online outside here there somewhere together"
+    "near nearby downtown online virtually remotely outside here there somewhere together"
 )
 _CONVERSATION_WORDS = create_word_set(
-    "who what how why where huh idk dunno actually make wait nevermind nobody none"
+    "who what how why where huh idk dunno actually make wait nevermind nobody none say"
+    " tentatively duration"
 )
 _NON_NAME_WORDS = (
     FUNCTION_WORDS

@@ -22,6 +22,7 @@ _SATURDAY, _SUNDAY = 5, 6
 _WEEKEND = frozenset({_SATURDAY, _SUNDAY})
 _WORKWEEK = frozenset(range(_SATURDAY))
 _MAX_COUNT = 999
+_DAYS_PER_MONTH = 30
 _DAYS_BY_UNIT = {"day": 1, "days": 1, "week": 7, "weeks": 7, "fortnight": 14}
 _WEEKDAY_SETS = {
     "weekends": _WEEKEND,
@@ -139,9 +140,11 @@ def _read_upcoming_days(cursor: Cursor, context: DateContext) -> DateTerm | None
     prefix = cursor.accept("next|the next|the coming|within|within the next")
     if not prefix:
         return None
-    day_count = _read_day_count(cursor)
+    day_count = _read_day_count(cursor, _DAYS_BY_UNIT | {"months": _DAYS_PER_MONTH})
     if day_count is None and prefix != "next":
-        day_count = 30 if cursor.accept("month|a month") else cursor.accept_key(_DAYS_BY_UNIT)
+        day_count = (
+            _DAYS_PER_MONTH if cursor.accept("month|a month") else cursor.accept_key(_DAYS_BY_UNIT)
+        )
         if day_count == 1:
             return INVALID_DATE_TERM
     return None if day_count is None else DateTerm(list_dates(context.reference_date, day_count))
@@ -151,7 +154,7 @@ def _read_upcoming_days(cursor: Cursor, context: DateContext) -> DateTerm | None
 def _read_offset(cursor: Cursor, context: DateContext) -> DateTerm | None:
     """Read "in 3 days", "two weeks from Friday" or "a week starting tomorrow"."""
     has_preposition = cursor.accept("in")
-    day_count = _read_day_count(cursor)
+    day_count = _read_day_count(cursor, _DAYS_BY_UNIT)
     if day_count is None:
         return None
     is_in_weeks = cursor.peek(-1).value not in ("day", "days")
@@ -173,12 +176,12 @@ def _read_offset(cursor: Cursor, context: DateContext) -> DateTerm | None:
 
 
 @restore_on_failure
-def _read_day_count(cursor: Cursor) -> int | None:
+def _read_day_count(cursor: Cursor, days_by_unit: dict[str, int]) -> int | None:
     if cursor.accept("couple|couple of|a couple|a couple of"):
         count: int | None = 2
     else:
         count = 1 if cursor.accept("a") else read_cardinal(cursor)
-    unit_days = cursor.accept_key(_DAYS_BY_UNIT)
+    unit_days = cursor.accept_key(days_by_unit)
     return min(count, _MAX_COUNT) * unit_days if count is not None and unit_days else None
 
 

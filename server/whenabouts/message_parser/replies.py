@@ -177,6 +177,8 @@ def _read_number(cursor: Cursor, option_count: int) -> int | None:
             token.is_digits and has_article and not has_noun
         ) or cursor.peek().value in CARDINALS
         return None if is_unclear or cursor.peek().is_digits else ordinal
+    if cursor.copy(1).is_at("of us"):
+        return None
     if token.is_digits:
         return cursor.advance().number if len(token.text) == 1 else None
     is_pronoun = cursor.peek(-1).value in _ALL_WORDS | {"that", "this", "no", "which", "the"}

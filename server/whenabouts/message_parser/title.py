@@ -42,7 +42,7 @@ _TITLES_THAT_RESEMBLE_FILLER = "get together|get - together|time out"
 # These function words can end a title, as in "check in" or "group work".
 _TITLE_ENDINGS = create_word_set("work in over through end you away")
 _TRAILING_FILLER = (FUNCTION_WORDS - _TITLE_ENDINGS) | {"a", "an", "the"}
-_NON_TITLE_WORDS = FUNCTION_WORDS - {"work"}
+_NON_TITLE_WORDS = (FUNCTION_WORDS - {"work"}) | {"something", "anything"}
 
 
 def split_marked_title(tokens: list[Token]) -> tuple[str | None, list[Token]]:

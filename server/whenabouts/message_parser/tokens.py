@@ -32,7 +32,7 @@ _TOKEN_PATTERN = re.compile(
 _CLOCK_AFTER_AT_SIGN_PATTERN = re.compile(r"@(?=(?:\d{1,2}(?:\.\d\d)?(?:[ap]m?)?|noon)\b)", re.I)
 
 _SPELLING_VARIANTS = {
-    "with": "w/ w wth",
+    "with": "w/ w wth wiht",
     "without": "w/o",
     "tomorrow": "tmrw tmr tmw tmrow tmro tomo tomoz tomorow tommorow tommorrow tomorro",
     "today": "tdy",
@@ -109,6 +109,7 @@ END_TOKEN = Token(TokenType.END, "", "", is_attached=False)
 def tokenize_text(text: str) -> list[Token]:
     """Split `text` into words, digit runs, `@handle`s and single symbols, newlines included."""
     text = unicodedata.normalize("NFKC", text.translate(_CHARACTER_REPLACEMENTS))
+    text = text.removesuffix("<3")  # A heart, and no number.
     text = _CLOCK_AFTER_AT_SIGN_PATTERN.sub("@ ", text)
     plain_text = text.translate(_PUNCTUATION_REPLACEMENTS)
     masked_text = "".join(map(_mask_letter, plain_text))

@@ -11,10 +11,16 @@ from whenabouts.message_parser.people import PeopleTerm
 from whenabouts.message_parser.phrases import Phrase
 from whenabouts.message_parser.results import RequestPart, UnclearPhrase
 from whenabouts.message_parser.time_of_day import AnyTimeTerm, ClockRangeTerm, ClockTerm
-from whenabouts.message_parser.tokens import Token, join_tokens, strip_symbols
+from whenabouts.message_parser.tokens import (
+    Token,
+    join_tokens,
+    restore_closing_symbol,
+    strip_symbols,
+)
 from whenabouts.message_parser.vocabulary import (
     CALENDAR_WORDS,
     DATE_MODIFIERS,
+    FUNCTION_WORDS,
     MONTHS,
     NEGATION_WORDS,
     create_word_set,
@@ -29,12 +35,14 @@ _PRECEDING_MODIFIERS = {
 }
 _FOLLOWING_MODIFIERS = {
     RequestPart.WHEN: create_word_set("after before following onward onwards week ago next last"),
-    RequestPart.TIME_OF_DAY: create_word_set(
-        "et est edt ct cst cdt mt mst mdt pt pst pdt utc gmt bst cet cest ist eastern central"
-        " mountain pacific"
-    ),
+    RequestPart.TIME_OF_DAY: frozenset(),
     RequestPart.DURATION: create_word_set("ago from before after earlier later"),
 }
+_TIME_ZONE_WORDS = create_word_set(
+    "et est edt ct cst cdt mt mst mdt pt pst pdt utc gmt bst cet cest ist uk eastern central"
+    " mountain pacific"
+)
+_OWN_TIME_ZONE_WORDS = create_word_set("my our local")
 _VAGUE_DATE_WORDS = create_word_set("soon asap someday eventually spring summer autumn winter")
 _VAGUE_TIME_WORDS = create_word_set("am pm midnight o'clock eve")
 _SENTENCE_WORDS = create_word_set("i i'm i've we we're he he's she she's they is are has have")
@@ -101,6 +109,8 @@ def _check_text_after(text: Phrase, phrase: Phrase, *, is_title: bool) -> Unclea
     part = get_request_part(phrase)
     if part not in _FOLLOWING_MODIFIERS:
         return None
+    if part is RequestPart.TIME_OF_DAY and (time_zone := _take_time_zone(text.tokens)):
+        return UnclearPhrase(part, join_tokens(phrase.tokens + time_zone))
     neighbors = _take_neighbors(text.tokens)
     words = [token.value for token in neighbors]
     if not words:
@@ -173,6 +183,20 @@ def _has_negation(words: list[str], *, is_title: bool) -> bool:
 def _take_neighbors(tokens: list[Token]) -> list[Token]:
     """Return the first words of `tokens`, up to any punctuation."""
     return list(takewhile(lambda token: not token.is_symbol, tokens[:_NEIGHBOR_WORD_COUNT]))
+
+
+def _take_time_zone(tokens: list[Token]) -> list[Token]:
+    """Return the leading "(PT)" or "London time". Times are read only in the sender's zone."""
+    start_index = 1 if tokens[0].value in ("(", ",") else 0
+    words = [token.value for token in _take_neighbors(tokens[start_index:])]
+    if words and words[0] in _TIME_ZONE_WORDS:
+        word_count = 1
+    elif "time" in words[1:] and words[0] not in FUNCTION_WORDS | _OWN_TIME_ZONE_WORDS:
+        word_count = words.index("time") + 1
+    else:
+        return []
+    end_index = start_index + word_count
+    return restore_closing_symbol(tokens[:end_index], tokens[end_index:])
 
 
 def _take_modifier(neighbors: list[Token]) -> list[Token]:
