@@ -107,7 +107,7 @@ def test_draft_can_be_dropped(maya, text):
     assert "who’s coming" in maya.send("2h")
 
 
-def test_unclear_follow_up_repeats_the_question_and_a_way_out(maya):
+def test_unclear_follow_up_repeats_the_question_and_how_to_drop_the_draft(maya):
     question = maya.send("dinner with Sam")
 
     expected = f"We didn’t catch that.\n{question}\nTo drop this, reply NEVER MIND."
@@ -185,7 +185,7 @@ def test_title_reaches_guests_as_plain_text_on_one_line(maya, sam, typed_title, 
 
 
 @pytest.mark.parametrize("text", ["hi", "start", "who is this?", "ok cool", "2"])
-def test_chatter_gets_instructions_and_starts_no_draft(maya, text):
+def test_unrelated_text_gets_instructions_and_starts_no_draft(maya, text):
     assert maya.send(text).endswith("like “dinner with Sam and Lee this week 2h”.")
 
 
@@ -216,3 +216,13 @@ def test_sender_pending_deletion_causes_no_message(runtime, clock, maya, sam):
 
     assert (maya.texts, sam.texts) == ([], [])
     assert maya.load_inbound_messages()[0].error == "deletion_pending"
+
+
+def test_summary_states_the_year_of_a_date_in_the_next_one(maya):
+    assert "Mon Feb 7 2028" in maya.send("dinner with Sam Feb 7 2h")
+
+
+def test_number_with_an_unassigned_area_code_is_called_invalid(maya):
+    reply = maya.send("@dinner with +15551234567, @sam 2h this week")
+
+    assert reply.startswith("“+15551234567” isn’t a valid phone number.")

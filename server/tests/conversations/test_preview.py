@@ -133,7 +133,11 @@ def test_unknown_profile_id_falls_back_to_the_default(maya):
     ("text", "part", "message"),
     [
         ("hike with Sam friday 6h", "duration", "Plans can be 15 min to 4 hours long."),
-        ("chat with Sam at 7", "time_of_day", "We couldn’t tell what time of day “at 7” means."),
+        (
+            "chat with Sam at 7",
+            "time_of_day",
+            "We couldn’t tell what time of day “at 7” means in your time zone.",
+        ),
         ("see spam.com with Sam friday 1h", None, "A title can’t contain a link."),
     ],
 )

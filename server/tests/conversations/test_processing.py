@@ -1,3 +1,4 @@
+import sys
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
@@ -146,6 +147,20 @@ def test_failing_message_does_not_block_later_ones(dinner, sam, clock, run_tasks
 
     assert [message.error for message in sam.load_inbound_messages()] == ["internal_error", None]
     assert "Wed 6:00pm" in sam.texts[-1]
+
+
+def test_message_that_ends_the_worker_process_is_abandoned_after_three_attempts(
+    runtime, monkeypatch, sam, run_tasks
+):
+    monkeypatch.setattr(processing, "build_reply", lambda _: sys.exit())
+    sam.deliver("help")
+    for _ in range(3):
+        with pytest.raises(SystemExit):
+            handle_every_message(runtime, sam)
+
+    run_tasks()
+
+    assert sam.texts[-1].startswith("Sorry, something went wrong on our side")
 
 
 def test_service_refusal_is_passed_on_in_the_users_words(settings, maya):

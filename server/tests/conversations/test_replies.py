@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.requests import get_option, get_participant
+from whenabouts.providers.channels.protocol import TransientChannelError
 
 pytestmark = pytest.mark.usefixtures("dinner")
 
@@ -94,6 +95,15 @@ def test_reply_sent_before_a_new_list_is_not_applied_to_it(maya, sam, clock, tas
     assert list_confirmed_counts(maya.get_request()) == [0] * 5
 
 
+def test_numbers_are_not_applied_until_the_new_list_is_delivered(sms, maya, sam):
+    sms.errors_by_handle[sam.handle] = TransientChannelError("timeout")
+    maya.send("SEARCH next week")
+
+    sam.send("1")
+
+    assert list_confirmed_counts(maya.get_request()) == [0] * 5
+
+
 def test_guest_who_missed_the_new_list_can_answer_it_next(maya, sam):
     sam.send("STOP")
     maya.send("SEARCH next week")
@@ -165,7 +175,15 @@ def test_join_on_an_upcoming_plan_sends_the_calendar_link(maya, sam):
     maya.send("PICK 3")
 
     assert "/event.ics" in sam.send("JOIN")
-    assert "Coming: Sam and Lee." in maya.send("STATUS")
+
+
+def test_join_on_an_upcoming_plan_tells_the_organizer(maya, sam):
+    sam.send("1")
+    maya.send("PICK 3")
+
+    sam.send("JOIN")
+
+    assert "Sam is now coming to “Dinner”" in maya.texts[-1]
 
 
 def test_decline_on_an_upcoming_plan_tells_the_organizer(maya, sam):
@@ -184,3 +202,7 @@ def test_status_shows_a_guest_their_answer_and_nobody_elses(sam, lee):
 
     assert reply.endswith("Your answer for “Dinner” is Tue 6:00pm.")
     assert "Lee" not in reply
+
+
+def test_question_is_told_that_the_organizer_cannot_read_it(sam):
+    assert sam.send("who is this?").endswith("Maya can’t read what you write here.")

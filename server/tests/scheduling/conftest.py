@@ -4,16 +4,6 @@ from whenabouts.core.events import EventEnvelope, build_event_topic
 
 
 @pytest.fixture
-def maya(create_user):
-    return create_user("Maya")
-
-
-@pytest.fixture
-def sam(create_user):
-    return create_user("Sam")
-
-
-@pytest.fixture
 def run_job(runtime, task_queue, run_tasks):
     """Run a task as beat does, and then the tasks that it causes."""
 

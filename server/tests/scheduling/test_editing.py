@@ -85,9 +85,17 @@ def test_scheduled_request_cannot_be_edited(create_request, maya):
 
 def test_new_location_of_a_scheduled_request_is_sent_to_attendees(create_request, sms, maya):
     request = create_request(maya, GUEST)
-    sequence = request.choose(1).json()["eventSequence"]
+    request.choose(1)
 
-    response = request.send("PUT", "/details", {"title": "Coffee", "location": "Corner bakery"})
+    request.send("PUT", "/details", {"title": "Coffee", "location": "Corner bakery"})
 
     assert "Where: Corner bakery" in sms.texts_by_handle[GUEST_PHONE][-1]
+
+
+def test_new_title_of_a_scheduled_request_raises_the_event_sequence(create_request, maya):
+    request = create_request(maya, GUEST)
+    sequence = request.choose(1).json()["eventSequence"]
+
+    response = request.send("PUT", "/details", {"title": "Tea"})
+
     assert response.json()["eventSequence"] == sequence + 1

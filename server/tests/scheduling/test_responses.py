@@ -2,9 +2,8 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from tests.support.requests import GUEST, GUEST_PHONE, get_option, get_participant, list_starts
-from whenabouts.providers.channels.protocol import TransientChannelError
-from whenabouts.scheduling.errors import OptionsChangedError, SlotStartedError
+from tests.support.requests import GUEST, get_option, get_participant, list_starts
+from whenabouts.scheduling.errors import SlotStartedError
 
 
 def test_guests_yes_raises_the_free_count(create_request, maya):
@@ -24,7 +23,12 @@ def test_response_changes_ranks_but_not_option_numbers(create_request, maya, sam
 
     slots = request.get_detail()["slots"]
     assert [(slot["rank"], slot["optionNumber"]) for slot in slots[:2]] == [(1, 3), (2, 1)]
-    assert [slot["isMostConfirmed"] for slot in slots[:2]] == [True, False]
+
+
+def test_only_the_option_with_most_confirmations_is_marked(create_request, maya, sam):
+    slots = create_request(maya, sam).respond(sam, 3).json()["slots"]
+
+    assert [slot["optionNumber"] for slot in slots if slot["isMostConfirmed"]] == [3]
 
 
 def test_later_response_replaces_the_earlier_one(create_request, maya, sam):
@@ -71,15 +75,6 @@ def test_response_to_an_outdated_list_is_refused(create_request, maya, sam):
     response = request.send("PUT", "/response", body, user=sam)
 
     assert (response.status_code, response.json()["code"]) == (409, "options_changed")
-
-
-def test_numbers_are_refused_until_the_new_list_is_delivered(create_request, sms, maya):
-    request = create_request(maya, GUEST)
-    sms.errors_by_handle[GUEST_PHONE] = TransientChannelError("timeout")
-    request.edit(rangeStart="2027-02-12")
-
-    with pytest.raises(OptionsChangedError):
-        request.record_guest_response(1)
 
 
 def test_started_option_is_no_longer_offered(create_request, clock, maya):
@@ -156,13 +151,21 @@ def test_joining_restores_an_earlier_response(create_request, maya, sam):
     assert (detail["viewerStatus"], detail["bestSlot"]["confirmedCount"]) == ("responded", 1)
 
 
-def test_dropping_out_tells_the_organizer(create_request, sms, maya, sam):
+def test_dropping_out_ends_the_attendance(create_request, maya, sam):
     request = create_request(maya, sam)
     request.choose(1)
 
     detail = request.decline(sam).json()
 
     assert (detail["viewerAttends"], detail["actions"]) == (False, ["join"])
+
+
+def test_dropping_out_tells_the_organizer(create_request, sms, maya, sam):
+    request = create_request(maya, sam)
+    request.choose(1)
+
+    request.decline(sam)
+
     assert "Sam can no longer make “Coffee”" in sms.texts_by_handle[maya.phone][-1]
 
 

@@ -4,13 +4,11 @@ from tests.support.requests import (
     GUEST,
     GUEST_PHONE,
     build_local_time,
-    get_option,
     get_participant,
     list_starts,
 )
 from whenabouts.accounts.models import User
 from whenabouts.providers.calendars.protocol import ProviderUnavailableError
-from whenabouts.runtime.task_queue import TaskName
 
 ALL_DAY = [{"weekday": weekday, "start": "00:00", "end": "00:00"} for weekday in range(7)]
 MORNINGS = [{"weekday": weekday, "start": "08:00", "end": "11:00"} for weekday in range(7)]
@@ -65,7 +63,9 @@ def test_member_profile_with_the_organizers_profile_name_is_used(create_request,
     assert (list_starts(detail)[0], detail["bestSlot"]["freeCount"]) == ("Mon 09:00", 2)
 
 
-def test_member_without_a_namesake_profile_is_judged_by_their_default(create_request, maya, sam):
+def test_member_without_a_profile_of_that_name_is_judged_by_their_default(
+    create_request, maya, sam
+):
     profile_id = add_profile(maya, "Work", MORNINGS)
 
     slot = create_request(maya, sam, profileId=profile_id).get_detail()["bestSlot"]
@@ -166,108 +166,3 @@ def test_search_refreshes_a_stale_calendar(create_request, connect_calendar, clo
     clock.advance(minutes=6)
 
     assert list_starts(create_request(maya, sam).get_detail())[0] == "Mon 19:00"
-
-
-def test_superseded_search_sends_no_options(create_request, sms, maya):
-    request = create_request(maya, GUEST, runs_search=False)
-
-    request.edit(rangeStart="2027-02-12")
-
-    [invitation] = sms.texts_by_handle[GUEST_PHONE]
-    assert "1) Fri 6:00pm" in invitation
-
-
-def test_search_of_a_cancelled_request_invites_nobody(create_request, sms, maya):
-    request = create_request(maya, GUEST, runs_search=False)
-
-    request.cancel()
-
-    assert request.get_detail()["status"] == "cancelled"
-    assert sms.texts_by_handle[GUEST_PHONE] == []
-
-
-def test_search_task_delivered_twice_invites_once(create_request, task_queue, run_tasks, sms, maya):
-    create_request(maya, GUEST, runs_search=False)
-    task_queue.pending_tasks *= 2
-
-    run_tasks()
-
-    assert len(sms.texts_by_handle[GUEST_PHONE]) == 1
-
-
-def test_recovery_runs_a_search_whose_task_was_lost(
-    create_request, task_queue, clock, run_job, maya
-):
-    request = create_request(maya, GUEST, runs_search=False)
-    task_queue.pending_tasks.clear()
-    clock.advance(seconds=20)
-
-    run_job(TaskName.RECOVER_SEARCHES)
-
-    assert request.get_detail()["status"] == "open"
-
-
-def test_recovery_leaves_a_recent_search_alone(create_request, task_queue, run_job, maya):
-    request = create_request(maya, GUEST, runs_search=False)
-    task_queue.pending_tasks.clear()
-
-    run_job(TaskName.RECOVER_SEARCHES)
-
-    assert request.get_detail()["status"] == "searching"
-
-
-def test_rerun_keeps_the_numbers_of_surviving_options(create_request, clock, maya):
-    request = create_request(maya, GUEST, rangeEnd="2027-02-15")
-    wednesday = get_option(request.get_detail(), 3)
-    clock.advance(days=1)
-
-    request.rerun()
-
-    detail = request.get_detail()
-    assert get_option(detail, 3)["id"] == wednesday["id"]
-    assert [slot["optionNumber"] for slot in detail["slots"]] == [2, 3, 4, 5, 1]
-
-
-def test_rerun_with_fewer_options_renumbers_from_one(create_request, maya):
-    request = create_request(maya, GUEST)
-
-    request.edit(timeOfDay="custom", latestStartTime="18:00", weekdays=[1, 4])
-
-    detail = request.get_detail()
-    numbers = [slot["optionNumber"] for slot in detail["slots"]]
-    assert (list_starts(detail), numbers) == (["Tue 18:00", "Fri 18:00"], [2, 1])
-
-
-def test_rerun_with_the_same_options_keeps_replies_and_sends_nothing(create_request, sms, maya):
-    request = create_request(maya, GUEST)
-    request.record_guest_response(1, 2, 3, 4, 5)
-
-    request.rerun()
-
-    assert get_participant(request.get_detail(), "Raj")["status"] == "responded"
-    assert len(sms.texts_by_handle[GUEST_PHONE]) == 1
-
-
-def test_rerun_with_new_options_invites_again(create_request, sms, maya):
-    request = create_request(maya, GUEST, rangeEnd="2027-02-19")
-    request.record_guest_response()
-
-    request.rerun()
-
-    assert get_participant(request.get_detail(), "Raj")["status"] == "invited"
-    assert "Maya has new times" in sms.texts_by_handle[GUEST_PHONE][-1]
-    assert "1) Mon Feb 15 6:00pm" in sms.texts_by_handle[GUEST_PHONE][-1]
-
-
-def test_slots_ready_notifies_the_invited_member(create_request, read_events, maya, sam):
-    create_request(maya, sam)
-
-    assert read_events(sam) == [("slots.ready", "Maya invited you. Which times work?")]
-
-
-def test_slots_ready_reaches_the_organizer_without_a_notification(
-    create_request, read_events, maya, sam
-):
-    create_request(maya, sam)
-
-    assert read_events(maya) == [("request.updated", None), ("slots.ready", None)]

@@ -12,7 +12,7 @@ from sqlalchemy import select
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.loading import find_participation_by_token
 from whenabouts.scheduling.models import Participant
-from whenabouts.scheduling.responses import get_sent_slots, record_response
+from whenabouts.scheduling.responses import record_response
 
 NEW_YORK = ZoneInfo("America/New_York")
 GUEST_PHONE = "+12125550142"
@@ -113,8 +113,7 @@ class RequestDriver:
         token = self.get_token(handle)
         with UnitOfWork(self._runtime) as unit_of_work:
             request, guest = find_participation_by_token(unit_of_work, token, lock=True)
-            slots = get_sent_slots(unit_of_work, request, guest)
-            slot_ids = [slot.id for slot in slots if slot.option_number in option_numbers]
+            slot_ids = [slot.id for slot in request.slots if slot.option_number in option_numbers]
             record_response(unit_of_work, request, guest, slot_ids)
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from whenabouts.accounts.models import Block, User
 from whenabouts.core.errors import InvalidInputError, NotFoundError
+from whenabouts.runtime.task_queue import TaskName
 from whenabouts.runtime.unit_of_work import UnitOfWork
 
 
@@ -35,9 +36,11 @@ def add_block(unit_of_work: UnitOfWork, user_id: UUID, blocked_user_id: UUID) ->
         .values(user_id=user_id, blocked_user_id=blocked_user_id, created_at=unit_of_work.now)
         .on_conflict_do_nothing()
     )
+    unit_of_work.enqueue(TaskName.RANK_USER_REQUESTS, user_id)
 
 
 def remove_block(unit_of_work: UnitOfWork, user_id: UUID, blocked_user_id: UUID) -> None:
     unit_of_work.session.execute(
         delete(Block).where(Block.user_id == user_id, Block.blocked_user_id == blocked_user_id)
     )
+    unit_of_work.enqueue(TaskName.RANK_USER_REQUESTS, user_id)

@@ -4,7 +4,7 @@ A sync holds no transaction while it calls the provider, so syncs of one connect
 Each takes a number when it starts, and the result with the highest number is the one kept.
 """
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import partial
@@ -29,7 +29,9 @@ from whenabouts.providers.calendars.protocol import (
     TimeRange,
 )
 from whenabouts.runtime.runtime import Runtime
+from whenabouts.runtime.task_queue import TaskName
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.slot_search import merge_intervals
 
 DEFAULT_HORIZON = timedelta(days=62)
 
@@ -49,7 +51,7 @@ class _SyncAttempt:
 class _SyncResult:
     account_label: str
     calendars: list[StoredCalendar]
-    busy_ranges: list[TimeRange]
+    busy_ranges: list[tuple[datetime, datetime]]
 
 
 def refresh_stale_calendars(
@@ -152,17 +154,7 @@ def _read_account(
     busy_ranges = provider.fetch_busy_ranges(
         access_token, calendar_ids, attempt.time_range, attempt.time_zone
     )
-    return _SyncResult(account.label, calendars, _merge_ranges(busy_ranges))
-
-
-def _merge_ranges(time_ranges: Iterable[TimeRange]) -> list[TimeRange]:
-    merged: list[TimeRange] = []
-    for start, end in sorted(time_ranges):
-        if merged and start <= merged[-1].end:
-            merged[-1] = TimeRange(merged[-1].start, max(merged[-1].end, end))
-        elif start < end:
-            merged.append(TimeRange(start, end))
-    return merged
+    return _SyncResult(account.label, calendars, merge_intervals(busy_ranges))
 
 
 def _store_result(unit_of_work: UnitOfWork, attempt: _SyncAttempt, result: _SyncResult) -> None:
@@ -177,6 +169,7 @@ def _store_result(unit_of_work: UnitOfWork, attempt: _SyncAttempt, result: _Sync
     connection.synced_until = attempt.time_range.end
     connection.account_label = result.account_label
     connection.calendars = result.calendars
+    unit_of_work.enqueue(TaskName.RANK_USER_REQUESTS, connection.user_id)
 
     session.execute(delete(BusyBlock).where(BusyBlock.calendar_connection_id == connection.id))
     owner = {"calendar_connection_id": connection.id, "user_id": connection.user_id}

@@ -17,7 +17,7 @@ from whenabouts.scheduling.models import (
 
 
 class Plan(NamedTuple):
-    """A request, and the sender's place in it."""
+    """A request, with the participant who is the message's sender."""
 
     request: SchedulingRequest
     participant: Participant

@@ -9,14 +9,13 @@ from whenabouts.conversations.answer_words import (
     has_digits,
     is_confirmation,
     is_dismissal,
-    is_only_thanks,
     is_refusal,
 )
 from whenabouts.conversations.context import MessageContext, Reply
 from whenabouts.conversations.drafts import find_draft
 from whenabouts.conversations.follow_ups import continue_draft, discard_draft
+from whenabouts.conversations.free_text import explain_next_steps, is_new_request
 from whenabouts.conversations.invitee_actions import (
-    correct_reply,
     handle_decline,
     handle_join,
     handle_selection,
@@ -25,9 +24,7 @@ from whenabouts.conversations.invitee_actions import (
 from whenabouts.conversations.models import MessageError, PendingQuestion
 from whenabouts.conversations.new_requests import start_request
 from whenabouts.conversations.organizer_commands import handle_call_off, handle_pick
-from whenabouts.conversations.plan_selection import describe_plans, find_ended_plan
 from whenabouts.conversations.questions import find_question
-from whenabouts.conversations.request_parts import list_mentioned_parts
 from whenabouts.conversations.request_reader import load_request_reader
 from whenabouts.conversations.search_command import handle_search
 from whenabouts.conversations.status import handle_status
@@ -35,12 +32,9 @@ from whenabouts.conversations.wording import general as wording
 from whenabouts.message_parser import (
     CommandType,
     ParsedCommand,
-    ParsedRequest,
-    RequestPart,
     parse_command_text,
     split_plan_letter,
 )
-from whenabouts.message_parser.vocabulary import ACTIVITY_WORDS
 
 _COMMAND_HANDLERS: dict[CommandType, Callable[[MessageContext, ParsedCommand], Reply]] = {
     CommandType.PICK: handle_pick,
@@ -141,37 +135,11 @@ def _handle_free_text(context: MessageContext, question: PendingQuestion | None)
     if is_confirmation(context.text):
         return Reply(wording.NOTHING_TO_CONFIRM, error=MessageError.NOT_UNDERSTOOD)
     parsed = reader.parse_text(context.text)
-    if _is_new_request(context, parsed):
+    if is_new_request(context, parsed):
         return start_request(context, reader, parsed)
     if question:
         return _repeat_question(question)
-    return _explain_next_steps(context, parsed)
-
-
-def _explain_next_steps(context: MessageContext, parsed: ParsedRequest) -> Reply:
-    invitations = [plan for plan in context.open_invitations if not plan.participant.has_declined]
-    if is_only_thanks(context.text) and not any(plan.awaits_reply for plan in invitations):
-        return Reply(None)
-    if invitations:
-        is_like_request = context.user is not None and parsed.duration_minutes is not None
-        return correct_reply(context, invitations, adds_planning_hint=is_like_request)
-    text = wording.build_not_understood_text(context, describe_plans(context))
-    return Reply(text, error=MessageError.NOT_UNDERSTOOD)
-
-
-def _is_new_request(context: MessageContext, parsed: ParsedRequest) -> bool:
-    """Text that names nobody is a request only if it is unlikely to be about an existing plan."""
-    mentioned_parts = list_mentioned_parts(parsed)
-    if parsed.participants or (parsed.title and RequestPart.WHO in mentioned_parts):
-        return True
-    if context.open_invitations:
-        return False
-    if context.plans or find_ended_plan(context):
-        has_details = parsed.duration_minutes or (parsed.title and mentioned_parts)
-        return context.user is not None and bool(has_details)
-    # Any chatter parses as a title, so a title alone counts only if it is an activity.
-    title_words = (parsed.title or "").casefold().split()
-    return bool(mentioned_parts) or not ACTIVITY_WORDS.isdisjoint(title_words)
+    return explain_next_steps(context, parsed)
 
 
 def _repeat_question(question: PendingQuestion) -> Reply:

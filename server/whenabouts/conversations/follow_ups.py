@@ -25,7 +25,7 @@ class _FollowUp(NamedTuple):
     kept_people: list[PersonReference]
     """Those of the draft's people whom the text does not replace."""
     title: str | None = None
-    """Set only for a whole request, since any chatter can parse as a title."""
+    """Set only for a whole request, since any free text can parse as a title."""
 
 
 def continue_draft(context: MessageContext, reader: RequestReader, draft: Draft) -> Reply | None:

@@ -45,7 +45,7 @@ def handle_selection(context: MessageContext) -> Reply:
         return correct_reply(context, [plan])
 
     slots = [slot for slot in request.slots if slot.option_number in parsed.option_numbers]
-    started_slots = [slot for slot in slots if slot.start <= context.now]
+    started_slots = [slot for slot in slots if slot.start < context.now]
     if slots and started_slots == slots:
         notice = wording.build_started_options_text(context, plan, started_slots)
         return Reply(notice, error=SlotStartedError.code)

@@ -71,7 +71,7 @@ class NameResolver:
                 )
             except PermanentChannelError:
                 continue
-            # A namesake of the sender is not ambiguous with the sender.
+            # The sender matches only if nobody else has that name.
             if matches := [item for item in people if item.handle != own_handle] or people:
                 return [
                     Invitee(

@@ -35,7 +35,7 @@ def handle_pick(context: MessageContext, command: ParsedCommand) -> Reply:
     if slot is None:
         text = wording.build_invalid_option_text(context, plan, command.option_number)
         return Reply(text, error=MessageError.INVALID_REPLY)
-    if slot.start <= context.now:
+    if slot.start < context.now:
         text = wording.build_started_option_text(context, plan, slot)
         return Reply(text, error=SlotStartedError.code)
 

@@ -41,7 +41,7 @@ def _assign_handle(parts: RequestParts, answer: ContactAnswer, *, is_only_answer
         return False
     person = people[0]
     if answer.name is None or matches_name(answer.name, person.label):
-        person.name = person.label.removeprefix("@")
+        person.name = person.label
     else:
         person.name = answer.name
     person.text, person.candidates = answer.handle, None

@@ -1,5 +1,6 @@
 """Handles each sender's stored messages once and in order, whichever worker gets the task."""
 
+from datetime import timedelta
 from uuid import UUID
 
 import structlog
@@ -23,6 +24,8 @@ from whenabouts.scheduling.locks import acquire_locks
 
 MAX_ATTEMPT_COUNT = 3
 RETRY_DELAY_SECONDS = 2
+ATTEMPT_COUNT_LIFETIME = timedelta(hours=1)
+INTERNAL_ERROR_REPLY = Reply(wording.INTERNAL_ERROR, error=MessageError.INTERNAL_ERROR)
 
 logger = structlog.get_logger()
 
@@ -77,6 +80,10 @@ def _handle_message(unit_of_work: UnitOfWork, message: InboundMessage) -> Reply:
     # Enqueued first, so that the reply does not wait behind messages to the whole group.
     recipient_hash = compute_recipient_hash(unit_of_work, channel, handle)
     unit_of_work.enqueue(TaskName.DELIVER_MESSAGES, recipient_hash)
+    if not _record_attempt_start(unit_of_work, message):
+        logger.error("inbound_message_abandoned", message_id=str(message.id))
+        return INTERNAL_ERROR_REPLY
+
     user = find_user_by_handle(unit_of_work, channel, handle)
     gets_no_messages = user is not None and user.deletion_requested_at is not None
     if not gets_no_messages and (refusal := check_limits(unit_of_work, message)):
@@ -94,6 +101,20 @@ def _handle_message(unit_of_work: UnitOfWork, message: InboundMessage) -> Reply:
         received_at=message.received_at,
     )
     return build_reply(context)
+
+
+def _record_attempt_start(unit_of_work: UnitOfWork, message: InboundMessage) -> bool:
+    """Return False if the message has used up its attempts.
+
+    The count is in Redis, since a message that kills the worker process also rolls back every
+    write to PostgreSQL, `failed_attempt_count` included.
+    """
+    key = f"{unit_of_work.settings.redis_key_prefix}:inbound-attempts:{message.id}"
+    pipeline = unit_of_work.runtime.redis.pipeline()
+    pipeline.incr(key)
+    pipeline.expire(key, ATTEMPT_COUNT_LIFETIME)
+    start_count: int = pipeline.execute()[0]
+    return start_count <= MAX_ATTEMPT_COUNT
 
 
 def _complete_message(unit_of_work: UnitOfWork, message: InboundMessage, reply: Reply) -> None:
@@ -132,6 +153,5 @@ def _record_failure(
                 TaskName.HANDLE_INBOUND_MESSAGES, last_id, delay_seconds=RETRY_DELAY_SECONDS
             )
             return False
-        reply = Reply(wording.INTERNAL_ERROR, error=MessageError.INTERNAL_ERROR)
-        _complete_message(unit_of_work, message, reply)
+        _complete_message(unit_of_work, message, INTERNAL_ERROR_REPLY)
         return True

@@ -16,9 +16,7 @@ from whenabouts.message_parser import (
     get_implied_time_of_day,
 )
 from whenabouts.message_parser.vocabulary import MONTHS, WEEKDAYS
-from whenabouts.scheduling.inputs import Invitee, RequestFields
-
-DEFAULT_TITLE = "Get-together"
+from whenabouts.scheduling.inputs import DEFAULT_TITLE, Invitee, RequestFields
 
 _EXPLICIT_DATE_WORDS = {"this", "next", "/", "st", "nd", "rd", "th", *MONTHS}
 
@@ -33,8 +31,8 @@ class PersonReference(BaseModel):
 
     @property
     def label(self) -> str:
-        """How the sender knows this person. "sam" becomes "Sam", and "deShawn" stays."""
-        label = self.name or self.text
+        """How the sender knows this person. "@sam" becomes "Sam", and "deShawn" stays."""
+        label = self.name or self.text.removeprefix("@")
         return string.capwords(label) if label.islower() else label
 
     @property

@@ -1,4 +1,4 @@
-"""Finds what keeps the stated parts from being a valid request."""
+"""Validates the parts of a request that messages have stated."""
 
 from datetime import date
 from typing import NamedTuple

@@ -8,7 +8,7 @@ from pydantic import Field
 from whenabouts.core.schemas import SINGLE_LINE, ApiModel
 from whenabouts.message_parser import RequestPart, TimeOfDay
 from whenabouts.providers.channels.protocol import ChannelType
-from whenabouts.scheduling.request_schemas import TimeOfDayChoice
+from whenabouts.scheduling.request_schemas import RegionCode, TimeOfDayChoice
 
 MAX_REQUEST_TEXT_LENGTH = 1600
 
@@ -18,7 +18,7 @@ class RequestTextInput(ApiModel):
     profile_id: UUID | None = Field(
         default=None, description="The form's profile, whose time zone defines today."
     )
-    region_code: Annotated[str, Field(pattern=r"^[A-Z]{2}$", max_length=2)] | None = Field(
+    region_code: RegionCode | None = Field(
         default=None, description="The device's region, for phone numbers and numeric dates."
     )
 

@@ -30,6 +30,7 @@ class TaskName(StrEnum):
     SWEEP_PARTICIPATIONS = "scheduling.sweep_participations"
     ERASE_GUEST_HANDLES = "scheduling.erase_guest_handles"
     CLAIM_PARTICIPATIONS = "scheduling.claim_participations"
+    RANK_USER_REQUESTS = "scheduling.rank_user_requests"
     HANDLE_INBOUND_MESSAGES = "conversations.handle_inbound_messages"
     RECOVER_INBOUND_MESSAGES = "conversations.recover_inbound_messages"
     ERASE_INBOUND_MESSAGES = "conversations.erase_inbound_messages"

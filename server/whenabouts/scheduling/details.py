@@ -1,10 +1,9 @@
 """Builds Request Detail, as one viewer may see it."""
 
-from datetime import datetime, time
+from datetime import datetime
 
 from whenabouts.message_parser.presets import (
     DEFAULT_START_TIME_RANGE,
-    TIME_OF_DAY_PRESETS,
     StartTimeRange,
 )
 from whenabouts.outbox.service import load_delivery_failures
@@ -30,16 +29,12 @@ from whenabouts.scheduling.response_schemas import (
 )
 from whenabouts.scheduling.summaries import build_person, build_slot_summary, build_summary
 from whenabouts.scheduling.time_filters import (
-    ANY_START_TIME,
     get_applied_filter,
+    get_time_of_day_choice,
     is_filter_implied,
+    serialize_time,
 )
 from whenabouts.slot_search import ParticipantState
-
-_CHOICES_BY_FILTER = {
-    ANY_START_TIME: TimeOfDayChoice.ANY,
-    **{preset: TimeOfDayChoice(name) for name, preset in TIME_OF_DAY_PRESETS.items()},
-}
 
 
 def build_detail(
@@ -59,8 +54,8 @@ def build_detail(
         time_of_day=(
             TimeOfDayChoice.AUTOMATIC if applied_filter.is_implied else applied_filter.time_of_day
         ),
-        earliest_start_time=_format_time(request.earliest_start_time),
-        latest_start_time=_format_time(request.latest_start_time),
+        earliest_start_time=serialize_time(request.earliest_start_time),
+        latest_start_time=serialize_time(request.latest_start_time),
         weekdays=request.weekdays,
         applied_time_filter=applied_filter,
         ignores_usual_hours=request.ignores_usual_hours and viewer.is_organizer,
@@ -90,13 +85,13 @@ def _build_slots(request: SchedulingRequest, slots: list[CandidateSlot]) -> list
     confirmed_counts = [count_states(request, slot).confirmed_count for slot in slots]
     highest_count = max(confirmed_counts, default=0)
     involved = [item for item in request.participants if not item.has_declined]
-    has_leader = highest_count > 0 and confirmed_counts.count(highest_count) == 1
+    has_unique_maximum = highest_count > 0 and confirmed_counts.count(highest_count) == 1
     return [
         SlotDetail(
             **dict(build_slot_summary(request, slot)),
             rank=index + 1,
             score=slot.score,
-            is_most_confirmed=has_leader and confirmed_counts[index] == highest_count,
+            is_most_confirmed=has_unique_maximum and confirmed_counts[index] == highest_count,
             states=[
                 SlotParticipantState(participant_id=item.id, state=slot.get_state(item))
                 for item in involved
@@ -135,17 +130,13 @@ def _build_participants(
     ]
 
 
-def _format_time(value: time | None) -> str | None:
-    return None if value is None else f"{value:%H:%M}"
-
-
 def _describe_filter(start_filter: StartTimeRange, is_implied: bool) -> AppliedTimeFilter:
     is_default = is_implied and start_filter == DEFAULT_START_TIME_RANGE
-    choice = _CHOICES_BY_FILTER.get(start_filter, TimeOfDayChoice.CUSTOM)
+    choice = get_time_of_day_choice(start_filter)
     return AppliedTimeFilter(
         time_of_day=TimeOfDayChoice.AUTOMATIC if is_default else choice,
-        earliest_start_time=_format_time(start_filter.earliest_start_time),
-        latest_start_time=_format_time(start_filter.latest_start_time),
+        earliest_start_time=serialize_time(start_filter.earliest_start_time),
+        latest_start_time=serialize_time(start_filter.latest_start_time),
         is_implied=is_implied,
     )
 
@@ -168,10 +159,10 @@ def _list_actions(
             RequestAction.CANCEL: is_undecided or is_scheduled,
         }
     else:
-        is_in = viewer.attends if is_scheduled else not viewer.has_declined
+        is_taking_part = viewer.attends if is_scheduled else not viewer.has_declined
         conditions = {
             RequestAction.RESPOND: has_offer,
-            RequestAction.DECLINE: (is_undecided or is_upcoming) and is_in,
-            RequestAction.JOIN: (is_undecided or is_upcoming) and not is_in,
+            RequestAction.DECLINE: (is_undecided or is_upcoming) and is_taking_part,
+            RequestAction.JOIN: (is_undecided or is_upcoming) and not is_taking_part,
         }
     return [action for action, is_allowed in conditions.items() if is_allowed]

@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, select, update
 from whenabouts.accounts.models import User
 from whenabouts.runtime.runtime import Runtime
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.inputs import DEFAULT_TITLE
 from whenabouts.scheduling.loading import Participation, build_active_condition, lock_request
 from whenabouts.scheduling.models import Participant, SchedulingRequest, generate_token
 from whenabouts.scheduling.outcomes import cancel_request
@@ -16,7 +17,6 @@ from whenabouts.scheduling.responses import decline_request
 
 HANDLE_RETENTION = timedelta(days=30)
 ERASED_NAME = "Former member"
-NEUTRAL_TITLE = "Get-together"
 
 
 def withdraw_user(unit_of_work: UnitOfWork, user: User) -> None:
@@ -41,7 +41,7 @@ def anonymize_user(unit_of_work: UnitOfWork, user: User) -> None:
             continue
         name_words = _split_words(f"{user.display_name} {participant.name}")
         if name_words & _split_words(request.title):
-            request.title = NEUTRAL_TITLE
+            request.title = DEFAULT_TITLE
         if participant.is_organizer or name_words & _split_words(request.location):
             request.location = None
         if participant.is_organizer or name_words & _split_words(request.note):

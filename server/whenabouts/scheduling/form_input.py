@@ -62,8 +62,7 @@ def resolve_invitees(
             raise InvalidParticipantError(user_message="Add a number or a handle.", field=field)
         elif entry.channel is ChannelType.SMS:
             number = normalize_phone_number(entry.handle, region_code=region_code, field=field)
-            name = "" if entry.name == entry.handle else entry.name
-            invitee = Invitee(name=name, channel=ChannelType.SMS, handle=number)
+            invitee = Invitee(name=entry.name, channel=ChannelType.SMS, handle=number)
         else:
             invitee = _resolve_chat_handle(unit_of_work, organizer, entry, entry.handle, field)
         invitees.append(invitee)

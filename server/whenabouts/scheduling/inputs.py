@@ -8,12 +8,12 @@ from uuid import UUID
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.scheduling.models import SchedulingRequest
 
+DEFAULT_TITLE = "Get-together"
 MAX_TITLE_LENGTH = 80
 MAX_NAME_LENGTH = 80
 MAX_LOCATION_LENGTH = 200
 MAX_NOTE_LENGTH = 500
 MAX_DAYS_AHEAD = 365
-DURATION_STEP_MINUTES = 15
 
 
 @dataclass(frozen=True, kw_only=True)

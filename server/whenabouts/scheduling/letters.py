@@ -45,6 +45,12 @@ def list_participants_with_other_open_plans(
     ]
 
 
+def load_command_prefix(unit_of_work: UnitOfWork, request: SchedulingRequest) -> str:
+    """Return the letter that the organizer's commands need, such as "B ", or ""."""
+    is_needed = list_participants_with_other_open_plans(unit_of_work, request, [request.organizer])
+    return f"{request.organizer.letter} " if is_needed else ""
+
+
 def _load_other_plans(
     unit_of_work: UnitOfWork, request: SchedulingRequest, participants: Sequence[Participant]
 ) -> dict[str, list[_OtherPlan]]:

@@ -7,10 +7,13 @@ from whenabouts.accounts.handles import ChannelHandle, load_message_links
 from whenabouts.outbox.service import queue_message
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
-from whenabouts.scheduling.letters import list_participants_with_other_open_plans
+from whenabouts.scheduling.letters import (
+    list_participants_with_other_open_plans,
+    load_command_prefix,
+)
 from whenabouts.scheduling.links import build_personal_url
 from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
-from whenabouts.scheduling.wording import messages
+from whenabouts.scheduling.wording import messages, organizer_messages
 
 
 def send_messages(
@@ -46,7 +49,7 @@ def send_options(
 ) -> dict[Participant, UUID]:
     if not invitees:
         return {}
-    busy_invitees = list_participants_with_other_open_plans(unit_of_work, request, invitees)
+    ambiguous_invitees = list_participants_with_other_open_plans(unit_of_work, request, invitees)
     return send_messages(
         unit_of_work,
         request,
@@ -57,7 +60,7 @@ def send_options(
             unit_of_work.now,
             channel=channel,
             personal_url=build_personal_url(unit_of_work.settings, invitee),
-            states_letter=invitee in busy_invitees,
+            states_letter=invitee in ambiguous_invitees,
         ),
         supersedes=True,
     )
@@ -77,13 +80,11 @@ def send_search_result(unit_of_work: UnitOfWork, request: SchedulingRequest) -> 
     organizer = request.organizer
     message_ids = {}
     if request.reply_channel:
+        prefix = load_command_prefix(unit_of_work, request)
         if request.status is RequestStatus.FAILED:
-            text = messages.build_failure(request)
+            text = organizer_messages.build_failure(request, prefix)
         else:
-            states_letter = has_other_open_plans(unit_of_work, request, organizer)
-            text = messages.build_organizer_options(
-                request, unit_of_work.now, states_letter=states_letter
-            )
+            text = organizer_messages.build_options(request, unit_of_work.now, prefix)
         message_ids = send_messages(
             unit_of_work, request, [organizer], lambda *_: text, supersedes=True
         )
@@ -92,12 +93,6 @@ def send_search_result(unit_of_work: UnitOfWork, request: SchedulingRequest) -> 
 
 def send_to_organizer(unit_of_work: UnitOfWork, request: SchedulingRequest, text: str) -> None:
     send_messages(unit_of_work, request, [request.organizer], lambda *_: text)
-
-
-def has_other_open_plans(
-    unit_of_work: UnitOfWork, request: SchedulingRequest, participant: Participant
-) -> bool:
-    return bool(list_participants_with_other_open_plans(unit_of_work, request, [participant]))
 
 
 def _record_options_message(

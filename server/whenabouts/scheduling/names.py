@@ -1,8 +1,10 @@
 """How a participant is identified, named and located in time."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from whenabouts.core.phone_numbers import format_phone_number
+from whenabouts.core.text import join_words
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.scheduling.models import Participant, SchedulingRequest
 
@@ -30,6 +32,11 @@ def get_name_for_organizer(participant: Participant) -> str:
     if name == UNNAMED_GUEST and participant.channel is ChannelType.SMS and participant.handle:
         return format_person(participant.handle)
     return name
+
+
+def join_names(participants: Iterable[Participant], conjunction: str = "and") -> str:
+    """Return "Sam, Lee and (212) 555-0142". Only the organizer may see the result."""
+    return join_words([get_name_for_organizer(item) for item in participants], conjunction)
 
 
 def format_person(name_or_number: str) -> str:

@@ -1,4 +1,4 @@
-"""Reminders and the organizer's notices, each sent at most once for a list of options."""
+"""Reminders and the organizer's notices. A timed one is sent once for a list of options."""
 
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
@@ -8,7 +8,9 @@ from sqlalchemy import ColumnElement, and_, or_
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.counts import list_silent_invitees
 from whenabouts.scheduling.events import publish_change
-from whenabouts.scheduling.messaging import has_other_open_plans, send_options, send_to_organizer
+from whenabouts.scheduling.letters import load_command_prefix
+from whenabouts.scheduling.links import build_personal_url
+from whenabouts.scheduling.messaging import send_options, send_to_organizer
 from whenabouts.scheduling.models import (
     CandidateSlot,
     Participant,
@@ -17,7 +19,7 @@ from whenabouts.scheduling.models import (
     SchedulingRequest,
 )
 from whenabouts.scheduling.names import get_time_zone
-from whenabouts.scheduling.wording import messages, notifications
+from whenabouts.scheduling.wording import notifications, organizer_messages
 
 NOTICE_DELAY = timedelta(hours=24)
 REMINDER_HOURS = range(9, 20)
@@ -50,8 +52,8 @@ def send_due_notices(unit_of_work: UnitOfWork, request: SchedulingRequest) -> No
     if not request.list_offered_slots(now):
         send_passed_notice(unit_of_work, request)
         return
-    is_day_old = request.options_changed_at and request.options_changed_at <= now - NOTICE_DELAY
-    if is_day_old and not request.is_tally_sent:
+    is_tally_due = request.options_changed_at and request.options_changed_at <= now - NOTICE_DELAY
+    if is_tally_due and not request.is_tally_sent:
         _send_tally(unit_of_work, request)
         texts = {request.organizer: notifications.TIME_TO_CHOOSE}
         publish_change(unit_of_work, request, notification_texts=texts)
@@ -76,16 +78,31 @@ def send_passed_notice(unit_of_work: UnitOfWork, request: SchedulingRequest) -> 
     if request.is_passed_notice_sent:
         return
     request.is_passed_notice_sent = True
-    text = messages.build_passed_notice(request, unit_of_work.now)
+    prefix = load_command_prefix(unit_of_work, request)
+    text = organizer_messages.build_passed_notice(request, unit_of_work.now, prefix)
     send_to_organizer(unit_of_work, request, text)
     texts = {request.organizer: notifications.OPTIONS_PASSED}
     publish_change(unit_of_work, request, notification_texts=texts)
 
 
+def send_delivery_failure_notice(
+    unit_of_work: UnitOfWork, request: SchedulingRequest, invitee: Participant
+) -> None:
+    """Offer the organizer an unreachable guest's link. An account holder's link stays private."""
+    texts = {}
+    if invitee.user_id is None and request.ends_at > unit_of_work.now:
+        texts[request.organizer] = notifications.describe_delivery_failure(invitee)
+        if request.reply_channel:
+            personal_url = build_personal_url(unit_of_work.settings, invitee)
+            text = organizer_messages.build_unreachable_notice(request, invitee, personal_url)
+            send_to_organizer(unit_of_work, request, text)
+    publish_change(unit_of_work, request, notification_texts=texts)
+
+
 def _send_tally(unit_of_work: UnitOfWork, request: SchedulingRequest) -> None:
     request.is_tally_sent = True
-    states_letter = has_other_open_plans(unit_of_work, request, request.organizer)
-    text = messages.build_tally_notice(request, unit_of_work.now, states_letter=states_letter)
+    prefix = load_command_prefix(unit_of_work, request)
+    text = organizer_messages.build_tally_notice(request, unit_of_work.now, prefix)
     send_to_organizer(unit_of_work, request, text)
 
 

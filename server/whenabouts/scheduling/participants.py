@@ -7,6 +7,7 @@ from uuid import uuid4
 from whenabouts.accounts.handles import find_users_by_handles
 from whenabouts.contacts.service import save_contacts
 from whenabouts.core.text import contains_link, normalize_line
+from whenabouts.message_parser.handles import MIN_PHONE_DIGITS
 from whenabouts.message_parser.results import MAX_PARTICIPANT_COUNT
 from whenabouts.outbox.recipients import is_sms_country_supported
 from whenabouts.providers.channels.protocol import ChannelType
@@ -74,9 +75,10 @@ def set_invitees(
 
 
 def sanitize_name(name: str) -> str:
-    """Return a name that is safe to show to others. Providers' display names can be anything."""
+    """Return a name that is safe to show to others, or "" if it holds a link or phone number."""
     line = normalize_line(name)[:MAX_NAME_LENGTH]
-    return "" if contains_link(line) else line
+    has_phone_number = sum(map(str.isdecimal, line)) >= MIN_PHONE_DIGITS
+    return "" if has_phone_number or contains_link(line) else line
 
 
 def _create_participant(invitee: Invitee) -> Participant:

@@ -9,13 +9,13 @@ from pydantic import Field
 
 from whenabouts.core.schemas import NO_LINKS, SINGLE_LINE, ApiModel
 from whenabouts.message_parser.results import (
+    DURATION_STEP_MINUTES,
     MAX_DURATION_MINUTES,
     MAX_PARTICIPANT_COUNT,
     MIN_DURATION_MINUTES,
 )
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.scheduling.inputs import (
-    DURATION_STEP_MINUTES,
     MAX_LOCATION_LENGTH,
     MAX_NAME_LENGTH,
     MAX_NOTE_LENGTH,
@@ -24,6 +24,7 @@ from whenabouts.scheduling.inputs import (
 from whenabouts.slot_search import MAX_OPTION_COUNT
 
 ClockTime = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$", max_length=5)]
+RegionCode = Annotated[str, Field(pattern=r"^[A-Z]{2}$", max_length=2)]
 Title = Annotated[str, Field(min_length=1, max_length=MAX_TITLE_LENGTH), SINGLE_LINE, NO_LINKS]
 Location = Annotated[str, Field(max_length=MAX_LOCATION_LENGTH), SINGLE_LINE]
 Note = Annotated[str, Field(max_length=MAX_NOTE_LENGTH), SINGLE_LINE]
@@ -74,7 +75,7 @@ class RequestInput(RequestDetailsInput):
         Annotated[list[Annotated[int, Field(ge=0, le=6)]], Field(min_length=1, max_length=7)] | None
     ) = None
     participants: list[ParticipantInput] = Field(min_length=1, max_length=MAX_PARTICIPANT_COUNT)
-    region_code: Annotated[str, Field(pattern=r"^[A-Z]{2}$", max_length=2)] | None = Field(
+    region_code: RegionCode | None = Field(
         default=None, description="The device's region, for numbers without a country code."
     )
 

@@ -1,11 +1,9 @@
 """What an invitee can do. Each function that writes takes a locked request."""
 
 from collections.abc import Collection
-from datetime import datetime
 from uuid import UUID
 
 from whenabouts.core.events import EventType
-from whenabouts.outbox.models import DeliveryStatus, OutboundMessage
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.errors import (
     InvalidStatusError,
@@ -29,29 +27,7 @@ from whenabouts.scheduling.notices import send_tally_if_complete
 from whenabouts.scheduling.options import update_ranking
 from whenabouts.scheduling.outcomes import require_upcoming_meeting
 from whenabouts.scheduling.participants import sanitize_name
-from whenabouts.scheduling.wording import messages, notifications
-
-
-def get_sent_slots(
-    unit_of_work: UnitOfWork,
-    request: SchedulingRequest,
-    participant: Participant,
-    *,
-    received_at: datetime | None = None,
-) -> list[CandidateSlot]:
-    """Return the slots that the numbers in the participant's message refer to.
-
-    Raises `OptionsChangedError` unless the current list had reached them by `received_at`.
-    """
-    message_id = participant.options_message_id
-    message = unit_of_work.session.get(OutboundMessage, message_id) if message_id else None
-    is_delivered = message is None or (
-        message.status is DeliveryStatus.SENT
-        and message.created_at <= (received_at or unit_of_work.now)
-    )
-    if participant.options_version != request.options_version or not is_delivered:
-        raise OptionsChangedError(f"participant_id={participant.id} lacks the current options")
-    return request.slots
+from whenabouts.scheduling.wording import notifications, organizer_messages
 
 
 def record_response(
@@ -79,7 +55,7 @@ def record_response(
     if not offered_slots or (slot_ids and not picked_slots):
         raise SlotStartedError("every slot in slot_ids has started")
 
-    changes = [store_response(participant, slot, slot in picked_slots) for slot in offered_slots]
+    changes = [_store_response(participant, slot, slot in picked_slots) for slot in offered_slots]
     if any(changes) or participant.status is not ParticipantStatus.RESPONDED:
         participant.status = ParticipantStatus.RESPONDED
         participant.options_version = request.options_version
@@ -102,7 +78,7 @@ def decline_request(
     if participant.has_blocked_organizer:
         return
     if was_attending:
-        text = messages.build_drop_out_notice(request, participant)
+        text = organizer_messages.build_attendance_notice(request, participant)
         send_to_organizer(unit_of_work, request, text)
     _announce_reply(unit_of_work, request, notifications.describe_decline(participant))
 
@@ -118,9 +94,11 @@ def join_request(
     if slot := request.chosen_slot:
         if participant.attends:
             return
-        store_response(participant, slot, is_available=True)
+        _store_response(participant, slot, is_available=True)
         participant.status = ParticipantStatus.RESPONDED
         participant.attends, participant.has_dropped_out = True, False
+        text = organizer_messages.build_attendance_notice(request, participant)
+        send_to_organizer(unit_of_work, request, text)
     elif participant.status is ParticipantStatus.DECLINED:
         slots = request.list_offered_slots(unit_of_work.now)
         has_responded = bool(slots) and all(participant.get_response(slot) for slot in slots)
@@ -152,7 +130,7 @@ def update_guest_details(
         publish_change(unit_of_work, request)
 
 
-def store_response(participant: Participant, slot: CandidateSlot, is_available: bool) -> bool:
+def _store_response(participant: Participant, slot: CandidateSlot, is_available: bool) -> bool:
     """Store the answer for the slot's interval, and return whether it changed."""
     response = participant.get_response(slot)
     if response is None:

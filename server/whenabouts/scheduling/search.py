@@ -30,6 +30,8 @@ from whenabouts.scheduling.wording import notifications
 from whenabouts.slot_search import RankedSlot, find_slots
 
 MAX_ATTEMPT_COUNT = 2
+MAX_RECOVERED_ATTEMPT_COUNT = 10
+"""Higher than `MAX_ATTEMPT_COUNT`, since a task that seems lost may be waiting in a backlog."""
 RECOVERY_INTERVAL = timedelta(seconds=15)
 
 logger = structlog.get_logger()
@@ -56,7 +58,7 @@ def search_slots(runtime: Runtime, request_id: str, search_id: str) -> None:
         logger.warning("search_timed_out", request_id=request_id)
         with UnitOfWork(runtime) as unit_of_work:
             if request := _lock_searching_request(unit_of_work, request_id, search_id):
-                _record_timeout(unit_of_work, request)
+                _retry_or_fail(unit_of_work, request, MAX_ATTEMPT_COUNT)
 
 
 def recover_searches(runtime: Runtime) -> None:
@@ -72,8 +74,7 @@ def recover_searches(runtime: Runtime) -> None:
     for request_id, search_id in lost_searches:
         with UnitOfWork(runtime) as unit_of_work:
             if request := _lock_searching_request(unit_of_work, str(request_id), str(search_id)):
-                _enqueue_attempt(unit_of_work, request, attempt_count=MAX_ATTEMPT_COUNT)
-                publish_change(unit_of_work, request)
+                _retry_or_fail(unit_of_work, request, MAX_RECOVERED_ATTEMPT_COUNT)
 
 
 def _enqueue_attempt(
@@ -108,8 +109,10 @@ def _lock_searching_request(
     return request if request.get_status(unit_of_work.now) is RequestStatus.SEARCHING else None
 
 
-def _record_timeout(unit_of_work: UnitOfWork, request: SchedulingRequest) -> None:
-    if request.search_attempt_count < MAX_ATTEMPT_COUNT:
+def _retry_or_fail(
+    unit_of_work: UnitOfWork, request: SchedulingRequest, max_attempt_count: int
+) -> None:
+    if request.search_attempt_count < max_attempt_count:
         _enqueue_attempt(unit_of_work, request, attempt_count=request.search_attempt_count + 1)
         publish_change(unit_of_work, request)
     else:

@@ -123,7 +123,7 @@ def load_search_context(
 def _select_profiles(
     unit_of_work: UnitOfWork, request: SchedulingRequest, users: Sequence[User]
 ) -> dict[UUID, Profile]:
-    """Select the organizer's chosen profile, and each member's namesake of it or default."""
+    """Select the organizer's chosen profile, and each member's of the same name or default."""
     profiles = unit_of_work.session.scalars(
         select(Profile).where(Profile.user_id.in_([user.id for user in users]))
     ).all()

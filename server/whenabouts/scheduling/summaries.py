@@ -33,7 +33,7 @@ def build_summary(request: SchedulingRequest, viewer: Participant, now: datetime
     return RequestSummary(
         id=request.id,
         title=request.title,
-        location=request.location if viewer.is_organizer or chosen_slot else None,
+        location=request.location if viewer.is_organizer or viewer.attends else None,
         duration_minutes=request.duration_minutes,
         range_start=request.range_start,
         range_end=request.range_end,

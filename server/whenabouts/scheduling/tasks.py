@@ -27,11 +27,12 @@ from whenabouts.scheduling.models import (
 )
 from whenabouts.scheduling.notices import (
     build_notice_condition,
+    send_delivery_failure_notice,
     send_due_notices,
     send_passed_notice,
 )
+from whenabouts.scheduling.reranking import build_rerank_condition, rerank_request
 from whenabouts.scheduling.search import RECOVERY_INTERVAL, recover_searches, search_slots
-from whenabouts.scheduling.wording import notifications
 
 
 def expire_requests(runtime: Runtime) -> None:
@@ -53,6 +54,13 @@ def claim_participations(runtime: Runtime, user_id: str) -> None:
         handles = load_user_handles(unit_of_work, user) if user else set()
     if handles:
         _process_requests(runtime, build_guest_condition(handles), claim_guests)
+    # A user who was claimed at sign-in becomes a member only with their first profile.
+    rank_user_requests(runtime, user_id)
+
+
+def rank_user_requests(runtime: Runtime, user_id: str) -> None:
+    now = runtime.providers.clock.get_current_time()
+    _process_requests(runtime, build_rerank_condition(UUID(user_id), now), rerank_request)
 
 
 def sweep_participations(runtime: Runtime) -> None:
@@ -65,10 +73,7 @@ def handle_delivery_failure(runtime: Runtime, participant_id: str) -> None:
         if participant is None or participant.is_organizer:
             return
         request = load_request(unit_of_work, participant.request_id)
-        texts = {}
-        if participant.user_id is None and request.ends_at > unit_of_work.now:
-            texts[request.organizer] = notifications.describe_delivery_failure(participant)
-        publish_change(unit_of_work, request, notification_texts=texts)
+        send_delivery_failure_notice(unit_of_work, request, participant)
 
 
 def _expire_request(unit_of_work: UnitOfWork, request: SchedulingRequest) -> None:
@@ -106,6 +111,7 @@ def _process_requests(
 TASKS = [
     TaskDefinition(TaskName.SEARCH_SLOTS, search_slots),
     TaskDefinition(TaskName.CLAIM_PARTICIPATIONS, claim_participations),
+    TaskDefinition(TaskName.RANK_USER_REQUESTS, rank_user_requests),
     TaskDefinition(TaskName.HANDLE_DELIVERY_FAILURE, handle_delivery_failure),
     TaskDefinition(TaskName.RECOVER_SEARCHES, recover_searches, RECOVERY_INTERVAL),
     TaskDefinition(TaskName.EXPIRE_REQUESTS, expire_requests, timedelta(minutes=5)),

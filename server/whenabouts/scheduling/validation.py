@@ -5,13 +5,13 @@ from zoneinfo import ZoneInfo
 
 from whenabouts.core.text import contains_link
 from whenabouts.message_parser.results import (
+    DURATION_STEP_MINUTES,
     MAX_DURATION_MINUTES,
     MAX_RANGE_DAYS,
     MIN_DURATION_MINUTES,
 )
 from whenabouts.scheduling.errors import InvalidRequestFieldError
 from whenabouts.scheduling.inputs import (
-    DURATION_STEP_MINUTES,
     MAX_DAYS_AHEAD,
     MAX_TITLE_LENGTH,
     RequestFields,

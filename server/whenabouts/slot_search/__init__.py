@@ -4,6 +4,7 @@ docs/scheduling-rules.md describes the rules.
 """
 
 from whenabouts.slot_search.availability import has_hard_conflict
+from whenabouts.slot_search.intervals import merge_intervals
 from whenabouts.slot_search.models import (
     Guest,
     Interval,
@@ -30,4 +31,5 @@ __all__ = [
     "evaluate_slots",
     "find_slots",
     "has_hard_conflict",
+    "merge_intervals",
 ]

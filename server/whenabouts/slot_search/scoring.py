@@ -42,14 +42,14 @@ class SlotScorer:
     def find_best_index(self, mask: Mask) -> int:
         """Return the index of the slot that ranks first in the non-empty `mask`."""
         # Among slots with equal counts the earliest scores highest, so only that one is scored.
-        finalists = [
+        first_indexes = [
             get_first_index(equal_count_slots)
             for available_slots in self.slots_by_available_count
             if mask & available_slots
             for inside_slots in self._slots_by_inside_count
             if (equal_count_slots := mask & available_slots & inside_slots)
         ]
-        return min(finalists, key=self._get_rank_key)
+        return min(first_indexes, key=self._get_rank_key)
 
     def rank_slots(self, indexes: Iterable[int]) -> list[RankedSlot]:
         return [self._build_slot(index) for index in sorted(indexes, key=self._get_rank_key)]

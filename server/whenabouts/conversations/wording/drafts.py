@@ -73,8 +73,8 @@ def build_handle_question(
     channel: ChannelType, parts: RequestParts, people: Sequence[PersonReference]
 ) -> str:
     mentions = [person.text for person in people if is_mention(person.text)]
-    names = [person.label.removeprefix("@") for person in people]
-    lead = f"We couldn’t find {join_words(mentions, 'or')}. " if mentions else ""
+    names = [person.label for person in people]
+    intro = f"We couldn’t find {join_words(mentions, 'or')}. " if mentions else ""
     handle = "phone number" if channel is ChannelType.SMS else "phone number or @name"
     if len(people) == 1:
         question = f"What’s {names[0]}’s {handle}? We’ll save it for next time."
@@ -85,8 +85,8 @@ def build_handle_question(
             f"like “{example}”. We’ll save them for next time."
         )
     if len(parts.people) == 1:
-        return f"{lead}{question} Or reply NEVER MIND."
-    return f"{lead}{question} SKIP {names[-1]} leaves them out."
+        return f"{intro}{question} Or reply NEVER MIND."
+    return f"{intro}{question} To leave someone out, reply like SKIP {names[-1]}."
 
 
 def build_unreachable_person_text(person: PersonReference, reason: str) -> str:
@@ -96,14 +96,16 @@ def build_unreachable_person_text(person: PersonReference, reason: str) -> str:
 def build_repeated_question(parts: RequestParts, text: str, question: str | None) -> str:
     people = parts.list_questioned_people()
     if has_digits(text) and people and people[0].is_unknown:
-        lead = (
+        intro = (
             f"We found no full phone number in {quote_text(text)}."
             if len(people) == 1
             else "We need a name and a full phone number for each person."
         )
-        return join_lines(lead, question)
-    way_out = None if question and "NEVER MIND" in question else "To drop this, reply NEVER MIND."
-    return join_lines("We didn’t catch that.", question, way_out)
+        return join_lines(intro, question)
+    dismissal_hint = (
+        None if question and "NEVER MIND" in question else "To drop this, reply NEVER MIND."
+    )
+    return join_lines("We didn’t catch that.", question, dismissal_hint)
 
 
 def build_title_refusal(reason: str) -> str:
@@ -119,22 +121,22 @@ def build_sign_up_text(context: MessageContext, missing_parts: Sequence[RequestP
     step = (
         "sign up with this number" if is_sms else f"sign up and connect {context.channel.title()}"
     )
-    lead = f"To plan with {SERVICE_NAME}, get the free app and {step}"
-    return _build_setup_text(context, lead, missing_parts)
+    intro = f"To plan with {SERVICE_NAME}, get the free app and {step}"
+    return _build_setup_text(context, intro, missing_parts)
 
 
 def build_onboarding_text(context: MessageContext, missing_parts: Sequence[RequestPart]) -> str:
-    lead = "First finish setting up in the app, so that we know when you like to meet"
-    return _build_setup_text(context, lead, missing_parts)
+    intro = "First finish setting up in the app, so that we know when you like to meet"
+    return _build_setup_text(context, intro, missing_parts)
 
 
 def _build_setup_text(
-    context: MessageContext, lead: str, missing_parts: Sequence[RequestPart]
+    context: MessageContext, intro: str, missing_parts: Sequence[RequestPart]
 ) -> str:
     addition = f", and add {_name_parts(missing_parts)}" if missing_parts else ""
     return join_lines(
         build_invitation_hint(context),
-        f"{lead}: {build_sign_up_url(context)}",
+        f"{intro}: {build_sign_up_url(context)}",
         f"Then send your request again{addition}. Nobody has been contacted.",
     )
 

@@ -6,10 +6,10 @@ from whenabouts.scheduling.wording.messages import SERVICE_NAME
 
 EXAMPLE_REQUEST = "“dinner with Sam and Lee this week 2h”"
 HOW_TO_PLAN = f"To plan something, send who, when and how long, like {EXAMPLE_REQUEST}."
-_WHERE_NEXT = "Send STATUS to see your plans, or HELP for what you can send."
+_NEXT_STEPS = "Send STATUS to see your plans, or HELP for what you can send."
 
 OPTED_OUT = f"You won’t get more messages from {SERVICE_NAME} here. Send START to get them again."
-NOTHING_CHANGED = f"OK, nothing has changed. {_WHERE_NEXT}"
+NOTHING_CHANGED = f"OK, nothing has changed. {_NEXT_STEPS}"
 NOTHING_TO_CONFIRM = (
     "Nothing is waiting for a confirmation, so nothing has changed. "
     "Send your command again, or STATUS to see your plans."
@@ -39,7 +39,7 @@ def build_too_long_text(max_length: int) -> str:
 
 
 def build_refusal(reason: str) -> str:
-    return join_lines(reason, f"Nothing has changed. {_WHERE_NEXT}")
+    return join_lines(reason, f"Nothing has changed. {_NEXT_STEPS}")
 
 
 def build_repeated_prompt(prompt: str) -> str:
@@ -49,12 +49,12 @@ def build_repeated_prompt(prompt: str) -> str:
 def build_not_understood_text(context: MessageContext, plans_text: str) -> str:
     if not context.plans:
         return plans_text
-    is_organizing = any(plan.is_organized and not plan.is_scheduled for plan in context.plans)
+    is_organizing = any(plan.is_organized for plan in context.plans)
     return join_lines(
         "We didn’t catch that, so nothing has changed.",
         plans_text,
-        "CALL OFF cancels a plan." if is_organizing else None,
-        HOW_TO_PLAN if context.user else None,
+        "You can change the place and the people in the app." if is_organizing else None,
+        "HELP shows what you can send.",
     )
 
 

@@ -36,7 +36,19 @@ def build_correction(context: MessageContext, plans: Sequence[Plan]) -> str:
         correction += f" There {options} this time."
     # Someone who adds a remark to their reply must not think that it was lost.
     answer = None if has_digits(context.text) else describe_current_answer(plans[0], context.now)
-    return join_lines(correction, answer and f"{answer} It stands unless you change it.")
+    return join_lines(
+        correction,
+        answer and f"{answer} It stands unless you change it.",
+        _explain_automatic_service(plans[0]) if "?" in context.text else None,
+    )
+
+
+def _explain_automatic_service(plan: Plan) -> str:
+    name = get_name(plan.request.organizer)
+    return (
+        f"{SERVICE_NAME} is an automatic service that is finding a time for {quote_title(plan)} "
+        f"with {name}. {name} can’t read what you write here."
+    )
 
 
 def build_acknowledgement(

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from whenabouts.conversations.context import MessageContext, Plan
 from whenabouts.conversations.wording.general import HOW_TO_PLAN
 from whenabouts.conversations.wording.plans import (
-    describe_company,
+    describe_participants,
     describe_starts,
     describe_status,
     quote_title,
@@ -20,13 +20,13 @@ UNCLEAR_SEARCH_REASON = "We couldn’t tell which days or times you mean."
 
 
 def build_not_organizer_text(context: MessageContext, plan: Plan) -> str:
-    lead = f"Only {get_name(plan.request.organizer)}, who is organizing, can do that."
-    return join_lines(lead, describe_status(context, plan))
+    intro = f"Only {get_name(plan.request.organizer)}, who is organizing, can do that."
+    return join_lines(intro, describe_status(context, plan))
 
 
 def build_invalid_option_text(context: MessageContext, plan: Plan, number: int | None) -> str:
-    lead = "PICK needs one option number." if number is None else f"There is no option {number}."
-    return join_lines(lead, describe_status(context, plan))
+    intro = "PICK needs one option number." if number is None else f"There is no option {number}."
+    return join_lines(intro, describe_status(context, plan))
 
 
 def build_started_option_text(context: MessageContext, plan: Plan, slot: CandidateSlot) -> str:
@@ -47,7 +47,7 @@ def build_conflict_question(
 def build_call_off_question(plan: Plan) -> str:
     meeting_time = f" on {describe_meeting_time(*plan)}" if plan.is_scheduled else ""
     return (
-        f"Call off {quote_title(plan)} {describe_company(plan)}{meeting_time}? "
+        f"Call off {quote_title(plan)} {describe_participants(plan)}{meeting_time}? "
         "Reply CONFIRM to call it off, or KEEP to keep it."
     )
 
@@ -62,6 +62,14 @@ def build_reopen_question(plan: Plan) -> str:
     return (
         f"{quote_title(plan)} is on for {describe_meeting_time(*plan)}. Reply CONFIRM to give up "
         "that time and ask everyone again, or KEEP to keep it."
+    )
+
+
+def build_change_hint(context: MessageContext, plan: Plan) -> str:
+    prefix = context.get_command_prefix(plan)
+    return (
+        f"{quote_title(plan)} hasn’t changed. To move it, reply {prefix}SEARCH and the dates, like "
+        f"{prefix}SEARCH next weekend. To cancel it, reply {prefix}CALL OFF."
     )
 
 

@@ -13,12 +13,14 @@ from whenabouts.scheduling.names import (
     get_name_for_organizer,
     get_time_zone,
 )
+from whenabouts.scheduling.wording import organizer_messages
 from whenabouts.scheduling.wording.messages import (
     SERVICE_NAME,
     build_options_sentence,
-    build_organizer_options,
-    build_status_text,
+    describe_attendees,
+    describe_location,
     describe_meeting_time,
+    describe_plan,
 )
 from whenabouts.scheduling.wording.times import format_date_range, format_start, format_starts
 
@@ -34,7 +36,7 @@ def describe_starts(plan: Plan, slots: Sequence[CandidateSlot], now: datetime) -
     return join_words(format_starts(slots, get_time_zone(*plan), now))
 
 
-def describe_company(plan: Plan) -> str:
+def describe_participants(plan: Plan) -> str:
     """Return "with Sam, Lee and 4 others" for the organizer, and "from Maya" for an invitee."""
     if not plan.is_organized:
         return f"from {get_name(plan.request.organizer)}"
@@ -55,33 +57,68 @@ def describe_current_answer(plan: Plan, now: datetime) -> str | None:
 
 
 def describe_status(context: MessageContext, plan: Plan) -> str:
-    """Describe the plan, with what the sender can do next."""
-    request, participant = plan
-    now, prefix = context.now, context.get_command_prefix(plan)
-    status = request.get_status(now)
-    if status is RequestStatus.SCHEDULED and request.ends_at <= now:
-        lead = f"{quote_title(plan)} took place on {describe_meeting_time(*plan)}."
-        return join_lines(lead, build_planning_hint(context))
-    if status in (RequestStatus.CANCELLED, RequestStatus.EXPIRED):
-        return join_lines(build_status_text(*plan, now), build_planning_hint(context))
-    if participant.has_declined and not plan.is_scheduled:
-        return f"You declined {quote_title(plan)}. Reply {prefix}JOIN to take part after all."
-    if status is RequestStatus.OPEN and plan.is_organized:
-        return build_organizer_options(request, now, states_letter=bool(prefix))
-    answer = describe_current_answer(plan, now) if status is RequestStatus.OPEN else None
-    return join_lines(build_status_text(*plan, now), answer)
+    """Describe the plan as the sender may see it, with what they can do next."""
+    request, title = plan.request, quote_title(plan)
+    match request.get_status(context.now):
+        case RequestStatus.CANCELLED:
+            intro = f"{title} was cancelled."
+        case RequestStatus.EXPIRED:
+            intro = f"The dates for {title} passed before a time was chosen."
+        case RequestStatus.SCHEDULED if request.ends_at <= context.now:
+            intro = f"{title} took place on {describe_meeting_time(*plan)}."
+        case RequestStatus.SCHEDULED:
+            return _describe_upcoming_plan(plan, context.get_command_prefix(plan))
+        case _:
+            return _describe_undecided_plan(plan, context.now, context.get_command_prefix(plan))
+    return join_lines(intro, build_planning_hint(context))
+
+
+def _describe_upcoming_plan(plan: Plan, prefix: str) -> str:
+    intro = f"{quote_title(plan)} is on for {describe_meeting_time(*plan)}."
+    if not plan.participant.attends:
+        return f"{intro} Reply {prefix}JOIN if you can make it."
+    if plan.is_organized:
+        next_steps = join_lines(
+            describe_attendees(plan.request),
+            f"Reply {prefix}SEARCH to find a new time, or {prefix}CALL OFF to cancel it.",
+        )
+    else:
+        next_steps = f"Reply {prefix}DECLINE if you can’t make it."
+    return join_lines(intro, describe_location(plan.request), next_steps)
+
+
+def _describe_undecided_plan(plan: Plan, now: datetime, prefix: str) -> str:
+    request, title = plan.request, quote_title(plan)
+    if plan.participant.has_declined:
+        return f"You declined {title}. Reply {prefix}JOIN to take part after all."
+    match request.status:
+        case RequestStatus.SEARCHING:
+            return f"We’re finding times for {title}, and will send them in a moment."
+        case RequestStatus.FAILED if plan.is_organized:
+            return organizer_messages.build_failure(request, prefix)
+        case RequestStatus.OPEN if plan.is_organized:
+            return organizer_messages.build_options(request, now, prefix)
+        case RequestStatus.OPEN if request.list_offered_slots(now):
+            return join_lines(
+                f"{get_name(request.organizer)} hasn’t chosen a time for "
+                f"{describe_plan(*plan)} yet.",
+                build_options_sentence(*plan, now),
+                describe_current_answer(plan, now),
+            )
+        case _:
+            return f"{title} has no times on offer right now. We’ll message you when it does."
 
 
 def build_changed_options_text(context: MessageContext, plan: Plan) -> str:
-    lead = f"The times for {quote_title(plan)} have changed, so we didn’t use your numbers."
+    intro = f"The times for {quote_title(plan)} have changed, so we didn’t use your numbers."
     if plan.is_organized:
-        return join_lines(lead, describe_status(context, plan))
-    return join_lines(lead, build_options_sentence(*plan, context.now))
+        return join_lines(intro, describe_status(context, plan))
+    return join_lines(intro, build_options_sentence(*plan, context.now))
 
 
 def list_plans(plans: Sequence[Plan]) -> str:
     lines = [
-        f"{plan.participant.letter}) {quote_title(plan)} {describe_company(plan)}, "
+        f"{plan.participant.letter}) {quote_title(plan)} {describe_participants(plan)}, "
         f"{_describe_dates(plan)}"
         for plan in plans[:MAX_LISTED_PLAN_COUNT]
     ]
@@ -109,10 +146,10 @@ def build_overview(plans: Sequence[Plan]) -> str:
 
 
 def build_no_plans_text(context: MessageContext) -> str:
-    lead = f"{SERVICE_NAME} finds a time that suits everyone. You have no plans with us right now."
-    return join_lines(lead, build_planning_hint(context))
+    intro = f"{SERVICE_NAME} finds a time that suits everyone. You have no plans with us right now."
+    return join_lines(intro, build_planning_hint(context))
 
 
 def build_unknown_letter_text(plan_letter: str | None, plans_text: str) -> str:
-    lead = f"You have no plan {plan_letter}." if plan_letter else "That plan has ended."
-    return join_lines(lead, plans_text)
+    intro = f"You have no plan {plan_letter}." if plan_letter else "That plan has ended."
+    return join_lines(intro, plans_text)

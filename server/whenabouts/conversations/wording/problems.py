@@ -12,6 +12,7 @@ from whenabouts.message_parser.results import (
 from whenabouts.scheduling.wording.times import format_duration
 
 MAX_QUOTATION_LENGTH = 80
+FULL_PHONE_DIGITS = 10
 
 MESSAGES_BY_ERROR_CODE = {
     RequestErrorCode.DURATION_OUT_OF_RANGE: (
@@ -27,7 +28,7 @@ _UNCLEAR_PHRASE_TEMPLATES = {
     RequestPart.WHO: "{} doesn’t look like a name or a full phone number.",
     RequestPart.WHEN: "We couldn’t tell which days {} means.",
     RequestPart.DURATION: "We couldn’t tell how long {} means.",
-    RequestPart.TIME_OF_DAY: "We couldn’t tell what time of day {} means.",
+    RequestPart.TIME_OF_DAY: "We couldn’t tell what time of day {} means in your time zone.",
 }
 
 
@@ -38,4 +39,10 @@ def quote_text(text: str) -> str:
 
 
 def describe_unclear_phrase(phrase: UnclearPhrase) -> str:
+    digit_count = sum(map(str.isdecimal, phrase.text))
+    is_full_number = digit_count >= FULL_PHONE_DIGITS and not any(map(str.isalpha, phrase.text))
+    if phrase.part is RequestPart.WHO and is_full_number:
+        return (
+            f"{quote_text(phrase.text)} isn’t a valid phone number. Check its area code and digits."
+        )
     return _UNCLEAR_PHRASE_TEMPLATES[phrase.part].format(quote_text(phrase.text))

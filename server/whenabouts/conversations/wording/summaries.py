@@ -7,7 +7,7 @@ from whenabouts.core.text import join_words
 from whenabouts.message_parser import DEFAULT_START_TIME_RANGE, TIME_OF_DAY_PRESETS
 from whenabouts.profiles.models import Profile
 from whenabouts.scheduling.models import SchedulingRequest
-from whenabouts.scheduling.names import get_name_for_organizer
+from whenabouts.scheduling.names import join_names
 from whenabouts.scheduling.time_filters import get_requested_filter, is_filter_implied
 from whenabouts.scheduling.wording.times import (
     format_clock_time,
@@ -19,9 +19,13 @@ from whenabouts.scheduling.wording.times import (
 def build_search_summary(
     request: SchedulingRequest, profile: Profile | None, *, is_recurring: bool
 ) -> str:
-    names = join_words([get_name_for_organizer(item) for item in request.invitees])
+    names = join_names(request.invitees)
+    # "March 9", sent on March 10, is nearly a year ahead.
+    year = (
+        "" if request.range_start.year == request.created_at.year else f" {request.range_end.year}"
+    )
     details = [
-        format_date_range(request.range_start, request.range_end),
+        format_date_range(request.range_start, request.range_end) + year,
         _describe_weekdays(request.weekdays),
         _describe_start_times(request),
         format_duration(request.duration_minutes),
