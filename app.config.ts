@@ -1,16 +1,27 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withEntitlementsPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.whenabouts';
 const BRAND_COLOR = '#2563EB';
 
-/** Returns WHENABOUTS_API_URL. The production entry refuses to start if it is unset. */
+/** Returns WHENABOUTS_API_URL. Expo sets NODE_ENV=production while it bundles a release. */
 function readApiUrl(): string | undefined {
   const apiUrl = process.env.WHENABOUTS_API_URL;
+  if (!apiUrl && process.env.NODE_ENV === 'production') {
+    throw new Error('WHENABOUTS_API_URL is unset: a release build requires an https URL');
+  }
   if (apiUrl && !apiUrl.startsWith('https://')) {
     throw new Error(`WHENABOUTS_API_URL=${apiUrl} must be an https URL`);
   }
   return apiUrl;
 }
+
+/** The expo-notifications plugin adds the push entitlement, which local notifications do not use. */
+const withoutPushEntitlement: ConfigPlugin = (baseConfig) =>
+  withEntitlementsPlist(baseConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Whenabouts',
@@ -37,6 +48,8 @@ const config: ExpoConfig = {
       backgroundImage: './assets/adaptive-icon-background.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
     },
+    // Without it, Android 12 and later can deliver a meeting reminder up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.WRITE_CONTACTS',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -46,7 +59,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    'expo-localization',
+    // The app's text is English, so its layout is not mirrored on a right-to-left device.
+    ['expo-localization', { supportsRTL: false }],
     'expo-status-bar',
     'expo-font',
     'expo-web-browser',
@@ -63,7 +77,8 @@ const config: ExpoConfig = {
     [
       'expo-calendar',
       {
-        calendarPermission: 'Whenabouts adds the time you choose to your calendar.',
+        calendarPermission:
+          'Whenabouts adds your plans to your calendar and keeps them up to date.',
         // The iOS module reads this key at launch, although the app never requests the permission.
         remindersPermission: 'Whenabouts does not read or change your reminders.',
       },
@@ -91,4 +106,4 @@ const config: ExpoConfig = {
   extra: { apiUrl: readApiUrl() },
 };
 
-export default config;
+export default withoutPushEntitlement(config);

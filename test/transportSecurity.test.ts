@@ -3,8 +3,9 @@ import { subscribeToEvents } from '@/lib/realtime';
 
 import { FakeSocket } from './fakeSocket';
 
-function loadAppConfig(apiUrl: string) {
-  jest.replaceProperty(process, 'env', { ...process.env, WHENABOUTS_API_URL: apiUrl });
+function loadAppConfig(apiUrl?: string) {
+  const variables = { NODE_ENV: 'production', WHENABOUTS_API_URL: apiUrl } as const;
+  jest.replaceProperty(process, 'env', { ...process.env, ...variables });
   jest.resetModules();
   return jest.requireActual('@/app.config').default;
 }
@@ -17,6 +18,10 @@ test('a production build takes an https API URL', () => {
 
 test('a production build refuses an http API URL', () => {
   expect(() => loadAppConfig('http://api.example.org')).toThrow('must be an https URL');
+});
+
+test('a production build refuses a missing API URL', () => {
+  expect(() => loadAppConfig(undefined)).toThrow('WHENABOUTS_API_URL is unset');
 });
 
 test('the socket of an https API uses wss and has no token in its URL', () => {
