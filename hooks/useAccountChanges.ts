@@ -16,7 +16,6 @@ import {
   getAccountQueryKey,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { refreshQueries } from '@/lib/queryClient';
-import type { PickedPhoto } from '@/services/types';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
@@ -46,12 +45,12 @@ export function useVerifyAccountCode() {
 }
 
 export function useUploadPhoto() {
-  return useAccountMutation(({ formPart }: PickedPhoto) => {
+  return useAccountMutation((photo: Blob) => {
     // The generated serializer would encode React Native's file descriptor as JSON.
     const formData = new FormData();
-    formData.append('photo', formPart);
+    formData.append('photo', photo);
     return uploadPhoto({
-      body: { photo: formPart },
+      body: { photo },
       bodySerializer: () => formData,
       timeout: UPLOAD_TIMEOUT_MS,
     });

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { createId } from '@/test/factories/account';
 import {
   createRequestDetail,
@@ -68,6 +70,27 @@ test.each([
 
   expect(calendar.events.size).toBe(0);
   expect(calendar.requestPermission).not.toHaveBeenCalled();
+});
+
+test('a reinstalled app does not write an event that the calendar already has', async () => {
+  const { calendar, sync } = createDevice();
+  await sync(SCHEDULED);
+  await AsyncStorage.clear();
+
+  await sync(SCHEDULED);
+
+  expect(calendar.events.size).toBe(1);
+});
+
+test('a reinstalled app updates the event that it found', async () => {
+  const { calendar, sync } = createDevice();
+  await sync(SCHEDULED);
+  await AsyncStorage.clear();
+  await sync(SCHEDULED);
+
+  await sync(createScheduledDetail({ title: 'Supper', eventSequence: 2 }));
+
+  expect([...calendar.events]).toMatchObject([['event-1', { title: 'Supper' }]]);
 });
 
 test('a new time updates the event', async () => {

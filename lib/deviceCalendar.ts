@@ -1,22 +1,20 @@
 // Mirrors scheduled requests in the device's calendar. Calls for one account must not overlap.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { CalendarEvent, CalendarService } from '@/services/types';
+import type { CalendarEvent, CalendarService, EventReference } from '@/services/types';
 
 import { toApiError } from './api/errors';
 import type { RequestDetail, RequestSummary, SlotSummary } from './api/generated';
 
 const PROMPTED_KEY = 'whenabouts.hasPromptedForCalendar';
 
-export interface WrittenEvent {
-  eventId: string;
-  calendarName: string;
+interface WrittenEvent extends EventReference {
   /** The request's `eventSequence` at the time of the write. */
   eventSequence: number;
 }
 
 /** Keyed by request id. */
-export type WrittenEvents = Partial<Record<string, WrittenEvent>>;
+type WrittenEvents = Partial<Record<string, WrittenEvent>>;
 
 export interface CalendarContext {
   calendar: CalendarService;
@@ -78,7 +76,9 @@ export async function writeEvent(context: CalendarContext, request: RequestDetai
       await removeEvent(context, id);
     }
   }
-  await storeWrittenEvent(userId, id, { ...(await calendar.createEvent(event)), eventSequence });
+  // Another phone, an earlier installation or the calendar file may have added the event.
+  const reference = (await calendar.findEvent(event)) ?? (await calendar.createEvent(event));
+  await storeWrittenEvent(userId, id, { ...reference, eventSequence });
 }
 
 function listOutdatedRequestIds(input: SyncInput, writtenEvents: WrittenEvents): string[] {

@@ -5,16 +5,17 @@ import { Platform } from 'react-native';
 import { createPermissionService } from './permissions';
 import type { CalendarEvent, CalendarService } from './types';
 
+async function listWritableCalendars(): Promise<Calendar.Calendar[]> {
+  const calendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
+  return calendars.filter((candidate) => candidate.allowsModifications);
+}
+
 async function findPrimaryCalendar(): Promise<Calendar.Calendar> {
   if (Platform.OS === 'ios') return Calendar.getDefaultCalendarAsync();
 
-  const calendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
-  const writableCalendars = calendars.filter((candidate) => candidate.allowsModifications);
-  const primaryCalendar =
-    writableCalendars.find((candidate) => candidate.isPrimary) ?? writableCalendars[0];
-  if (!primaryCalendar) {
-    throw new Error(`none of the device's ${calendars.length} calendars allows modifications`);
-  }
+  const calendars = await listWritableCalendars();
+  const primaryCalendar = calendars.find((candidate) => candidate.isPrimary) ?? calendars[0];
+  if (!primaryCalendar) throw new Error('no calendar on the device allows modifications');
   return primaryCalendar;
 }
 
@@ -26,7 +27,16 @@ function toEventDetails(event: CalendarEvent): Partial<Calendar.Event> {
     timeZone: event.timeZone,
     location: event.location ?? '',
     notes: event.notes ?? '',
+    availability: Calendar.Availability.BUSY,
   };
+}
+
+function isSameEvent(candidate: Calendar.Event, { title, start, end }: CalendarEvent): boolean {
+  return (
+    candidate.title === title &&
+    new Date(candidate.startDate).getTime() === Date.parse(start) &&
+    new Date(candidate.endDate).getTime() === Date.parse(end)
+  );
 }
 
 export const calendar: CalendarService = {
@@ -35,6 +45,16 @@ export const calendar: CalendarService = {
     Calendar.requestCalendarPermissionsAsync,
   ),
 
+  async findEvent(event) {
+    const [start, end] = [new Date(event.start), new Date(event.end)];
+    for (const { id, title } of await listWritableCalendars()) {
+      const candidates = await Calendar.getEventsAsync([id], start, end);
+      const match = candidates.find((candidate) => isSameEvent(candidate, event));
+      if (match) return { eventId: match.id, calendarName: title };
+    }
+    return null;
+  },
+
   async createEvent(event) {
     const { id, title } = await findPrimaryCalendar();
     const eventId = await Calendar.createEventAsync(id, toEventDetails(event));
@@ -42,7 +62,9 @@ export const calendar: CalendarService = {
   },
 
   async updateEvent(eventId, event) {
-    await Calendar.updateEventAsync(eventId, toEventDetails(event));
+    // An update removes the alarms that it omits, and on Android it ignores a deleted event.
+    const { alarms } = await Calendar.getEventAsync(eventId);
+    await Calendar.updateEventAsync(eventId, { ...toEventDetails(event), alarms: alarms ?? [] });
   },
 
   deleteEvent: (eventId) => Calendar.deleteEventAsync(eventId),

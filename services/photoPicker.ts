@@ -16,6 +16,6 @@ export const photoPicker: PhotoPicker = {
 
     // React Native's FormData streams a file from this descriptor; the DOM types know only Blob.
     const descriptor = { uri: asset.uri, name: 'photo', type: asset.mimeType ?? 'image/jpeg' };
-    return { uri: asset.uri, formPart: descriptor as unknown as Blob };
+    return descriptor as unknown as Blob;
   },
 };

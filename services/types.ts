@@ -38,9 +38,17 @@ export interface CalendarEvent {
   notes?: string | null;
 }
 
+export interface EventReference {
+  eventId: string;
+  calendarName: string;
+}
+
 export interface CalendarService extends PermissionService {
+  /** Searches the writable calendars for an event with the same title, start and end. */
+  findEvent(event: CalendarEvent): Promise<EventReference | null>;
   /** Writes to the primary calendar, and rejects if the device has no writable calendar. */
-  createEvent(event: CalendarEvent): Promise<{ eventId: string; calendarName: string }>;
+  createEvent(event: CalendarEvent): Promise<EventReference>;
+  /** Keeps the event's alarms, and rejects if the event no longer exists. */
   updateEvent(eventId: string, event: CalendarEvent): Promise<void>;
   deleteEvent(eventId: string): Promise<void>;
 }
@@ -86,18 +94,12 @@ export interface DateTimePickerProps {
   maximumDate?: string;
 }
 
-export interface PickedPhoto {
-  uri: string;
-  /** The value to append to a FormData body. */
-  formPart: Blob;
-}
-
 export interface PhotoPicker {
-  /** Resolves to null if the user cancels. */
-  pickPhoto(): Promise<PickedPhoto | null>;
+  /** Resolves to the value to append to a FormData body, or to null if the user cancels. */
+  pickPhoto(): Promise<Blob | null>;
 }
 
-export interface ShareService {
+interface ShareService {
   shareText(text: string): Promise<void>;
 }
 

@@ -7,7 +7,6 @@ import type {
   DeviceContact,
   LocalNotification,
   PermissionStatus,
-  PickedPhoto,
   ScheduledNotification,
 } from '@/services/types';
 
@@ -42,6 +41,12 @@ class FakeContacts extends FakePermission {
 class FakeCalendar extends FakePermission {
   events = new Map<string, CalendarEvent>();
 
+  findEvent = async ({ title, start, end }: CalendarEvent) => {
+    const match = [...this.events].find(
+      ([, event]) => event.title === title && event.start === start && event.end === end,
+    );
+    return match ? { eventId: match[0], calendarName: 'Personal' } : null;
+  };
   createEvent = jest.fn(async (event: CalendarEvent) => {
     const eventId: string = `event-${this.createEvent.mock.calls.length}`;
     this.events.set(eventId, event);
@@ -113,7 +118,7 @@ export function createFakeServices() {
       getReturnUrl: () => 'whenabouts://oauth',
       openAuthSession: jest.fn(async (_url: string): Promise<string | null> => null),
     },
-    photoPicker: { pickPhoto: jest.fn(async (): Promise<PickedPhoto | null> => null) },
+    photoPicker: { pickPhoto: jest.fn(async (): Promise<Blob | null> => null) },
     share: { shareText: jest.fn(async (_text: string) => {}) },
     DateTimePicker: FakeDateTimePicker,
   };

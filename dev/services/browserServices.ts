@@ -17,6 +17,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { popupAuthBrowser } from './popupAuthBrowser';
 
 const TOKEN_KEY = 'whenabouts.token';
+const CALENDAR_NAME = 'Personal';
 
 const SAMPLE_CONTACTS: DeviceContact[] = [
   { id: '1', name: 'Ana Ribeiro', phoneNumbers: ['(212) 555-0171'] },
@@ -58,10 +59,16 @@ function createPermissionStandIn(name: string): PermissionService {
 
 const calendar: CalendarService = {
   ...createPermissionStandIn('calendar'),
+  async findEvent({ title, start, end }) {
+    const match = Object.entries(calendarEvents.read()).find(
+      ([, event]) => event.title === title && event.start === start && event.end === end,
+    );
+    return match ? { eventId: match[0], calendarName: CALENDAR_NAME } : null;
+  },
   async createEvent(event) {
     const eventId = crypto.randomUUID();
     calendarEvents.write(eventId, event);
-    return { eventId, calendarName: 'Personal' };
+    return { eventId, calendarName: CALENDAR_NAME };
   },
   updateEvent: async (eventId, event) => calendarEvents.write(eventId, event),
   deleteEvent: async (eventId) => calendarEvents.write(eventId, undefined),
@@ -87,10 +94,7 @@ const photoPicker: PhotoPicker = {
       input.type = 'file';
       input.accept = 'image/*';
       input.oncancel = () => resolve(null);
-      input.onchange = () => {
-        const file = input.files?.[0];
-        resolve(file ? { uri: URL.createObjectURL(file), formPart: file } : null);
-      };
+      input.onchange = () => resolve(input.files?.[0] ?? null);
       input.click();
     }),
 };

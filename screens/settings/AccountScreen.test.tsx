@@ -5,7 +5,7 @@ import { createErrorResponse, type FakeCall, type FakeRoutes } from '@/test/fake
 import { enterText, press, pressDialogButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
-const PHOTO = { uri: 'file:///photo.jpg', formPart: new Blob(['pixels']) };
+const PHOTO = new Blob(['pixels']);
 const ACCOUNT_WITH_PHOTO = createAccount({ photoPath: '/photos/1' });
 
 function renderAccount(routes: FakeRoutes, account = createAccount()) {
