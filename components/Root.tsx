@@ -24,7 +24,7 @@ export function Root({ services, apiUrl, routeContext, location }: RootProps) {
   const [queryClient] = useState(() => {
     configureApiClient(apiUrl);
     const newClient = createQueryClient();
-    registerQueuedMutations(queuedMutations, { queryClient: newClient, services });
+    registerQueuedMutations(newClient, queuedMutations);
     return newClient;
   });
   useEffect(() => monitorAppFocus(), []);

@@ -2,10 +2,17 @@ import createContextHook from '@nkzw/create-context-hook';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
+import { formatCount } from '@/lib/format';
 import { createSessionStore } from '@/lib/sessionStore';
 
 import { useDeviceServices } from './DeviceServicesContext';
 import { useFeedback } from './FeedbackContext';
+
+function describeExpiry(unsentWriteCount: number): string {
+  return unsentWriteCount > 0
+    ? `Please sign in again to send your ${formatCount(unsentWriteCount, 'change')}.`
+    : 'Please sign in again.';
+}
 
 export const [SessionProvider, useSession] = createContextHook(() => {
   const queryClient = useQueryClient();
@@ -15,7 +22,8 @@ export const [SessionProvider, useSession] = createContextHook(() => {
     createSessionStore({
       queryClient,
       services,
-      onExpired: () => showToast({ message: 'Please sign in again.', tone: 'primary' }),
+      onExpired: (unsentWriteCount) =>
+        showToast({ message: describeExpiry(unsentWriteCount), tone: 'primary' }),
     }),
   );
   useEffect(() => store.start(), [store]);

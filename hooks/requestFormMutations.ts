@@ -9,13 +9,13 @@ import { defineQueuedMutation } from '@/lib/mutationQueue';
 import { cacheRequest } from '@/lib/requestCache';
 import { serializeDraft } from '@/lib/routeDraft';
 
-export interface CreateRequestVariables {
+interface CreateRequestVariables {
   body: NewRequestInput;
   /** The zone in which the server determines today's date. */
   timeZone: string;
 }
 
-export interface UpdateRequestVariables {
+interface UpdateRequestVariables {
   requestId: string;
   body: RequestInput;
   timeZone: string;
@@ -35,7 +35,7 @@ export const createRequestMutation = defineQueuedMutation({
   name: 'createRequest',
   send: async ({ body, timeZone }: CreateRequestVariables) =>
     (await createRequest({ body: clipRange(body, timeZone) })).data,
-  onSuccess: (request, _variables, { queryClient }) => cacheRequest(queryClient, request),
+  onSuccess: cacheRequest,
   describeRefusal: ({ body }) => ({
     title: `We couldn’t create “${body.title}”`,
     recovery: {
@@ -54,7 +54,7 @@ export const updateRequestMutation = defineQueuedMutation({
     });
     return data;
   },
-  onSuccess: (request, _variables, { queryClient }) => cacheRequest(queryClient, request),
+  onSuccess: cacheRequest,
   describeRefusal: ({ requestId, body }) => ({
     title: `We couldn’t save your changes to “${body.title}”`,
     recovery: {

@@ -89,7 +89,10 @@ export function useUpdateCalendarConnection(connection: CalendarConnectionRespon
       cacheConnection(queryClient, { ...connection, ...changes });
       return connection;
     },
-    onError: (_error, _changes, previous) => previous && cacheConnection(queryClient, previous),
+    onError: (_error, _changes, previous) =>
+      updateConnections(queryClient, (cached) =>
+        cached.map((candidate) => (candidate.id === previous?.id ? previous : candidate)),
+      ),
     onSettled() {
       // The count still includes this mutation.
       if (countPendingUpdates(queryClient) === 1) refreshDependentQueries(queryClient);

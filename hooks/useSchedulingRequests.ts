@@ -53,7 +53,7 @@ export type RequestChange =
   | { type: 'editDetails'; body: RequestDetailsInput }
   | { type: 'decline' | 'join' | 'cancel' };
 
-export interface RequestChangeVariables {
+interface RequestChangeVariables {
   requestId: string;
   /** Names the request in the notice of a later refusal. */
   title: string;
@@ -109,6 +109,6 @@ function describeRefusal({ requestId, title, change }: RequestChangeVariables): 
 export const changeRequestMutation = defineQueuedMutation({
   name: 'changeRequest',
   send: async (variables: RequestChangeVariables) => (await sendChange(variables)).data,
-  onSuccess: (request, _variables, { queryClient }) => cacheRequest(queryClient, request),
+  onSuccess: cacheRequest,
   describeRefusal,
 });

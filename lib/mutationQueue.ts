@@ -1,18 +1,11 @@
 import type { Mutation, MutationFilters, QueryClient } from '@tanstack/react-query';
 import type { Href } from 'expo-router';
 
-import type { DeviceServices } from '@/services/types';
-
 import { toApiError } from './api/errors';
 import { refreshQueries } from './queryClient';
 
 const QUEUE_KEY = 'queue';
 const MAX_RETRY_DELAY_MS = 15_000;
-
-export interface QueueContext {
-  queryClient: QueryClient;
-  services: DeviceServices;
-}
 
 export interface RefusalNotice {
   title: string;
@@ -26,13 +19,13 @@ export interface QueuedMutation<Variables extends object = object, Result = unkn
   name: string;
   /** Must be idempotent: it is repeated after a lost response. */
   send(variables: Variables): Promise<Result>;
-  /** Also runs if the write is sent after a restart. The next write waits for it. */
-  onSuccess?(result: Result, variables: Variables, context: QueueContext): void | Promise<void>;
+  /** Also runs if the write is sent after a restart. */
+  onSuccess(queryClient: QueryClient, result: Result): void;
   /** Describes a refusal that arrives when no caller is waiting. */
   describeRefusal(variables: Variables): RefusalNotice;
 }
 
-export type SubmitOutcome<Result> = { status: 'sent'; result: Result } | { status: 'queued' };
+type SubmitOutcome<Result> = { status: 'sent'; result: Result } | { status: 'queued' };
 
 /** Infers `Variables` and `Result` from `send`. */
 export function defineQueuedMutation<Variables extends object, Result>(
@@ -52,11 +45,9 @@ export function shouldPersistMutation({ options, state }: Mutation): boolean {
 
 /** Must run before the persisted queue is restored. */
 export function registerQueuedMutations(
+  queryClient: QueryClient,
   definitions: QueuedMutation[],
-  context: QueueContext,
 ): void {
-  const { queryClient } = context;
-
   // Sign-out empties the mutation cache, but stops neither a retry timer nor a call in flight.
   const isInQueue = (variables: object) =>
     queryClient
@@ -79,13 +70,17 @@ export function registerQueuedMutations(
           throw toApiError(error);
         }
       },
-      async onSuccess(result, variables) {
-        if (isInQueue(variables)) await definition.onSuccess?.(result, variables, context);
+      onSuccess(result, variables) {
+        if (isInQueue(variables)) definition.onSuccess(queryClient, result);
       },
       // The response can be older than a socket event that has already been handled.
       onSettled: () => void refreshQueries(queryClient),
     });
   }
+}
+
+export function countQueuedWrites(queryClient: QueryClient): number {
+  return queryClient.isMutating(createQueueFilters('pending'));
 }
 
 /** Starts the restored items, including one that was in flight when the app was closed. */

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { DehydrateOptions, QueryClient } from '@tanstack/react-query';
-import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
+import { serializeCache } from './cacheLimit';
 import { shouldPersistMutation } from './mutationQueue';
 
 // Two entries, so that an unreadable or outdated cache never takes the queue with it.
@@ -16,6 +17,7 @@ interface StoreOptions {
   buster: string;
   throttleTime: number;
   dehydrateOptions: DehydrateOptions;
+  serialize?: (client: PersistedClient) => string;
 }
 
 export interface Persistence {
@@ -25,7 +27,7 @@ export interface Persistence {
 }
 
 function persistStore(queryClient: QueryClient, options: StoreOptions): Persistence {
-  const { key, throttleTime, ...persistOptions } = options;
+  const { key, throttleTime, serialize, ...persistOptions } = options;
   let isStopped = false;
   const storage = {
     getItem: (name: string) => AsyncStorage.getItem(name),
@@ -37,7 +39,7 @@ function persistStore(queryClient: QueryClient, options: StoreOptions): Persiste
   };
   const [unsubscribe, restored] = persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key, throttleTime }),
+    persister: createAsyncStoragePersister({ storage, key, throttleTime, serialize }),
     maxAge: Infinity,
     ...persistOptions,
   });
@@ -58,6 +60,7 @@ export function persistAccountData(queryClient: QueryClient, userId: string): Pe
       // Another release may expect other response shapes.
       buster: `${userId}:${Constants.expoConfig?.version}`,
       throttleTime: 250,
+      serialize: serializeCache,
       dehydrateOptions: {
         // The default would drop cached data after one failed refetch.
         shouldDehydrateQuery: (query) => query.state.data !== undefined,
@@ -81,6 +84,10 @@ export function persistAccountData(queryClient: QueryClient, userId: string): Pe
   };
 }
 
-export function eraseAccountData(): Promise<void> {
-  return AsyncStorage.multiRemove([CACHE_KEY, QUEUE_KEY]);
+export function eraseStoredCache(): Promise<void> {
+  return AsyncStorage.removeItem(CACHE_KEY);
+}
+
+export function eraseStoredQueue(): Promise<void> {
+  return AsyncStorage.removeItem(QUEUE_KEY);
 }

@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { useSession } from '@/contexts/SessionContext';
 import { useAccount } from '@/hooks/useAccount';
+import { useUpdateAccount } from '@/hooks/useAccountChanges';
 import { createAccount, createId, createToken } from '@/test/factories/account';
 import { createErrorResponse } from '@/test/fakeApi';
 import { createFakeServices } from '@/test/fakeServices';
@@ -13,7 +14,7 @@ import { renderAppHook } from '@/test/renderAppHook';
 const account = createAccount();
 
 function useSessionAndAccount() {
-  return { ...useSession(), accountQuery: useAccount() };
+  return { ...useSession(), accountQuery: useAccount(), accountUpdate: useUpdateAccount() };
 }
 
 async function renderWithToken(token: string, routes = {}) {
@@ -100,6 +101,22 @@ test('does not restore the cache of another account', async () => {
   await app.restart();
 
   expect(screen.getByText('No connection')).toBeOnTheScreen();
+});
+
+test('does not cache a late response under the account that has signed in since', async () => {
+  const nextAccount = createAccount({ id: createId(2), displayName: 'Sam Rivera' });
+  const respondLate = () => new Promise((resolve) => setTimeout(resolve, 5000, account));
+  const app = await renderAppHook(useSessionAndAccount, {
+    routes: { 'PATCH /account': respondLate },
+  });
+  await act(async () => app.result.current.accountUpdate.mutate({ displayName: 'Maya' }));
+  await act(() => app.result.current.signOut());
+  const session = { token: createToken(nextAccount.id), account: nextAccount };
+  await act(() => app.result.current.signIn(session));
+
+  await advanceTime(6000);
+
+  expect(app.result.current.accountQuery.data).toEqual(nextAccount);
 });
 
 test('restores a cache of any age, even after a failed refetch', async () => {

@@ -1,16 +1,23 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+
+import type { DeviceServices } from '@/services/types';
 
 import { formatBearerHeader, setApiCredentials } from './api/client';
 import { type Account, renewAuthToken, signOut as revokeToken } from './api/generated';
 import { getAccountQueryKey } from './api/generated/@tanstack/react-query.gen';
-import { type QueueContext, resumeQueue } from './mutationQueue';
-import { eraseAccountData, persistAccountData, type Persistence } from './persistence';
+import { countQueuedWrites, resumeQueue } from './mutationQueue';
+import {
+  eraseStoredCache,
+  eraseStoredQueue,
+  persistAccountData,
+  type Persistence,
+} from './persistence';
 import { getTokenUserId, isRenewalDue } from './token';
 
-export type SessionState =
+type SessionState =
   { status: 'loading' | 'signedOut'; token: null } | { status: 'signedIn'; token: string };
 
-export interface SessionStore {
+interface SessionStore {
   getState(): SessionState;
   subscribe(listener: () => void): () => void;
   /** Restores the stored session and keeps its token fresh. Returns the stop function. */
@@ -20,12 +27,14 @@ export interface SessionStore {
   signOut(): Promise<void>;
   /** Erases the account's token, cache, queue and notifications from this device. */
   endSession(): Promise<void>;
-  /** Ends a session whose token the server has refused, and tells the user. */
+  /** Ends a session whose token the server has refused. Unsent writes wait for the next sign-in. */
   expireSession(): void;
 }
 
-interface SessionStoreOptions extends QueueContext {
-  onExpired(): void;
+interface SessionStoreOptions {
+  queryClient: QueryClient;
+  services: DeviceServices;
+  onExpired(unsentWriteCount: number): void;
 }
 
 export function createSessionStore(options: SessionStoreOptions): SessionStore {
@@ -35,7 +44,9 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
   let persistence: Persistence | null = null;
 
   function setToken(token: string | null): void {
-    setApiCredentials(token ? { token, onUnauthorized: expireSession } : null);
+    setApiCredentials(
+      token ? { token, userId: getTokenUserId(token), onUnauthorized: expireSession } : null,
+    );
     state = token ? { status: 'signedIn', token } : { status: 'signedOut', token: null };
     listeners.forEach((listener) => listener());
   }
@@ -54,20 +65,24 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
     resumeQueue(queryClient);
   }
 
-  async function endSession(): Promise<void> {
+  async function closeSession({ keepsQueue }: { keepsQueue: boolean }): Promise<void> {
     setToken(null);
     unloadAccountData();
     await Promise.all([
       services.tokenStore.deleteToken(),
-      eraseAccountData(),
+      eraseStoredCache(),
+      keepsQueue ? undefined : eraseStoredQueue(),
       services.notifications.clearNotifications(),
     ]);
   }
 
+  const endSession = () => closeSession({ keepsQueue: false });
+
   function expireSession(): void {
     if (state.status !== 'signedIn') return;
-    void endSession();
-    onExpired();
+    const unsentWriteCount = countQueuedWrites(queryClient);
+    void closeSession({ keepsQueue: unsentWriteCount > 0 });
+    onExpired(unsentWriteCount);
   }
 
   async function renewTokenIfDue(): Promise<void> {

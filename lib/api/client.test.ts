@@ -15,7 +15,7 @@ beforeEach(() => {
   onUnauthorized.mockClear();
   configureApiClient(API_URL);
   client.setConfig({ adapter: api.adapter });
-  setApiCredentials({ token: 'first', onUnauthorized });
+  setApiCredentials({ token: 'first', userId: 'maya', onUnauthorized });
 });
 
 test('sends the token as a bearer header', async () => {
@@ -47,7 +47,7 @@ test('goes offline after the second timeout', async () => {
 test('does not retry with the token of an account that signed in meanwhile', async () => {
   api.setRoutes({
     'GET /account': () => {
-      setApiCredentials({ token: 'second', onUnauthorized });
+      setApiCredentials({ token: 'second', userId: 'sam', onUnauthorized });
       return TIMEOUT;
     },
   });
@@ -60,7 +60,7 @@ test('does not retry with the token of an account that signed in meanwhile', asy
 test('ignores a 401 for a token that has been replaced', async () => {
   api.setRoutes({
     'GET /account': () => {
-      setApiCredentials({ token: 'second', onUnauthorized });
+      setApiCredentials({ token: 'second', userId: 'sam', onUnauthorized });
       return createErrorResponse(401, 'unauthenticated', 'Sign in again.');
     },
   });
@@ -68,6 +68,18 @@ test('ignores a 401 for a token that has been replaced', async () => {
   await getAccount({ throwOnError: false });
 
   expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
+test('delivers a response that arrives after the token was renewed', async () => {
+  const account = createAccount();
+  api.setRoutes({
+    'GET /account': () => {
+      setApiCredentials({ token: 'renewed', userId: 'maya', onUnauthorized });
+      return account;
+    },
+  });
+
+  expect((await getAccount()).data).toEqual(account);
 });
 
 test('stays online when the API itself answers 503', async () => {

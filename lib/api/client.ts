@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { AxiosError, type InternalAxiosRequestConfig, isCancel } from 'axios';
+import { AxiosError, CanceledError, type InternalAxiosRequestConfig, isCancel } from 'axios';
 
 import { toApiError } from './errors';
 import { client } from './generated/client.gen';
@@ -9,11 +9,16 @@ const TIMEOUT_CODES: unknown[] = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT]
 
 interface Credentials {
   token: string;
+  userId: string;
   /** Called when the server answers 401 to `token`. */
   onUnauthorized: () => void;
 }
 
-type RetryableConfig = InternalAxiosRequestConfig & { isRetry?: boolean };
+interface CallConfig extends InternalAxiosRequestConfig {
+  isRetry?: boolean;
+  /** The account that was signed in when the call started. */
+  userId?: string;
+}
 
 let credentials: Credentials | null = null;
 
@@ -35,10 +40,11 @@ export function formatBearerHeader(token: string): string {
   return `Bearer ${token}`;
 }
 
-client.instance.interceptors.request.use((config: RetryableConfig) => {
+client.instance.interceptors.request.use((config: CallConfig) => {
   // A retry keeps its original header, even if another account has signed in since.
   if (credentials && !config.isRetry) {
     config.headers.set('Authorization', formatBearerHeader(credentials.token), false);
+    config.userId = credentials.userId;
   }
   return config;
 });
@@ -46,6 +52,11 @@ client.instance.interceptors.request.use((config: RetryableConfig) => {
 client.instance.interceptors.response.use(
   (response) => {
     onlineManager.setOnline(true);
+    // The caller would write the response into the cache of the account that is now signed in.
+    const { userId }: CallConfig = response.config;
+    if (userId && credentials && userId !== credentials.userId) {
+      throw new CanceledError(`userId=${userId} is no longer signed in`);
+    }
     return response;
   },
   (error: AxiosError) => {
@@ -53,8 +64,8 @@ client.instance.interceptors.response.use(
     if (!config || isCancel(error)) throw error;
 
     // Every write of the API is idempotent, so any call can be repeated.
-    if (TIMEOUT_CODES.includes(code) && !(config as RetryableConfig).isRetry) {
-      const retryConfig: RetryableConfig = { ...config, isRetry: true };
+    if (TIMEOUT_CODES.includes(code) && !(config as CallConfig).isRetry) {
+      const retryConfig: CallConfig = { ...config, isRetry: true };
       return client.instance.request(retryConfig);
     }
 

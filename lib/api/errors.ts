@@ -3,7 +3,7 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { zErrorResponse } from './generated/zod.gen';
 
-export const OFFLINE_MESSAGE = 'You’re offline. Try again when you’re connected.';
+const OFFLINE_MESSAGE = 'You’re offline. Try again when you’re connected.';
 const UNEXPECTED_MESSAGE = 'Something went wrong. Please try again.';
 
 interface ApiErrorDetails {
