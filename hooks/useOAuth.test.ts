@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createCalendarConnection } from '@/test/factories/connections';
+import { createCalendarConnection, createChannels } from '@/test/factories/connections';
 import { createErrorResponse } from '@/test/fakeApi';
 import { press } from '@/test/interactions';
 import { AUTHORIZATION_URL, OAUTH_START_ROUTES, setNextOAuthReturn } from '@/test/oauth';
 import { renderApp } from '@/test/renderApp';
+import { renderOnboarding } from '@/test/renderOnboarding';
 
 const START_ROUTE = 'POST /calendars/oauth/{provider}/start';
 const COMPLETE_ROUTE = 'POST /calendars/oauth/{provider}/complete';
@@ -91,6 +92,41 @@ test('returns to the same screen if the return URL also arrives as a deep link',
   act(() => router.navigate('/oauth?state=s1&code=c1'));
 
   expect(await screen.findByText('Reconnect needed')).toBeOnTheScreen();
+});
+
+test('sends the grant once if the return URL also arrives as a deep link', async () => {
+  const app = await renderRevokedCalendar(new Promise(() => {}));
+  setNextOAuthReturn(app.services, 'state=s1&code=c1');
+  await startAuthorization();
+
+  await act(async () => router.navigate('/oauth?state=s1&code=c1'));
+
+  expect(app.api.getCalls(COMPLETE_ROUTE)).toHaveLength(1);
+});
+
+describe('after the process was ended on the consent page', () => {
+  test('the return URL connects the calendar', async () => {
+    const app = await renderRevokedCalendar();
+    app.services.authBrowser.openAuthSession.mockReturnValue(new Promise(() => {}));
+    await startAuthorization();
+
+    await app.restart('/oauth?state=s1&code=c1');
+
+    expect(app.api.getCalls(COMPLETE_ROUTE)).toMatchObject([
+      { params: { provider: 'google' }, body: { state: 's1', code: 'c1' } },
+    ]);
+  });
+
+  test('the return URL resumes onboarding with the channel connected', async () => {
+    const channels = createChannels({ connected: ['slack'] });
+    const app = await renderOnboarding({ 'POST /channels/slack/link': channels });
+    app.services.authBrowser.openAuthSession.mockReturnValue(new Promise(() => {}));
+    await press('Connect Slack');
+
+    await app.restart('/oauth?state=s1&code=c1');
+
+    expect(await screen.findByRole('checkbox', { name: /Slack/ })).toBeChecked();
+  });
 });
 
 test('opens Home if the return URL launches the app', async () => {

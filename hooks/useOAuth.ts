@@ -1,10 +1,16 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
-import { ApiError, getErrorMessage } from '@/lib/api/errors';
+import { getErrorMessage } from '@/lib/api/errors';
 import type { OAuthAuthorization, OAuthCompletion, OAuthStart } from '@/lib/api/generated';
 import { playSuccessHaptic } from '@/lib/haptics';
+import {
+  clearPendingProvider,
+  OAUTH_MUTATION_KEY,
+  parseGrant,
+  storePendingProvider,
+} from '@/lib/oauth';
 
 import { useRequireConnection } from './useConnection';
 
@@ -15,20 +21,6 @@ interface OAuthFlow<Provider> {
   complete(provider: Provider, body: OAuthCompletion): Promise<void>;
 }
 
-/** Throws if `returnUrl` carries the provider's error instead of a code. */
-function parseReturnUrl(returnUrl: string, providerName: string): OAuthCompletion {
-  const { searchParams } = new URL(returnUrl);
-  const code = searchParams.get('code');
-  const state = searchParams.get('state');
-  if (code && state) return { code, state };
-
-  const message =
-    searchParams.get('error') === 'access_denied'
-      ? `Access wasn’t allowed, so nothing changed. To connect, allow it on the ${providerName} page.`
-      : `${providerName} couldn’t finish connecting. Please try again.`;
-  throw new ApiError({ code: 'authorization_failed', message });
-}
-
 /**
  * Connects an account in the system's auth browser. Closing the browser cancels silently, and any
  * other failure opens a dialog that offers another attempt.
@@ -37,28 +29,32 @@ export function useOAuth<Provider extends string>(flow: OAuthFlow<Provider>) {
   const { authBrowser } = useDeviceServices();
   const { confirm } = useFeedback();
   const requireConnection = useRequireConnection();
-  const [pendingProvider, setPendingProvider] = useState<Provider | null>(null);
 
-  async function authorizeProvider(provider: Provider): Promise<boolean> {
-    setPendingProvider(provider);
-    try {
+  async function completeAuthorization(provider: Provider, query: URLSearchParams): Promise<void> {
+    await flow.complete(provider, parseGrant(query, flow.getName(provider)));
+    playSuccessHaptic();
+  }
+
+  const authorization = useMutation({
+    mutationKey: OAUTH_MUTATION_KEY,
+    async mutationFn(provider: Provider): Promise<boolean> {
       const { data } = await flow.start(provider, { returnUrl: authBrowser.getReturnUrl() });
+      await storePendingProvider(provider);
       const returnUrl = await authBrowser.openAuthSession(data.authorizationUrl);
       if (!returnUrl) return false;
-      await flow.complete(provider, parseReturnUrl(returnUrl, flow.getName(provider)));
-      playSuccessHaptic();
+      await clearPendingProvider();
+      await completeAuthorization(provider, new URL(returnUrl).searchParams);
       return true;
-    } finally {
-      setPendingProvider(null);
-    }
-  }
+    },
+  });
+  const pendingProvider = authorization.isPending ? authorization.variables : null;
 
   /** Resolves to whether the account was connected. */
   async function connectProvider(provider: Provider): Promise<boolean> {
     const name = flow.getName(provider);
     if (pendingProvider || !requireConnection(`connect ${name}`)) return false;
     try {
-      return await authorizeProvider(provider);
+      return await authorization.mutateAsync(provider);
     } catch (error) {
       const shouldRetry = await confirm({
         title: `We couldn’t connect ${name}`,
@@ -70,5 +66,5 @@ export function useOAuth<Provider extends string>(flow: OAuthFlow<Provider>) {
     }
   }
 
-  return { connectProvider, pendingProvider };
+  return { connectProvider, completeAuthorization, pendingProvider };
 }
