@@ -5,10 +5,9 @@ import {
   Banner,
   IconButton,
   ListScreen,
-  Row,
-  RowGroup,
+  type MenuItem,
+  MenuSheet,
   ScreenTitle,
-  Sheet,
   SwipeRow,
 } from '@/components/design-system';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -50,9 +49,22 @@ export function ProfilesScreen() {
     });
   }
 
-  function runMenuAction(action: (profile: Profile) => unknown) {
-    setMenuProfile(null);
-    if (menuProfile) action(menuProfile);
+  function buildMenuItems(profile: Profile): MenuItem[] {
+    const items: (MenuItem | false)[] = [
+      { icon: 'edit-2', title: 'Edit', onPress: () => openEditor(profile) },
+      !profile.isDefault && {
+        icon: 'star',
+        title: 'Make default',
+        onPress: () => makeDefault(profile),
+      },
+      {
+        icon: 'trash-2',
+        title: 'Delete profile',
+        isDestructive: true,
+        onPress: () => requestDeletion(profile),
+      },
+    ];
+    return items.filter((item) => item !== false);
   }
 
   return (
@@ -97,27 +109,11 @@ export function ProfilesScreen() {
         )}
       />
       {menuProfile && (
-        <Sheet isOpen title={menuProfile.name} onClose={() => setMenuProfile(null)}>
-          <RowGroup>
-            <Row icon="edit-2" title="Edit" onPress={() => runMenuAction(openEditor)} />
-            {!menuProfile.isDefault && (
-              <Row
-                icon="star"
-                title="Make default"
-                hasChevron={false}
-                onPress={() => runMenuAction(makeDefault)}
-              />
-            )}
-            <Row
-              icon="trash-2"
-              iconTone="error"
-              title="Delete profile"
-              titleColor="error"
-              hasChevron={false}
-              onPress={() => runMenuAction(requestDeletion)}
-            />
-          </RowGroup>
-        </Sheet>
+        <MenuSheet
+          title={menuProfile.name}
+          items={buildMenuItems(menuProfile)}
+          onClose={() => setMenuProfile(null)}
+        />
       )}
     </>
   );

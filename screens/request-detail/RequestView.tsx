@@ -2,9 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { AppBar, Banner, IconButton, Screen } from '@/components/design-system';
+import { AppBar, Banner, IconButton, MenuSheet, Screen } from '@/components/design-system';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { useQueuedChanges } from '@/hooks/useQueuedRequests';
+import { useSheetState } from '@/hooks/useSheetState';
 import type { RequestDetail } from '@/lib/api/generated';
 import { zRequestDetailsInput } from '@/lib/api/generated/zod.gen';
 import { refreshQueries } from '@/lib/queryClient';
@@ -12,13 +13,13 @@ import { deserializeDraft } from '@/lib/routeDraft';
 
 import { DetailsSheet } from './DetailsSheet';
 import { Invitation, InvitationFooter } from './Invitation';
+import { buildMenuItems, type SheetName } from './menuItems';
 import { NewDatesSheet } from './NewDatesSheet';
 import { NoOptionsCard } from './NoOptionsCard';
 import { PeopleSection, UnreachedBanner } from './PeopleSection';
 import { applyQueuedChange, describeQueuedChange } from './queuedChanges';
 import { RankedOptions } from './RankedOptions';
 import { RequestHeading } from './RequestHeading';
-import { buildMenuItems, RequestMenu, type SheetName } from './RequestMenu';
 import { ScheduledPlan } from './ScheduledPlan';
 import { SearchingCard } from './SearchingCard';
 import { TimeZoneNote } from './TimeZoneNote';
@@ -51,7 +52,7 @@ export function RequestView({ savedRequest }: { savedRequest: RequestDetail }) {
   const isCelebrating = useIsNewlyScheduled(request.status);
   const { draft } = useLocalSearchParams<{ draft?: string }>();
   const refusedDetails = deserializeDraft(zRequestDetailsInput, draft);
-  const [sheet, setSheet] = useState<SheetName | null>(refusedDetails ? 'details' : null);
+  const [sheet, setSheet] = useSheetState<SheetName>(refusedDetails && 'details');
 
   const layout = selectLayout(request);
   const menuItems = buildMenuItems(request, actions, setSheet);
@@ -59,7 +60,7 @@ export function RequestView({ savedRequest }: { savedRequest: RequestDetail }) {
   const hasHero = layout === 'scheduled' || layout === 'invitation';
 
   function closeSheet() {
-    setSheet(null);
+    setSheet(undefined);
     if (refusedDetails) router.setParams({ draft: '' });
   }
 
@@ -105,7 +106,7 @@ export function RequestView({ savedRequest }: { savedRequest: RequestDetail }) {
         )}
         <PeopleSection request={request} />
       </Screen>
-      {sheet === 'menu' && <RequestMenu items={menuItems} onClose={closeSheet} />}
+      {sheet === 'menu' && <MenuSheet title="Manage plan" items={menuItems} onClose={closeSheet} />}
       {sheet === 'newDates' && <NewDatesSheet {...{ request, actions }} onClose={closeSheet} />}
       {sheet === 'details' && (
         <DetailsSheet

@@ -95,6 +95,16 @@ describe('the details sheet', () => {
   });
 });
 
+test('the menu closes before it opens the details sheet', async () => {
+  await renderRequest(createScheduledDetail());
+  await pressButton('More actions');
+
+  fireEvent.press(screen.getByRole('button', { name: /^Edit/ }));
+
+  expect(screen.queryByText(/^(Manage plan|Place and note)$/)).toBeNull();
+  expect(await screen.findByText('Place and note')).toBeOnTheScreen();
+});
+
 describe('"Find a new time"', () => {
   test('keeps dates that have not passed', async () => {
     const app = await renderRequest(createScheduledDetail());

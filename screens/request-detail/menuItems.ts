@@ -1,18 +1,10 @@
-import { type IconName, Row, RowGroup, Sheet } from '@/components/design-system';
+import type { MenuItem } from '@/components/design-system';
 import type { RequestAction, RequestDetail } from '@/lib/api/generated';
 import { getFirstName } from '@/lib/requestFormat';
 
 import type { RequestActions } from './useRequestActions';
 
 export type SheetName = 'menu' | 'details' | 'newDates';
-
-interface MenuItem {
-  icon: IconName;
-  title: string;
-  subtitle?: string;
-  isDestructive?: boolean;
-  onPress: () => void;
-}
 
 export function buildMenuItems(
   request: RequestDetail,
@@ -69,26 +61,4 @@ export function buildMenuItems(
     },
   ];
   return items.filter((item) => item !== false);
-}
-
-export function RequestMenu({ items, onClose }: { items: MenuItem[]; onClose: () => void }) {
-  return (
-    <Sheet isOpen title="Manage plan" onClose={onClose}>
-      <RowGroup>
-        {items.map(({ isDestructive, onPress, ...item }) => (
-          <Row
-            key={item.title}
-            {...item}
-            iconTone={isDestructive ? 'error' : 'primary'}
-            titleColor={isDestructive ? 'error' : 'default'}
-            hasChevron={false}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-          />
-        ))}
-      </RowGroup>
-    </Sheet>
-  );
 }
