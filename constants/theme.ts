@@ -35,7 +35,7 @@ const lightColors = {
   scrim: 'rgba(15, 23, 42, 0.45)',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 
 export interface Theme {
   colorScheme: 'light' | 'dark';
@@ -69,7 +69,7 @@ export const darkTheme: Theme = {
     textMuted: '#A3B1C6',
     successPale: '#1F7A45',
     illustration: '#1B2F57',
-    selectedSegment: '#0F172A',
+    selectedSegment: '#5B6B82',
     scrim: 'rgba(2, 6, 23, 0.7)',
   },
   tones: {
@@ -89,7 +89,7 @@ export const avatarColors = [
   { text: '#5B21B6', tint: '#EDE9FE' },
   { text: '#9D174D', tint: '#FCE7F3' },
   { text: '#155E75', tint: '#CFFAFE' },
-  { text: '#3730A3', tint: '#E0E7FF' },
+  { text: '#3F6212', tint: '#ECFCCB' },
 ] as const satisfies ToneColors[];
 
 export const fonts = {

@@ -10,7 +10,7 @@ import { useDeviceServices } from './DeviceServicesContext';
 const PREFERENCES_KEY = 'whenabouts.notificationPreferences';
 const PROMPTED_KEY = 'whenabouts.hasPromptedForNotifications';
 
-export interface NotificationPreferences {
+interface NotificationPreferences {
   isEnabled: boolean;
   /** null turns the meeting reminders off. */
   reminderLeadMinutes: number | null;

@@ -8,3 +8,6 @@ export function matchesQuery(text: string, query: string): boolean {
   const words = splitWords(text);
   return splitWords(query).every((prefix) => words.some((word) => word.startsWith(prefix)));
 }
+
+/** Orders names alphabetically. On Hermes, `localeCompare` builds a native collator on every call. */
+export const compareNames = new Intl.Collator().compare;

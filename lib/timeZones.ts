@@ -2,7 +2,7 @@ import { rawTimeZones } from '@vvo/tzdb';
 
 import { formatTime, formatTimeZone, getDeviceTimeZone } from './format';
 
-export interface TimeZoneOption {
+interface TimeZoneOption {
   /** The IANA name. */
   value: string;
   title: string;

@@ -1,5 +1,7 @@
 import { Contact, ContactField, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 
+import { compareNames } from '@/lib/search';
+
 import { createPermissionService } from './permissions';
 import type { ContactsService } from './types';
 
@@ -14,6 +16,6 @@ export const contacts: ContactsService = {
         const [firstNumber] = phoneNumbers;
         return firstNumber ? { id, name: fullName || firstNumber, phoneNumbers } : [];
       })
-      .sort((first, second) => first.name.localeCompare(second.name));
+      .sort((first, second) => compareNames(first.name, second.name));
   },
 };

@@ -44,6 +44,16 @@ test('passes on the text of a frame', async () => {
   expect(handlers.onMessage).toHaveBeenCalledWith('{"type":"ready"}');
 });
 
+test('passes on a frame on a platform that has no MessageEvent', async () => {
+  Reflect.deleteProperty(globalThis, 'MessageEvent');
+  jest.isolateModules(() => jest.requireActual('./messageEventPolyfill'));
+  await connectSocket();
+
+  RecordedWebSocket.instances[0].emit('message', { data: '{"type":"slots.ready"}' });
+
+  expect(handlers.onMessage).toHaveBeenCalledWith('{"type":"slots.ready"}');
+});
+
 test('doubles the delay between reconnection attempts', async () => {
   await connectSocket();
 

@@ -1,16 +1,8 @@
+import './messageEventPolyfill';
+
 import ReconnectingWebSocket from 'partysocket/ws';
 
 import type { Socket, SocketHandlers } from './types';
-
-// partysocket constructs a MessageEvent for each frame, and React Native has no such global.
-globalThis.MessageEvent ??= class extends Event {
-  readonly data: unknown;
-
-  constructor(type: string, init: MessageEventInit) {
-    super(type);
-    this.data = init.data;
-  }
-} as unknown as typeof MessageEvent;
 
 export function openSocket(url: string, handlers: SocketHandlers): Socket {
   const socket = new ReconnectingWebSocket(url, [], {

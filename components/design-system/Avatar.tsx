@@ -8,7 +8,7 @@ import { formatList } from '@/lib/format';
 
 import { Text } from './Text';
 
-export interface AvatarPerson {
+interface AvatarPerson {
   id: string;
   /** Selects the tint in preference to `id`, so that a member has the same one everywhere. */
   userId?: string | null;
@@ -18,9 +18,13 @@ export interface AvatarPerson {
 
 const RING_WIDTH = 2;
 
-function selectAvatarColors(id: string): ToneColors {
+/** The tint for the person's id, or the next one if `takenColors` includes it. */
+function selectAvatarColors(person: AvatarPerson, takenColors: ToneColors[] = []): ToneColors {
+  const id = person.userId ?? person.id;
   const checksum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return avatarColors[checksum % avatarColors.length] ?? avatarColors[0];
+  const index = checksum % avatarColors.length;
+  const candidates = [...avatarColors.slice(index), ...avatarColors];
+  return candidates.find((colors) => !takenColors.includes(colors)) ?? avatarColors[0];
 }
 
 /** The first letter of `name`, or "#" for a name without one, such as a phone number. */
@@ -61,13 +65,9 @@ function Circle({ text, colors, size, photoPath }: CircleProps) {
 }
 
 export function Avatar(props: AvatarPerson & { size?: number }) {
-  const { id, userId, name, photoPath, size = sizes.iconCircle } = props;
+  const { name, photoPath, size = sizes.iconCircle } = props;
   return (
-    <Circle
-      text={getInitial(name)}
-      colors={selectAvatarColors(userId ?? id)}
-      {...{ size, photoPath }}
-    />
+    <Circle text={getInitial(name)} colors={selectAvatarColors(props)} {...{ size, photoPath }} />
   );
 }
 
@@ -87,11 +87,26 @@ export function AvatarStack(props: AvatarStackProps) {
   const { colors, tones } = useTheme();
   const visiblePeople = totalCount > maxCount ? people.slice(0, maxCount - 1) : people;
   const hiddenCount = totalCount - visiblePeople.length;
-  const overlap = Math.round(size * 0.3);
+  const overlap = Math.round(size * 0.25);
   const ringStyle = [
     styles.ring,
     { backgroundColor: ringColor ?? colors.card, marginLeft: -overlap },
   ];
+  const distinctColors: ToneColors[] = [];
+  const circles = visiblePeople.map((person) => {
+    const circleColors = selectAvatarColors(person, distinctColors);
+    distinctColors.push(circleColors);
+    return (
+      <View key={person.id} style={ringStyle}>
+        <Circle
+          text={getInitial(person.name)}
+          colors={circleColors}
+          size={size}
+          photoPath={person.photoPath}
+        />
+      </View>
+    );
+  });
   if (people.length === 0) return null;
   return (
     <View
@@ -100,11 +115,7 @@ export function AvatarStack(props: AvatarStackProps) {
       aria-label={formatList(people.map((person) => person.name))}
       style={[styles.stack, { paddingLeft: overlap }]}
     >
-      {visiblePeople.map((person) => (
-        <View key={person.id} style={ringStyle}>
-          <Avatar {...person} size={size} />
-        </View>
-      ))}
+      {circles}
       {hiddenCount > 0 && (
         <View style={ringStyle}>
           <Circle text={`+${hiddenCount}`} colors={tones.neutral} size={size} />

@@ -5,7 +5,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 export type TextColor = Tone | 'default' | 'secondary' | 'muted' | 'onPrimary';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: TextColor;
   align?: 'left' | 'center' | 'right';

@@ -1,5 +1,5 @@
 import { type Ref, useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/design-system';
 import { radii, spacing } from '@/constants/theme';
@@ -7,7 +7,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 import { Field } from './Field';
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 
 interface CodeFieldProps {
   value: string;
@@ -70,7 +70,7 @@ export function CodeField({
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"
-          autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+          autoComplete="one-time-code"
           caretHidden
           selectionColor={colors.transparent}
           style={[StyleSheet.absoluteFill, styles.input, { color: colors.transparent }]}

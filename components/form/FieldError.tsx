@@ -1,9 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/components/design-system';
 
 /** Renders nothing if `message` is undefined. */
 export function FieldError({ message }: { message?: string }) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message]);
+
   if (!message) return null;
   return (
     <View role="alert" aria-live="polite" style={styles.row}>

@@ -1,11 +1,11 @@
-export { CODE_LENGTH, CodeField } from './CodeField';
+export { CodeField } from './CodeField';
 export { DateTimeField } from './DateTimeField';
 export { Field } from './Field';
 export { FieldError } from './FieldError';
 export { FormRow } from './FormRow';
 export { OptionRow } from './OptionRow';
 export { SegmentedControl } from './SegmentedControl';
-export { Select, type SelectOption } from './Select';
+export { Select } from './Select';
 export { createSteps, Stepper } from './Stepper';
 export { FormTextField, TextField } from './TextField';
 export { Toggle } from './Toggle';

@@ -7,6 +7,7 @@ import { Icon, Sheet, Text, Touchable } from '@/components/design-system';
 import { SearchableList, type SearchableOption } from '@/components/SearchableList';
 import { sizes } from '@/constants/theme';
 import { useServiceInfo } from '@/hooks/useServiceInfo';
+import { compareNames } from '@/lib/search';
 
 // Hermes has no Intl.DisplayNames.
 const COUNTRY_NAMES = new Map(rawTimeZones.map((zone) => [zone.countryCode, zone.countryName]));
@@ -27,7 +28,7 @@ function listCountryOptions(selectedCode: CountryCode, supportedCodes: string[] 
       const subtitle = isUnsupported ? 'We can’t text this country' : undefined;
       return [{ value: code, title, subtitle, detail, keywords: `${code} ${detail}` }];
     })
-    .sort((first, second) => first.title.localeCompare(second.title));
+    .sort((first, second) => compareNames(first.title, second.title));
   return [
     ...new Set([
       ...options.filter(({ value }) => value === selectedCode),

@@ -1,6 +1,5 @@
-import type { RequestSummary } from '@/lib/api/generated';
-
 import type { QueuedRequest } from '@/hooks/useQueuedRequests';
+import type { RequestSummary } from '@/lib/api/generated';
 
 /** The number of cards that the Expired and Past groups show until they are expanded. */
 const COLLAPSED_CARD_COUNT = 3;

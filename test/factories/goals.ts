@@ -5,7 +5,7 @@ import { MONTH_FORMAT } from '@/lib/goals';
 const CURRENT_MONTH = '2027-03';
 
 /** Derives `progress` and `isMet` as the server does. */
-export function createGoalMonth(overrides: Partial<GoalMonth> = {}): GoalMonth {
+function createGoalMonth(overrides: Partial<GoalMonth> = {}): GoalMonth {
   const { month = CURRENT_MONTH, goal = null, meetingCount = 0, meetingHours = 0 } = overrides;
   const progress = goal?.metric === 'hours' ? meetingHours : meetingCount;
   const isMet = goal !== null && progress >= goal.target;

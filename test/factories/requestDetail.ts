@@ -8,7 +8,7 @@ import type {
 import { createId } from './account';
 import { createRequestSummary, createScheduledSummary, createSlotSummary } from './requestSummary';
 
-export function createParticipant(overrides: Partial<ParticipantDetail> = {}): ParticipantDetail {
+function createParticipant(overrides: Partial<ParticipantDetail> = {}): ParticipantDetail {
   return {
     id: createId(402),
     userId: createId(2),
