@@ -37,6 +37,9 @@ class AccessRule:
     build_options: Callable = lambda scenario: {}
     """Returns further arguments of `httpx.Client.build_request`."""
 
+    def build_json(self, scenario):
+        return self.json(scenario) if callable(self.json) else self.json
+
 
 def build_calendar_completion(scenario):
     state = scenario.start_authorization("/calendars/oauth/google/start")

@@ -18,7 +18,7 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from dev.settings import SERVER_DIRECTORY
-from tests.guards.access_rules import RULES_BY_ROUTE_NAME
+from tests.guards.access_rules import INVITEE_ONLY, RULES_BY_ROUTE_NAME
 from tests.support.loopback import serve_on_loopback
 
 SEED = int(os.environ.get("FUZZ_SEED", "1"))
@@ -52,15 +52,18 @@ def api_url(api):
         yield url
 
 
-@strategies.composite
-def draw_case(draw, operation, path_parameters, valid_body):
+def draw_case(draw, operation_id, scenario):
     """Mix generated values with real ones, since a wholly random call stops at validation."""
+    operation = OPERATIONS[operation_id]
     has_input = operation.body or operation.path_parameters or operation.query
     modes = list(GenerationMode) if has_input else [GenerationMode.POSITIVE]
     case = draw(strategies.one_of([operation.as_strategy(mode) for mode in modes]))
     if case.path_parameters and draw(strategies.integers(0, 3)) < 3:
-        case.path_parameters = {name: path_parameters[name] for name in case.path_parameters}
-    if valid_body and isinstance(case.body, dict) and case.body:
+        case.path_parameters = {
+            name: scenario.path_parameters[name] for name in case.path_parameters
+        }
+    if isinstance(case.body, dict) and case.body:
+        valid_body = RULES_BY_ROUTE_NAME[operation_id].build_json(scenario) or {}
         generated_names = draw(strategies.sets(strategies.sampled_from(sorted(case.body))))
         case.body = valid_body | {name: case.body[name] for name in generated_names}
     return case
@@ -70,8 +73,8 @@ def draw_case(draw, operation, path_parameters, valid_body):
 def test_response_is_in_the_schema_and_is_no_server_error(
     api_url, scenario, run_tasks, operation_id
 ):
-    body = RULES_BY_ROUTE_NAME[operation_id].json
-    valid_body = body(scenario) if callable(body) else body
+    is_for_invitees = RULES_BY_ROUTE_NAME[operation_id].outcomes is INVITEE_ONLY
+    caller = scenario.participant if is_for_invitees else scenario.owner
     if operation_id == "reopen_request":
         scenario.path_parameters["request_id"] = str(scenario.scheduled_request.id)
 
@@ -84,9 +87,10 @@ def test_response_is_in_the_schema_and_is_no_server_error(
         phases=[hypothesis.Phase.generate],
         suppress_health_check=list(hypothesis.HealthCheck),
     )
-    @hypothesis.given(draw_case(OPERATIONS[operation_id], scenario.path_parameters, valid_body))
-    def check_call(case):
-        headers = {"Authorization": f"Bearer {scenario.owner.token}"}
+    @hypothesis.given(strategies.data())
+    def check_call(data):
+        case = draw_case(data.draw, operation_id, scenario)
+        headers = {"Authorization": f"Bearer {caller.token}"}
         case.call_and_validate(api_url, headers=headers, checks=CHECKS)
         run_tasks()
 

@@ -42,7 +42,7 @@ def build_call(api, scenario, settings, providers, monkeypatch):
         client = scenario.clients[caller]
         options = {
             "url": route.path.format_map(scenario.path_parameters),
-            "json": rule.json(scenario) if callable(rule.json) else rule.json,
+            "json": rule.build_json(scenario),
         }
         request = client.build_request(method, **options | rule.build_options(scenario))
         return lambda: client.send(request, follow_redirects=False)
