@@ -12,6 +12,7 @@ import { useUpdateCalendarConnection } from '@/hooks/useCalendars';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { CalendarConnectionResponse } from '@/lib/api/generated';
 import { playSelectionHaptic } from '@/lib/haptics';
+import { toggleItem } from '@/lib/lists';
 
 const LAST_CALENDAR_MESSAGE =
   'Keep at least one calendar. To ignore them all, switch this account off in the list.';
@@ -22,9 +23,7 @@ export function CalendarChoices({ connection }: { connection: CalendarConnection
   const [error, setError] = useState<string>();
 
   function toggleCalendar(calendarId: string) {
-    const calendarIds = connection.calendarIds.includes(calendarId)
-      ? connection.calendarIds.filter((id) => id !== calendarId)
-      : [...connection.calendarIds, calendarId];
+    const calendarIds = toggleItem(connection.calendarIds, calendarId);
     if (calendarIds.length === 0) return setError(LAST_CALENDAR_MESSAGE);
     playSelectionHaptic();
     setError(undefined);

@@ -1,5 +1,6 @@
 export { CodeField } from './CodeField';
 export { DateTimeField } from './DateTimeField';
+export { DateTimeRangeCard } from './DateTimeRangeCard';
 export { Field } from './Field';
 export { FieldError } from './FieldError';
 export { FormRow } from './FormRow';
@@ -9,4 +10,5 @@ export { Select } from './Select';
 export { createSteps, Stepper } from './Stepper';
 export { FormTextField, TextField } from './TextField';
 export { Toggle } from './Toggle';
+export { ToggleRow } from './ToggleRow';
 export { DISCARD_DIALOG, useUnsavedChangesGuard } from './useUnsavedChangesGuard';

@@ -7,13 +7,12 @@ import {
   Chip,
   ChipGroup,
   IconButton,
-  Row,
   RowGroup,
   SectionLabel,
   Sheet,
   Text,
 } from '@/components/design-system';
-import { DateTimeField, Toggle } from '@/components/form';
+import { DateTimeField, ToggleRow } from '@/components/form';
 import { spacing } from '@/constants/theme';
 import type { AvailabilityWindow } from '@/lib/api/generated';
 import {
@@ -27,6 +26,7 @@ import {
   WEEKDAYS,
 } from '@/lib/availability';
 import { formatClockTime } from '@/lib/format';
+import { toggleItem } from '@/lib/lists';
 
 import { DayTrack } from './DayTrack';
 
@@ -91,13 +91,6 @@ export function DayRangesSheet({ windows, weekday, onClose }: DayRangesSheetProp
   const closeSheet = () => onClose(editedWindows);
   const addRange = () => setRanges([...ranges, createNextRange(ranges)]);
 
-  function toggleCopyWeekday(target: number) {
-    const isSelected = copyWeekdays.includes(target);
-    setCopyWeekdays(
-      isSelected ? copyWeekdays.filter((day) => day !== target) : [...copyWeekdays, target],
-    );
-  }
-
   return (
     <Sheet
       isOpen
@@ -122,15 +115,10 @@ export function DayRangesSheet({ windows, weekday, onClose }: DayRangesSheetProp
         </View>
       </Card>
       <RowGroup>
-        <Row
-          title={`Meet on ${dayName}s`}
-          trailing={
-            <Toggle
-              label={`Meet on ${dayName}s`}
-              value={ranges.length > 0}
-              onChange={(isEnabled) => (isEnabled ? addRange() : setRanges([]))}
-            />
-          }
+        <ToggleRow
+          label={`Meet on ${dayName}s`}
+          value={ranges.length > 0}
+          onChange={(isEnabled) => (isEnabled ? addRange() : setRanges([]))}
         />
         {ranges.map((range, index) => (
           <RangeRow
@@ -154,7 +142,7 @@ export function DayRangesSheet({ windows, weekday, onClose }: DayRangesSheetProp
               label={formatWeekday(day, 'ddd')}
               aria-label={`Copy to ${formatWeekday(day)}`}
               isSelected={copyWeekdays.includes(day)}
-              onPress={() => toggleCopyWeekday(day)}
+              onPress={() => setCopyWeekdays(toggleItem(copyWeekdays, day))}
             />
           </View>
         ))}

@@ -1,7 +1,7 @@
 import { Controller, useFormState } from 'react-hook-form';
 
 import { Row, RowGroup } from '@/components/design-system';
-import { FormTextField, Toggle } from '@/components/form';
+import { FormTextField, ToggleRow } from '@/components/form';
 import { MAX_PROFILE_NAME_LENGTH, TimeZonePicker, WeekEditor } from '@/components/profile';
 
 import { StepScreen } from './StepScreen';
@@ -70,16 +70,11 @@ export function ProfileStep({ navigation, form, holidayRegion, submitForm }: Pro
             control={control}
             name="skipsHolidays"
             render={({ field }) => (
-              <Row
-                title="Skip public holidays"
+              <ToggleRow
+                label="Skip public holidays"
+                value={Boolean(field.value)}
+                onChange={field.onChange}
                 subtitle={holidayRegion.name}
-                trailing={
-                  <Toggle
-                    label="Skip public holidays"
-                    value={Boolean(field.value)}
-                    onChange={field.onChange}
-                  />
-                }
               />
             )}
           />

@@ -15,7 +15,7 @@ import {
   Screen,
   SectionLabel,
 } from '@/components/design-system';
-import { FieldError, Stepper, Toggle, useUnsavedChangesGuard } from '@/components/form';
+import { FieldError, Stepper, Toggle, ToggleRow, useUnsavedChangesGuard } from '@/components/form';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { createProfileInput, profileSchema, WeekEditor } from '@/components/profile';
 import { useFeedback } from '@/contexts/FeedbackContext';
@@ -145,19 +145,14 @@ export function ProfileEditor({ profile }: { profile?: Profile }) {
           control={control}
           name="skipsHolidays"
           render={({ field }) => (
-            <Row
-              title="Skip public holidays"
+            <ToggleRow
+              label="Skip public holidays"
+              value={field.value}
+              onChange={field.onChange}
               subtitle={
                 holidayRegionName === null
                   ? 'Applies once you pick a holiday region in Settings'
                   : holidayRegionName
-              }
-              trailing={
-                <Toggle
-                  label="Skip public holidays"
-                  value={field.value}
-                  onChange={field.onChange}
-                />
               }
             />
           )}

@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Card, Divider, Sheet, Text } from '@/components/design-system';
-import { DateTimeField, FieldError } from '@/components/form';
-import { spacing } from '@/constants/theme';
+import { Sheet, Text } from '@/components/design-system';
+import { DateTimeRangeCard, FieldError } from '@/components/form';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { RequestDetail } from '@/lib/api/generated';
 import { addDays, getToday } from '@/lib/format';
@@ -51,29 +49,23 @@ export function NewDatesSheet({ request, actions, onClose }: NewDatesSheetProps)
       <Text color="secondary">
         This plan’s dates have passed. Pick new ones, and we’ll ask everyone again.
       </Text>
-      <Card style={styles.pickers}>
-        <DateTimeField
-          mode="date"
-          label="From"
-          value={rangeStart}
-          minimumDate={today}
-          onChange={(start) => setRange(createRange(start))}
-        />
-        <Divider />
-        <DateTimeField
-          mode="date"
-          label="To"
-          value={rangeEnd}
-          minimumDate={rangeStart}
-          maximumDate={addDays(rangeStart, MAX_RANGE_DAYS - 1)}
-          onChange={(end) => setRange({ rangeStart, rangeEnd: end })}
-        />
-      </Card>
+      <DateTimeRangeCard
+        mode="date"
+        start={{
+          label: 'From',
+          value: rangeStart,
+          minimumDate: today,
+          onChange: (start) => setRange(createRange(start)),
+        }}
+        end={{
+          label: 'To',
+          value: rangeEnd,
+          minimumDate: rangeStart,
+          maximumDate: addDays(rangeStart, MAX_RANGE_DAYS - 1),
+          onChange: (end) => setRange({ rangeStart, rangeEnd: end }),
+        }}
+      />
       <FieldError message={errorMessage} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  pickers: { gap: spacing.sm, paddingVertical: spacing.sm },
-});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { RequestDetail } from '@/lib/api/generated';
+import { toggleItem } from '@/lib/lists';
 
 export type ReplySelection = ReturnType<typeof useReplySelection>;
 
@@ -20,9 +21,7 @@ export function useReplySelection(request: RequestDetail) {
     isSaved:
       hasReplied && offeredIds.every((id) => slotIds.includes(id) === viewerSlotIds.includes(id)),
     toggleSlot(slotId: string) {
-      const otherIds = slotIds.filter((id) => id !== slotId);
-      const newIds = slotIds.includes(slotId) ? otherIds : [...otherIds, slotId];
-      setDraft({ optionsVersion, slotIds: newIds });
+      setDraft({ optionsVersion, slotIds: toggleItem(slotIds, slotId) });
     },
   };
 }

@@ -1,10 +1,8 @@
-import { StyleSheet } from 'react-native';
-
-import { Card, Chip, ChipGroup, Divider, SectionLabel, Text } from '@/components/design-system';
-import { DateTimeField, FieldError } from '@/components/form';
-import { spacing } from '@/constants/theme';
+import { Chip, ChipGroup, SectionLabel, Text } from '@/components/design-system';
+import { DateTimeRangeCard, FieldError } from '@/components/form';
 import { formatWeekday, WEEKDAYS } from '@/lib/availability';
 import { addDays, formatCount } from '@/lib/format';
+import { toggleItem } from '@/lib/lists';
 import { MAX_RANGE_DAYS } from '@/lib/requestLimits';
 
 import { FieldSheet, type FormSheetProps } from './FieldSheet';
@@ -15,8 +13,7 @@ import { countDays } from './validation';
 const DEFAULT_DAY_COUNT = 7;
 
 function toggleWeekday(weekdays: number[] | null, weekday: number): number[] | null {
-  const others = weekdays?.filter((item) => item !== weekday) ?? [];
-  const selection = weekdays?.includes(weekday) ? others : [...others, weekday].sort();
+  const selection = toggleItem(weekdays ?? [], weekday).sort();
   return selection.length > 0 ? selection : null;
 }
 
@@ -53,23 +50,21 @@ export function DatesSheet({ form, onClose }: FormSheetProps) {
           />
         ))}
       </ChipGroup>
-      <Card style={styles.pickers}>
-        <DateTimeField
-          mode="date"
-          label="From"
-          value={rangeStart}
-          minimumDate={rangeStart < today ? rangeStart : today}
-          onChange={changeStart}
-        />
-        <Divider />
-        <DateTimeField
-          mode="date"
-          label="To"
-          value={rangeEnd}
-          minimumDate={rangeStart}
-          onChange={(end) => changeDates({ rangeEnd: end })}
-        />
-      </Card>
+      <DateTimeRangeCard
+        mode="date"
+        start={{
+          label: 'From',
+          value: rangeStart,
+          minimumDate: rangeStart < today ? rangeStart : today,
+          onChange: changeStart,
+        }}
+        end={{
+          label: 'To',
+          value: rangeEnd,
+          minimumDate: rangeStart,
+          onChange: (end) => changeDates({ rangeEnd: end }),
+        }}
+      />
       <FieldError message={error} />
       {!error && (
         <Text variant="caption" color="muted">
@@ -98,7 +93,3 @@ export function DatesSheet({ form, onClose }: FormSheetProps) {
     </FieldSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  pickers: { gap: spacing.sm, paddingVertical: spacing.sm },
-});

@@ -29,7 +29,7 @@ export const personEntrySchema = z
     error: 'Enter their handle.',
   });
 
-export type PersonEntryValues = z.infer<typeof personEntrySchema>;
+type PersonEntryValues = z.infer<typeof personEntrySchema>;
 
 /** Puts `searchText` in the field that it appears to be meant for. */
 export function createEntryValues(searchText: string): PersonEntryValues {

@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { AppBar, Banner, Footer, navigateBack, RowGroup, Screen } from '@/components/design-system';
 import { FieldError, FormRow, useUnsavedChangesGuard } from '@/components/form';
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { useSheetState } from '@/hooks/useSheetState';
 import type { RequestInput } from '@/lib/api/generated';
 import { formatList } from '@/lib/format';
 import { playSuccessHaptic } from '@/lib/haptics';
@@ -45,7 +46,7 @@ export function RequestForm(props: RequestFormProps) {
   const { title, submitLabel, notice, initialSheet, savedRequest, onSubmit, onSubmitted } = props;
   const form = useRequestForm(props);
   const { allowNavigation } = useUnsavedChangesGuard(form.isDirty);
-  const [sheet, setSheet] = useState(initialSheet);
+  const [sheet, setSheet] = useSheetState(initialSheet);
   const { values, errors, impliedTimeOfDay } = form;
   const clearsReplies = savedRequest && savedRequest.durationMin !== values.duration;
 

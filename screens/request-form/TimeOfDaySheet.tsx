@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, Chip, ChipGroup, Divider, type IconName, Text } from '@/components/design-system';
-import { DateTimeField, FieldError } from '@/components/form';
-import { spacing } from '@/constants/theme';
+import { Chip, ChipGroup, type IconName, Text } from '@/components/design-system';
+import { DateTimeRangeCard, FieldError } from '@/components/form';
 import type { TimeOfDayChoice } from '@/lib/api/generated';
 import { zTimeOfDayChoice } from '@/lib/api/generated/zod.gen';
 import { formatClockRange } from '@/lib/format';
@@ -70,21 +69,19 @@ export function TimeOfDaySheet({ form, onClose }: FormSheetProps) {
         ))}
       </ChipGroup>
       {time.timeOfDay === 'custom' && (
-        <Card style={styles.pickers}>
-          <DateTimeField
-            mode="time"
-            label="Earliest start"
-            value={time.earliestStartTime ?? FIRST_START_TIME}
-            onChange={(earliestStartTime) => changeTime({ earliestStartTime })}
-          />
-          <Divider />
-          <DateTimeField
-            mode="time"
-            label="Latest start"
-            value={time.latestStartTime ?? LAST_START_TIME}
-            onChange={(latestStartTime) => changeTime({ latestStartTime })}
-          />
-        </Card>
+        <DateTimeRangeCard
+          mode="time"
+          start={{
+            label: 'Earliest start',
+            value: time.earliestStartTime ?? FIRST_START_TIME,
+            onChange: (earliestStartTime) => changeTime({ earliestStartTime }),
+          }}
+          end={{
+            label: 'Latest start',
+            value: time.latestStartTime ?? LAST_START_TIME,
+            onChange: (latestStartTime) => changeTime({ latestStartTime }),
+          }}
+        />
       )}
       <FieldError message={form.errors.time} />
       <Text variant="caption" color="muted" aria-live="polite" style={styles.description}>
@@ -95,7 +92,6 @@ export function TimeOfDaySheet({ form, onClose }: FormSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  pickers: { gap: spacing.sm, paddingVertical: spacing.sm },
   // Two lines, so that the chips stay in place when the description changes.
   description: { minHeight: 36 },
 });

@@ -10,7 +10,7 @@ import type { RequestFormModel } from './useRequestForm';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
-export interface LineChip {
+interface LineChip {
   label: string;
   icon: IconName;
   tone: Tone;

@@ -5,7 +5,7 @@ import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import type { Person } from '@/lib/people';
 import type { PermissionStatus } from '@/services/types';
 
-export type ContactsStatus = PermissionStatus | 'loading' | 'failed';
+type ContactsStatus = PermissionStatus | 'loading' | 'failed';
 
 interface ContactsState {
   status: ContactsStatus;

@@ -27,7 +27,7 @@ export interface RequestFormOptions {
   savedRequest?: RequestDetail;
 }
 
-export type SendRequest = (body: RequestInput, timeZone: string) => Promise<void>;
+type SendRequest = (body: RequestInput, timeZone: string) => Promise<void>;
 
 export function useRequestForm({ initialValues, draftValues, savedRequest }: RequestFormOptions) {
   const { data: profiles = [] } = useProfiles();

@@ -8,9 +8,9 @@ import type { DateSelection, FormField, FormValues } from './formValues';
 
 export const TOO_MANY_PEOPLE_MESSAGE = `You can invite up to ${MAX_PERSON_COUNT} people.`;
 
-export type FormErrors = Partial<Record<FormField | 'root', string>>;
+type FormErrors = Partial<Record<FormField | 'root', string>>;
 
-export interface DateRules {
+interface DateRules {
   today: string;
   /** An edit may keep this start even if it is past. */
   savedRangeStart?: string;

@@ -3,14 +3,13 @@ import { Linking } from 'react-native';
 import {
   AppBar,
   Banner,
-  Row,
   RowGroup,
   Screen,
   ScreenTitle,
   SectionLabel,
   Text,
 } from '@/components/design-system';
-import { OptionRow, Toggle } from '@/components/form';
+import { OptionRow, ToggleRow } from '@/components/form';
 import { useNotificationSettings } from '@/contexts/NotificationSettingsContext';
 
 const REMINDER_OPTIONS = [
@@ -45,14 +44,14 @@ export function NotificationsScreen() {
         />
       )}
       <RowGroup>
-        <Row
+        <ToggleRow
+          label="Notify me"
+          value={canNotify}
+          onChange={setEnabled}
+          disabled={isDenied}
           icon="bell"
           iconTone="warning"
-          title="Notify me"
           subtitle="Invitations, replies, chosen times and calendar problems"
-          trailing={
-            <Toggle label="Notify me" value={canNotify} onChange={setEnabled} disabled={isDenied} />
-          }
         />
       </RowGroup>
 
