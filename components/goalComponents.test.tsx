@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 
 import type { GoalMonth } from '@/lib/api/generated';
 import { createGoalOverview } from '@/test/factories/goals';
-import { press } from '@/test/interactions';
+import { pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 import { GoalProgressCard } from './GoalProgressCard';
@@ -28,7 +28,7 @@ describe('HomeGoalRing', () => {
   test('with no goal, leads to Goals', async () => {
     await renderWithGoal(HomeGoalRing, {});
 
-    await press('Set a goal');
+    await pressControl('Set a goal');
 
     expect(screen.getByRole('heading', { name: 'Goals' })).toBeVisible();
   });

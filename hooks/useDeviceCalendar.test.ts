@@ -9,8 +9,9 @@ import {
 } from '@/test/factories/requestDetail';
 import { createErrorResponse } from '@/test/fakeApi';
 import { createFakeServices } from '@/test/fakeServices';
+import { pressControl } from '@/test/interactions';
 import { advanceTime } from '@/test/renderApp';
-import { pressButton, renderRequest } from '@/test/renderRequest';
+import { renderRequest } from '@/test/renderRequest';
 
 const routes = { 'GET /calendars': [createCalendarConnection()] };
 const SCHEDULED = createScheduledDetail();
@@ -30,8 +31,8 @@ test('a choice made offline is written after a restart and a reconnection', asyn
   const app = await renderRequest(createRequestDetail(), { routes });
   app.acceptChange('POST /requests/{id}/choice', SCHEDULED);
   await app.setOnline(false);
-  await pressButton('Choose this time');
-  await pressButton('Schedule and tell 2 people');
+  await pressControl('Choose this time');
+  await pressControl('Schedule and tell 2 people');
   await app.restart('/');
 
   await app.setOnline(true);
@@ -58,7 +59,7 @@ test('signing out and in again does not write the event twice', async () => {
 test('an invitee adds the event with "Add to calendar"', async () => {
   const app = await renderRequest(ATTENDING, { routes });
 
-  await pressButton(/Add to calendar/);
+  await pressControl(/Add to calendar/);
 
   expect(await screen.findByText('Added to your calendar')).toBeOnTheScreen();
   expect(app.services.calendar.events.size).toBe(1);
@@ -69,8 +70,8 @@ test('a denied permission offers the calendar file', async () => {
   const app = await renderRequest(ATTENDING);
   app.services.calendar.promptAnswer = 'denied';
 
-  await pressButton(/Add to calendar/);
-  await pressButton('Open calendar file');
+  await pressControl(/Add to calendar/);
+  await pressControl('Open calendar file');
 
   expect(openURL).toHaveBeenCalledWith(ATTENDING.icsUrl);
 });

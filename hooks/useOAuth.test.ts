@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { createCalendarConnection, createChannels } from '@/test/factories/connections';
 import { createErrorResponse } from '@/test/fakeApi';
-import { press } from '@/test/interactions';
+import { pressControl } from '@/test/interactions';
 import { AUTHORIZATION_URL, OAUTH_START_ROUTES, setNextOAuthReturn } from '@/test/oauth';
 import { renderApp } from '@/test/renderApp';
 import { renderOnboarding } from '@/test/renderOnboarding';
@@ -21,7 +21,7 @@ function renderRevokedCalendar(completionResponse: object = createCalendarConnec
   });
 }
 
-const startAuthorization = () => press('Reconnect maya@example.com');
+const startAuthorization = () => pressControl('Reconnect maya@example.com');
 
 test('opens the consent page that the server built for the return URL', async () => {
   const app = await renderRevokedCalendar();
@@ -71,7 +71,7 @@ test('starts a new attempt on "Try again"', async () => {
   await startAuthorization();
   setNextOAuthReturn(app.services, 'state=s2&code=c2');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(app.api.getCalls(COMPLETE_ROUTE)[0].body).toMatchObject({ state: 's2', code: 'c2' });
 });
@@ -121,7 +121,7 @@ describe('after the process was ended on the consent page', () => {
     const channels = createChannels({ connected: ['slack'] });
     const app = await renderOnboarding({ 'POST /channels/slack/link': channels });
     app.services.authBrowser.openAuthSession.mockReturnValue(new Promise(() => {}));
-    await press('Connect Slack');
+    await pressControl('Connect Slack');
 
     await app.restart('/oauth?state=s1&code=c1');
 

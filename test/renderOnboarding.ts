@@ -4,7 +4,7 @@ import { createAccount } from './factories/account';
 import { createChannels, createServiceInfo } from './factories/connections';
 import { createProfile } from './factories/profile';
 import type { FakeCall, FakeRoutes } from './fakeApi';
-import { press } from './interactions';
+import { pressControl } from './interactions';
 import { OAUTH_START_ROUTES } from './oauth';
 import { renderApp } from './renderApp';
 
@@ -37,6 +37,6 @@ export function renderOnboarding(routes: FakeRoutes = {}, overrides: Partial<Acc
 }
 
 export async function completeChannelsStep() {
-  await press(/Text messages/, 'checkbox');
-  await press('Next');
+  await pressControl(/Text messages/, 'checkbox');
+  await pressControl('Next');
 }

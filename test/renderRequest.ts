@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { RequestDetail } from '@/lib/api/generated';
 
 import type { FakeRoutes } from './fakeApi';
@@ -41,10 +39,4 @@ export async function renderRequest(initial: RequestDetail, options: RenderReque
     },
     listBodies: (route: string) => app.api.getCalls(route).map(({ body }) => body),
   };
-}
-
-/** Presses the last button named `name`, which is the one in the topmost sheet or dialog. */
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
-  await advanceTime(100);
 }

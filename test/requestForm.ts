@@ -1,9 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { createProfile } from './factories/profile';
 import { createRequestDetail } from './factories/requestDetail';
 import { createRequestPreview } from './factories/requestPreview';
 import type { FakeCall } from './fakeApi';
+import { enterText, pressControl } from './interactions';
 import { advanceTime, renderApp } from './renderApp';
 
 /** Renders the app at `route`, with an API that accepts every request. */
@@ -32,24 +31,15 @@ export async function renderRequestForm(
   };
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(50);
-}
-
-export function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 /** Types into the one-line input, and waits for the preview. */
 export async function typeLine(text = 'Dinner with Sam this week 2h') {
-  typeText('Say it in one line', text);
-  await advanceTime(200);
+  await enterText('Say it in one line', text);
+  await advanceTime(150);
   await advanceTime(50);
 }
 
 /** In the open people sheet, adds a person by hand. */
 export async function typePerson(label: string, handle: string) {
-  typeText(label, handle);
+  await enterText(label, handle);
   await pressControl('Add person');
 }

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { AppBar, Button, navigateBack, Screen } from '@/components/design-system';
 import { createStubScreens } from '@/test/createStubScreens';
-import { advanceTime, renderApp } from '@/test/renderApp';
+import { pressControl } from '@/test/interactions';
+import { renderApp } from '@/test/renderApp';
 
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
@@ -20,11 +21,6 @@ function EditorWithChanges() {
   );
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(10);
-}
-
 beforeEach(async () => {
   const screens = { ...createStubScreens('(tabs)/index'), 'goals/edit': EditorWithChanges };
   await renderApp('/', { screens });
@@ -32,21 +28,21 @@ beforeEach(async () => {
 });
 
 test('stays on the screen when the user keeps editing', async () => {
-  await pressButton('Back');
-  await pressButton('Keep editing');
+  await pressControl('Back');
+  await pressControl('Keep editing');
 
   expect(screen.getByText('Editor')).toBeOnTheScreen();
 });
 
 test('leaves when the user discards the changes', async () => {
-  await pressButton('Back');
-  await pressButton('Discard');
+  await pressControl('Back');
+  await pressControl('Discard');
 
   expect(screen.queryByText('Editor')).toBeNull();
 });
 
 test('leaves without asking after a save', async () => {
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.queryByText('Editor')).toBeNull();
 });

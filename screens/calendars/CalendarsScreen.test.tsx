@@ -4,7 +4,7 @@ import type { CalendarConnectionResponse } from '@/lib/api/generated';
 import { createId } from '@/test/factories/account';
 import { createCalendarConnection, createServiceInfo } from '@/test/factories/connections';
 import { createErrorResponse, type FakeCall, type FakeRoutes } from '@/test/fakeApi';
-import { press } from '@/test/interactions';
+import { pressControl } from '@/test/interactions';
 import { OAUTH_START_ROUTES, setNextOAuthReturn } from '@/test/oauth';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
@@ -36,7 +36,7 @@ async function renderCalendars(initial: CalendarConnectionResponse[], routes: Fa
   return { ...app, storeConnection };
 }
 
-const openConnectionSheet = () => press(/^maya@example.com/);
+const openConnectionSheet = () => pressControl(/^maya@example.com/);
 
 describe('list', () => {
   test('groups the accounts by provider', async () => {
@@ -79,7 +79,7 @@ describe('list', () => {
   test('excludes an account with its toggle', async () => {
     const app = await renderCalendars([CONNECTION]);
 
-    await press('Include maya@example.com', 'switch');
+    await pressControl('Include maya@example.com', 'switch');
 
     expect(app.api.getCalls('PATCH /calendars/{id}')[0].body).toEqual({ included: false });
     expect(screen.getByText('1 calendar · Not included')).toBeOnTheScreen();
@@ -89,7 +89,7 @@ describe('list', () => {
     const app = await renderCalendars([CONNECTION]);
     app.api.isReachable = false;
 
-    await press('Include maya@example.com', 'switch');
+    await pressControl('Include maya@example.com', 'switch');
 
     expect(screen.getByRole('switch', { name: 'Include maya@example.com' })).toBeChecked();
     expect(screen.getByText('You’re offline. Try again when you’re connected.')).toBeOnTheScreen();
@@ -101,8 +101,8 @@ describe('connecting', () => {
     const app = await renderCalendars([]);
     setNextOAuthReturn(app.services);
 
-    await press('Add calendar');
-    await press('Connect Google');
+    await pressControl('Add calendar');
+    await pressControl('Connect Google');
 
     const { body } = app.api.getCalls('POST /calendars/oauth/google/complete')[0];
     expect(body.timeZone).toBe('America/New_York');
@@ -114,7 +114,7 @@ describe('connecting', () => {
       'GET /service': createServiceInfo({ calendarProviders: ['google'] }),
     });
 
-    await press('Add calendar');
+    await pressControl('Add calendar');
 
     expect(await screen.findByText('Unavailable right now')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Connect Outlook' })).toBeNull();
@@ -124,7 +124,7 @@ describe('connecting', () => {
     const app = await renderCalendars([]);
     await app.setOnline(false);
 
-    await press('Add calendar');
+    await pressControl('Add calendar');
 
     expect(screen.getByText('You need a connection to add a calendar.')).toBeOnTheScreen();
   });
@@ -133,8 +133,8 @@ describe('connecting', () => {
     await renderCalendars([CONNECTION], { 'POST /calendars/{id}/sync': REVOKED_CONNECTION });
     await openConnectionSheet();
 
-    await press('Sync now');
-    await press('Close');
+    await pressControl('Sync now');
+    await pressControl('Close');
 
     expect(screen.getByText('Reconnect needed')).toBeOnTheScreen();
   });
@@ -143,7 +143,7 @@ describe('connecting', () => {
     const app = await renderCalendars([REVOKED_CONNECTION]);
     setNextOAuthReturn(app.services);
 
-    await press('Reconnect maya@example.com');
+    await pressControl('Reconnect maya@example.com');
 
     expect(screen.getByRole('switch', { name: 'Include maya@example.com' })).toBeChecked();
     expect(screen.queryByText('Reconnect needed')).toBeNull();
@@ -155,7 +155,7 @@ describe('account sheet', () => {
     const app = await renderCalendars([createCalendarConnection({ calendarIds: ['personal'] })]);
     await openConnectionSheet();
 
-    await press('Running club', 'checkbox');
+    await pressControl('Running club', 'checkbox');
 
     const { body } = app.api.getCalls('PATCH /calendars/{id}')[0];
     expect(body).toEqual({ calendarIds: ['personal', 'running'] });
@@ -165,7 +165,7 @@ describe('account sheet', () => {
     await renderCalendars([createCalendarConnection({ calendarIds: ['personal'] })]);
     await openConnectionSheet();
 
-    await press('Personal', 'checkbox');
+    await pressControl('Personal', 'checkbox');
 
     expect(screen.getByText(/Keep at least one calendar/)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Personal' })).toBeChecked();
@@ -177,7 +177,7 @@ describe('account sheet', () => {
     });
     await openConnectionSheet();
 
-    await press('Sync now');
+    await pressControl('Sync now');
 
     expect(screen.getByText('Just synced.')).toBeOnTheScreen();
   });
@@ -186,8 +186,8 @@ describe('account sheet', () => {
     await renderCalendars([CONNECTION]);
     await openConnectionSheet();
 
-    await press('Remove');
-    await press('Remove calendar');
+    await pressControl('Remove');
+    await pressControl('Remove calendar');
 
     expect(screen.getByText('No calendars yet')).toBeOnTheScreen();
   });
@@ -196,8 +196,8 @@ describe('account sheet', () => {
     await renderCalendars([CONNECTION], { 'DELETE /calendars/{id}': SERVER_ERROR });
     await openConnectionSheet();
 
-    await press('Remove');
-    await press('Remove calendar');
+    await pressControl('Remove');
+    await pressControl('Remove calendar');
 
     expect(screen.getByText('Something broke on our side.')).toBeOnTheScreen();
   });

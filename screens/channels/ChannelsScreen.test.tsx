@@ -4,7 +4,7 @@ import type { ChannelState } from '@/lib/api/generated';
 import { createAccount } from '@/test/factories/account';
 import { createChannels, createServiceInfo } from '@/test/factories/connections';
 import { createErrorResponse, type FakeRoutes } from '@/test/fakeApi';
-import { enterText, press, pressDialogButton } from '@/test/interactions';
+import { enterText, pressControl } from '@/test/interactions';
 import { OAUTH_START_ROUTES, setNextOAuthReturn } from '@/test/oauth';
 import { renderApp } from '@/test/renderApp';
 
@@ -38,9 +38,9 @@ async function verifyNumberWithResponse(response: object) {
     },
     createAccount({ phone: null, email: 'maya@example.com' }),
   );
-  await press('Connect Text messages');
+  await pressControl('Connect Text messages');
   await enterText('Phone number', '2125550142');
-  await press('Send me a code');
+  await pressControl('Send me a code');
   await enterText('6-digit code', '123456');
 }
 
@@ -60,7 +60,7 @@ test('does not offer a channel that the server lacks', async () => {
 test('connects a verified number without another code', async () => {
   await renderChannels(SLACK_ONLY, { 'POST /channels/sms': SMS_AND_SLACK });
 
-  await press('Connect Text messages');
+  await pressControl('Connect Text messages');
 
   expect(screen.getByRole('button', { name: 'Disconnect Text messages' })).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ test('connects Slack with the grant from the auth browser', async () => {
   const app = await renderChannels(SMS_ONLY, { 'POST /channels/slack/link': SMS_AND_SLACK });
   setNextOAuthReturn(app.services, 'state=s1&code=c%2F1');
 
-  await press('Connect Slack');
+  await pressControl('Connect Slack');
 
   const { body } = app.api.getCalls('POST /channels/slack/link')[0];
   expect(body).toEqual({ state: 's1', code: 'c/1' });
@@ -97,25 +97,25 @@ test('says that a Slack account belongs to another account', async () => {
   });
   setNextOAuthReturn(app.services);
 
-  await press('Connect Slack');
+  await pressControl('Connect Slack');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 
 test('disconnects a channel after a confirmation', async () => {
   await renderChannels(SMS_AND_SLACK, { 'DELETE /channels/slack/link': SMS_ONLY });
-  await press('Disconnect Slack');
+  await pressControl('Disconnect Slack');
 
-  await pressDialogButton('Disconnect');
+  await pressControl('Disconnect');
 
   expect(screen.getByRole('button', { name: 'Connect Slack' })).toBeOnTheScreen();
 });
 
 test('keeps a channel if the confirmation is cancelled', async () => {
   const app = await renderChannels(SMS_AND_SLACK);
-  await press('Disconnect Slack');
+  await pressControl('Disconnect Slack');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(app.api.getCalls('DELETE /channels/{channel}/link')).toEqual([]);
 });
@@ -123,7 +123,7 @@ test('keeps a channel if the confirmation is cancelled', async () => {
 test('refuses to disconnect the last channel', async () => {
   const app = await renderChannels(SMS_ONLY);
 
-  await press('Disconnect Text messages');
+  await pressControl('Disconnect Text messages');
 
   expect(screen.getByText('Keep at least one channel')).toBeOnTheScreen();
   expect(app.api.getCalls('DELETE /channels/{channel}/link')).toEqual([]);
@@ -132,7 +132,7 @@ test('refuses to disconnect the last channel', async () => {
 test('refuses to disconnect the last channel that can deliver messages', async () => {
   await renderChannels(createChannels({ connected: ['sms', 'slack'], unavailable: ['slack'] }));
 
-  await press('Disconnect Text messages');
+  await pressControl('Disconnect Text messages');
 
   expect(screen.getByText('Keep at least one channel')).toBeOnTheScreen();
 });

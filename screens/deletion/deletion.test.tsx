@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createAccount, createToken } from '@/test/factories/account';
 import { createErrorResponse } from '@/test/fakeApi';
-import { enterText, press } from '@/test/interactions';
+import { enterText, pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 const CONFIRMATION_LABEL = 'Type DELETE to confirm';
@@ -10,7 +10,7 @@ const PENDING_ACCOUNT = createAccount({ erasureDate: '2027-04-09T14:00:00Z' });
 
 async function openDeletion() {
   const app = await renderApp('/settings', { routes: { 'DELETE /account': PENDING_ACCOUNT } });
-  await press('Delete my data');
+  await pressControl('Delete my data');
   return app;
 }
 
@@ -18,7 +18,7 @@ test('acceptance 12: typing DELETE signs out, and the next sign-in shows the not
   const app = await openDeletion();
 
   await enterText(CONFIRMATION_LABEL, 'DELETE');
-  await press('Delete my data');
+  await pressControl('Delete my data');
   expect(app.services.tokenStore.token).toBeNull();
 
   app.api.setRoutes({
@@ -27,7 +27,7 @@ test('acceptance 12: typing DELETE signs out, and the next sign-in shows the not
     'POST /auth/verify': { token: createToken(PENDING_ACCOUNT.id), account: PENDING_ACCOUNT },
   });
   await enterText('Phone number', '2125550142');
-  await press('Send me a code');
+  await pressControl('Send me a code');
   await enterText('6-digit code', '123456');
   expect(await screen.findByText('Deletion pending')).toBeVisible();
   expect(screen.getByText('Friday, April 9, 2027')).toBeVisible();
@@ -45,7 +45,7 @@ test('the confirmation ignores case and surrounding spaces', async () => {
   const app = await openDeletion();
 
   await enterText(CONFIRMATION_LABEL, 'Delete ');
-  await press('Delete my data');
+  await pressControl('Delete my data');
 
   expect(app.api.getCalls('DELETE /account')).toHaveLength(1);
 });
@@ -55,7 +55,7 @@ test('a failed deletion is shown and keeps the session', async () => {
   app.api.setRoutes({ 'DELETE /account': createErrorResponse(500, 'internal', 'Try again.') });
 
   await enterText(CONFIRMATION_LABEL, 'DELETE');
-  await press('Delete my data');
+  await pressControl('Delete my data');
 
   expect(screen.getByText('Try again.')).toBeVisible();
   expect(app.services.tokenStore.token).not.toBeNull();
@@ -65,7 +65,7 @@ test('Keep my account opens the app again', async () => {
   const app = await renderApp('/', { account: PENDING_ACCOUNT });
   app.api.setRoutes({ 'POST /account/keep': createAccount(), 'GET /account': createAccount() });
 
-  await press('Keep my account');
+  await pressControl('Keep my account');
 
   expect(await screen.findByText('Hi, Maya')).toBeVisible();
 });
@@ -74,7 +74,7 @@ test('keeping the account offline says why it failed', async () => {
   const app = await renderApp('/', { account: PENDING_ACCOUNT });
   await app.setOnline(false);
 
-  await press('Keep my account');
+  await pressControl('Keep my account');
 
   expect(screen.getByText(/^You’re offline/)).toBeVisible();
 });

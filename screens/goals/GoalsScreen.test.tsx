@@ -4,7 +4,7 @@ import type { GoalOverview } from '@/lib/api/generated';
 import { createId } from '@/test/factories/account';
 import { createGoalOverview } from '@/test/factories/goals';
 import { createErrorResponse, type FakeCall } from '@/test/fakeApi';
-import { enterText, press } from '@/test/interactions';
+import { enterText, pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 const SAVE_ROUTE = 'PUT /goals/{month}';
@@ -52,7 +52,7 @@ describe('progress', () => {
     const february = { month: '2027-02', goal: FOUR_MEETINGS, meetingCount: 6 };
     await renderGoals(createGoalOverview([february, { goal: FOUR_MEETINGS }]));
 
-    await press(/^Past 12 months\. Goal met 1 time/);
+    await pressControl(/^Past 12 months\. Goal met 1 time/);
 
     expect(screen.getByRole('listitem', { name: 'February 2027' })).toHaveTextContent(
       /6 of 4 get-togethers.*Goal met/,
@@ -70,7 +70,7 @@ describe('progress', () => {
     };
     const app = await renderGoals(createGoalOverview([{ meetingCount: 1 }], { plans: [plan] }));
 
-    await press('Board games');
+    await pressControl('Board games');
 
     expect(app.api.getCalls(`GET /requests/${plan.id}`)).not.toHaveLength(0);
   });
@@ -91,10 +91,10 @@ describe('editing', () => {
   test('a first goal can be set in hours', async () => {
     await renderGoals(createGoalOverview());
 
-    await press('Set a goal');
-    await press('Hours', 'radio');
+    await pressControl('Set a goal');
+    await pressControl('Hours', 'radio');
     await enterText('Target', '100');
-    await press('Set goal');
+    await pressControl('Set goal');
 
     expect(screen.getByText('/ 100 hours')).toBeVisible();
   });
@@ -103,7 +103,7 @@ describe('editing', () => {
     const february = { month: '2027-02', goal: FOUR_MEETINGS, meetingCount: 3 };
     const app = await renderGoals(createGoalOverview([february], { suggestedGoal: FOUR_MEETINGS }));
 
-    await press('Use this goal');
+    await pressControl('Use this goal');
 
     expect(app.api.getCalls(SAVE_ROUTE)).toMatchObject([
       { params: { month: '2027-03' }, body: FOUR_MEETINGS },
@@ -113,9 +113,9 @@ describe('editing', () => {
   test.each(['', '0', '61', '2.5'])('the target %j is refused', async (text) => {
     const app = await renderGoals(createGoalOverview([{ goal: FOUR_MEETINGS }]));
 
-    await press('Edit goal');
+    await pressControl('Edit goal');
     await enterText('Target', text);
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Pick a whole number from 1 to 60.')).toBeVisible();
     expect(app.api.getCalls(SAVE_ROUTE)).toEqual([]);
@@ -125,9 +125,9 @@ describe('editing', () => {
     const app = await renderGoals(createGoalOverview([{ goal: FOUR_MEETINGS }]));
     app.api.setRoutes({ [SAVE_ROUTE]: createErrorResponse(500, 'internal', 'That didn’t work.') });
 
-    await press('Edit goal');
-    await press('Increase target');
-    await press('Save');
+    await pressControl('Edit goal');
+    await pressControl('Increase target');
+    await pressControl('Save');
 
     expect(screen.getByText('That didn’t work.')).toBeVisible();
     expect(screen.getByLabelText('Target')).toHaveDisplayValue('5');
@@ -136,9 +136,9 @@ describe('editing', () => {
   test('deleting the goal shows the empty state', async () => {
     await renderGoals(createGoalOverview([{ goal: FOUR_MEETINGS }]));
 
-    await press('Edit goal');
-    await press('Delete goal');
-    await press('Delete');
+    await pressControl('Edit goal');
+    await pressControl('Delete goal');
+    await pressControl('Delete');
 
     expect(screen.getByText('Make time for your people')).toBeVisible();
   });
@@ -147,7 +147,7 @@ describe('editing', () => {
     const app = await renderGoals(createGoalOverview([{ goal: FOUR_MEETINGS }]));
     await app.setOnline(false);
 
-    await press('Edit goal');
+    await pressControl('Edit goal');
 
     expect(screen.getByText('You need a connection to change your goal.')).toBeOnTheScreen();
   });

@@ -11,8 +11,9 @@ import {
   createSlotSummary,
 } from '@/test/factories/requestSummary';
 import { createErrorResponse, type FakeCall, type FakeRoutes } from '@/test/fakeApi';
+import { pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
-import { pressButton, renderRequest } from '@/test/renderRequest';
+import { renderRequest } from '@/test/renderRequest';
 
 function renderHome(activeRequests: RequestSummary[], routes: FakeRoutes = {}) {
   const endedPage = { items: [], nextCursor: null };
@@ -38,7 +39,7 @@ test('the empty state opens a text to the service number', async () => {
   await renderHome([], { 'GET /service': createServiceInfo({ phoneNumber: '+12125550100' }) });
   await screen.findByText('No plans yet');
 
-  await pressButton('Open Messages');
+  await pressControl('Open Messages');
 
   expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/^sms:\+12125550100.body=dinner/));
 });
@@ -50,7 +51,7 @@ test('a failed load can be retried', async () => {
   await screen.findByText('That didn’t load');
   app.api.setRoutes({ 'GET /requests': [createRequestSummary()] });
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(await findCard('Dinner')).toBeOnTheScreen();
 });
@@ -73,7 +74,7 @@ test.each<[Partial<RequestSummary>, RegExp]>([
 test('a card opens its request', async () => {
   await renderRequest(createRequestDetail(), { route: '/' });
 
-  await pressButton(/Dinner/);
+  await pressControl(/Dinner/);
 
   expect(await screen.findByText('Best time')).toBeOnTheScreen();
 });
@@ -124,7 +125,7 @@ describe('with two pages of past plans', () => {
   test('"Show older plans" loads the next page', async () => {
     await renderHome([], routes);
 
-    await pressButton('Show older plans');
+    await pressControl('Show older plans');
 
     expect(await screen.findByText('Plan 5')).toBeOnTheScreen();
   });
@@ -143,9 +144,9 @@ test('a calendar that needs to be reconnected shows a banner', async () => {
 test('a request with an unsent change is shown as waiting', async () => {
   const app = await renderRequest(createRequestDetail());
   await app.setOnline(false);
-  await pressButton('Any time');
+  await pressControl('Any time');
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(await findCard('Dinner')).toHaveTextContent(/Waiting to send/);
 });

@@ -4,8 +4,8 @@ import type { RequestDetail } from '@/lib/api/generated';
 import { serializeDraft } from '@/lib/routeDraft';
 import { createRequestDetail } from '@/test/factories/requestDetail';
 import { type FakeCall, LOST_RESPONSE } from '@/test/fakeApi';
+import { pressControl } from '@/test/interactions';
 import { advanceTime, renderApp } from '@/test/renderApp';
-import { pressButton } from '@/test/renderRequest';
 
 const FILLED_FORM_ROUTE = `/requests/new?draft=${encodeURIComponent(
   serializeDraft({
@@ -34,7 +34,7 @@ async function queuePicnic() {
     },
   });
   await app.setOnline(false);
-  await pressButton('Find times');
+  await pressControl('Find times');
   return { app, storeRequest };
 }
 

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createAccount } from '@/test/factories/account';
 import { createChannels } from '@/test/factories/connections';
-import { enterText, press } from '@/test/interactions';
+import { enterText, pressControl } from '@/test/interactions';
 import { setNextOAuthReturn } from '@/test/oauth';
 import { completeChannelsStep, renderOnboarding } from '@/test/renderOnboarding';
 
 test('acceptance 1: blocks Next while no channel is picked', async () => {
   await renderOnboarding();
 
-  await press('Next');
+  await pressControl('Next');
 
   expect(screen.getByText('Pick at least one channel')).toBeOnTheScreen();
   expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
@@ -40,9 +40,9 @@ test('selects text messages once an email user has verified a number', async () 
     },
     { phone: null, email: 'maya@example.com' },
   );
-  await press('Connect Text messages');
+  await pressControl('Connect Text messages');
   await enterText('Phone number', '2125550142');
-  await press('Send me a code');
+  await pressControl('Send me a code');
 
   await enterText('6-digit code', '123456');
 
@@ -55,7 +55,7 @@ test('selects Slack once it is connected', async () => {
   });
   setNextOAuthReturn(app.services);
 
-  await press('Connect Slack');
+  await pressControl('Connect Slack');
 
   expect(await screen.findByRole('checkbox', { name: /Slack/ })).toBeChecked();
 });
@@ -65,7 +65,7 @@ test('disconnects a channel that was deselected', async () => {
     'GET /channels': createChannels({ connected: ['slack'] }),
     'DELETE /channels/{channel}/link': createChannels({ connected: ['sms'] }),
   });
-  await press(/Slack/, 'checkbox');
+  await pressControl(/Slack/, 'checkbox');
 
   await completeChannelsStep();
 
@@ -84,7 +84,7 @@ test('requires no channel if the server has none', async () => {
   const unavailable = ['sms', 'slack', 'discord'] as const;
   await renderOnboarding({ 'GET /channels': createChannels({ unavailable: [...unavailable] }) });
 
-  await press('Next');
+  await pressControl('Next');
 
   expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
 });

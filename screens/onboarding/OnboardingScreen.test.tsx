@@ -5,20 +5,20 @@ import { BackHandler } from 'react-native';
 import { WINDOW_PRESETS } from '@/lib/availability';
 import { createCalendarConnection } from '@/test/factories/connections';
 import { createErrorResponse, type FakeRoutes } from '@/test/fakeApi';
-import { enterText, press, pressDialogButton } from '@/test/interactions';
+import { enterText, pressControl } from '@/test/interactions';
 import { setNextOAuthReturn } from '@/test/oauth';
 import { completeChannelsStep, renderOnboarding } from '@/test/renderOnboarding';
 
 async function renderProfileStep(routes?: FakeRoutes) {
   const app = await renderOnboarding(routes);
   await completeChannelsStep();
-  await press('Skip');
+  await pressControl('Skip');
   return app;
 }
 
 async function submitProfile(displayName = 'Robin Park') {
   await enterText('Your name', displayName);
-  await press('Finish');
+  await pressControl('Finish');
 }
 
 describe('calendars step', () => {
@@ -48,7 +48,7 @@ describe('calendars step', () => {
     app.api.setRoutes({ 'GET /calendars': [connection] });
     setNextOAuthReturn(app.services);
 
-    await press('Connect Google');
+    await pressControl('Connect Google');
 
     expect(await screen.findByRole('button', { name: 'Next' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Skip' })).toBeNull();
@@ -78,7 +78,7 @@ describe('profile step', () => {
   test('saves the chosen preset in the time zone of the device', async () => {
     const app = await renderProfileStep();
     await enterText('Profile name', 'Work');
-    await press('Work hours', 'radio');
+    await pressControl('Work hours', 'radio');
 
     await submitProfile();
 
@@ -116,7 +116,7 @@ describe('profile step', () => {
     await submitProfile();
     await app.setOnline(true);
 
-    await press('Finish');
+    await pressControl('Finish');
 
     expect(await screen.findByText('Hi, Robin')).toBeOnTheScreen();
   });
@@ -127,8 +127,8 @@ describe('navigation', () => {
     await renderProfileStep();
     await enterText('Your name', 'Robin');
 
-    await press('Back');
-    await press('Skip');
+    await pressControl('Back');
+    await pressControl('Skip');
 
     expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Robin');
   });
@@ -153,9 +153,9 @@ describe('navigation', () => {
 
   test('signs out after a confirmation', async () => {
     await renderOnboarding();
-    await press('Sign out');
+    await pressControl('Sign out');
 
-    await pressDialogButton('Sign out');
+    await pressControl('Sign out');
 
     expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createProfile } from '@/test/factories/profile';
 import { createErrorResponse, type FakeCall, LOST_RESPONSE } from '@/test/fakeApi';
-import { enterText, press } from '@/test/interactions';
+import { enterText, pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 const SAVE_ROUTE = 'PUT /profiles/{id}';
@@ -25,11 +25,11 @@ async function openEditor(buttonName: 'Social' | 'New profile' = 'Social') {
       }),
     },
   });
-  await press(buttonName);
+  await pressControl(buttonName);
 
   /** Presses Save and returns the body that was sent. */
   async function saveProfile() {
-    await press('Save');
+    await pressControl('Save');
     return app.api.getCalls(SAVE_ROUTE).at(-1)?.body;
   }
   return { ...app, saveProfile };
@@ -39,7 +39,7 @@ test('a saved profile appears in the list', async () => {
   await openEditor('New profile');
 
   await enterText('Profile name', '  Family ');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: 'Options for Family' })).toBeVisible();
 });
@@ -56,9 +56,9 @@ test('a profile needs a name', async () => {
 test('a profile needs a time range', async () => {
   const app = await openEditor();
 
-  await press(/^Monday/);
-  await press('Meet on Mondays', 'switch');
-  await press('Done');
+  await pressControl(/^Monday/);
+  await pressControl('Meet on Mondays', 'switch');
+  await pressControl('Done');
 
   expect(await app.saveProfile()).toBeUndefined();
   expect(screen.getByText('Add a time on at least one day.')).toBeVisible();
@@ -67,7 +67,7 @@ test('a profile needs a time range', async () => {
 test('a preset replaces the week', async () => {
   const app = await openEditor();
 
-  await press('Work hours', 'radio');
+  await pressControl('Work hours', 'radio');
 
   expect((await app.saveProfile()).windows).toEqual(
     [0, 1, 2, 3, 4].map((weekday) => ({ weekday, start: '09:00', end: '17:00' })),
@@ -77,8 +77,8 @@ test('a preset replaces the week', async () => {
 test('Undo restores the times that a preset replaced', async () => {
   const app = await openEditor();
 
-  await press('Work hours', 'radio');
-  await press('Undo');
+  await pressControl('Work hours', 'radio');
+  await pressControl('Undo');
 
   expect((await app.saveProfile()).windows).toEqual([MONDAY_EVENING]);
 });
@@ -86,10 +86,10 @@ test('Undo restores the times that a preset replaced', async () => {
 test('a day can have several ranges', async () => {
   const app = await openEditor();
 
-  await press(/^Monday/);
-  await press('Add a time range');
+  await pressControl(/^Monday/);
+  await pressControl('Add a time range');
   await enterText('Start of range 2', '07:30');
-  await press('Done');
+  await pressControl('Done');
 
   expect((await app.saveProfile()).windows).toEqual([
     MONDAY_EVENING,
@@ -100,7 +100,7 @@ test('a day can have several ranges', async () => {
 test('a range past midnight says that it ends the next day', async () => {
   await openEditor();
 
-  await press(/^Monday/);
+  await pressControl(/^Monday/);
   await enterText('End of range 1', '01:00');
 
   expect(screen.getByText('Ends the next day')).toBeOnTheScreen();
@@ -109,10 +109,10 @@ test('a range past midnight says that it ends the next day', async () => {
 test('a day can be copied to other days', async () => {
   const app = await openEditor();
 
-  await press(/^Monday/);
-  await press('Copy to Wednesday', 'checkbox');
-  await press('Copy to Sunday', 'checkbox');
-  await press('Done');
+  await pressControl(/^Monday/);
+  await pressControl('Copy to Wednesday', 'checkbox');
+  await pressControl('Copy to Sunday', 'checkbox');
+  await pressControl('Done');
 
   expect((await app.saveProfile()).windows).toEqual(
     [0, 2, 6].map((weekday) => ({ ...MONDAY_EVENING, weekday })),
@@ -126,9 +126,9 @@ test.each([
 ])('the search %j finds the time zone of %s', async (query, city, expected) => {
   const app = await openEditor();
 
-  await press('Time zone: New York');
+  await pressControl('Time zone: New York');
   await enterText('Search by city or country', query);
-  await press(city, 'radio');
+  await pressControl(city, 'radio');
 
   expect((await app.saveProfile()).timeZone).toBe(expected);
 });
@@ -136,10 +136,10 @@ test.each([
 test('the limits and the holiday switch are saved', async () => {
   const app = await openEditor();
 
-  await press('Increase Notice');
-  await press('Decrease Buffer');
-  await press('Increase Plans per day');
-  await press('Skip public holidays', 'switch');
+  await pressControl('Increase Notice');
+  await pressControl('Decrease Buffer');
+  await pressControl('Increase Plans per day');
+  await pressControl('Skip public holidays', 'switch');
 
   expect(await app.saveProfile()).toMatchObject({
     minNoticeHours: 6,
@@ -152,7 +152,7 @@ test('the limits and the holiday switch are saved', async () => {
 test('a limit stops at the bound of the API', async () => {
   await openEditor();
 
-  await press('Decrease Plans per day');
+  await pressControl('Decrease Plans per day');
 
   expect(screen.getByRole('button', { name: 'Decrease Plans per day' })).toBeDisabled();
 });
@@ -161,8 +161,8 @@ test('a new profile can become the default', async () => {
   const app = await openEditor('New profile');
 
   await enterText('Profile name', 'Family');
-  await press('Default profile', 'switch');
-  await press('Save');
+  await pressControl('Default profile', 'switch');
+  await pressControl('Save');
 
   const [saveCall] = app.api.getCalls(SAVE_ROUTE);
   expect(app.api.getCalls('POST /profiles/{id}/default')[0].params).toEqual(saveCall.params);
@@ -173,8 +173,8 @@ test('saving again after a failure reuses the id of the new profile', async () =
   app.api.setRoutes({ [SAVE_ROUTE]: LOST_RESPONSE });
   await enterText('Profile name', 'Family');
 
-  await press('Save');
-  await press('Save');
+  await pressControl('Save');
+  await pressControl('Save');
 
   const [firstCall, secondCall] = app.api.getCalls(SAVE_ROUTE);
   expect(secondCall.params.id).toBe(firstCall.params.id);
@@ -186,7 +186,7 @@ test('a refusal is shown and keeps the edits', async () => {
   app.api.setRoutes({ [SAVE_ROUTE]: createErrorResponse(422, 'too_many_windows', '', { fields }) });
 
   await enterText('Profile name', 'Friends');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(fields.windows)).toBeVisible();
   expect(screen.getByLabelText('Profile name')).toHaveDisplayValue('Friends');
@@ -195,8 +195,8 @@ test('a refusal is shown and keeps the edits', async () => {
 test('leaving with unsaved edits asks first', async () => {
   await openEditor();
 
-  await press('Increase Buffer');
-  await press('Cancel');
+  await pressControl('Increase Buffer');
+  await pressControl('Cancel');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -204,9 +204,9 @@ test('leaving with unsaved edits asks first', async () => {
 test('opening a day without editing it is no unsaved edit', async () => {
   await openEditor();
 
-  await press(/^Monday/);
-  await press('Done');
-  await press('Cancel');
+  await pressControl(/^Monday/);
+  await pressControl('Done');
+  await pressControl('Cancel');
 
   expect(screen.queryByText('Edit profile')).toBeNull();
 });

@@ -4,7 +4,7 @@ import type { Profile } from '@/lib/api/generated';
 import { createId } from '@/test/factories/account';
 import { createProfile } from '@/test/factories/profile';
 import { createErrorResponse, type FakeCall } from '@/test/fakeApi';
-import { press } from '@/test/interactions';
+import { pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 const SOCIAL = createProfile();
@@ -38,13 +38,13 @@ test('a profile shows its week and limits', async () => {
 test('acceptance 9: one of two profiles can be deleted, and the last one cannot', async () => {
   const app = await renderProfiles([SOCIAL, WORK]);
 
-  await press('Options for Work');
-  await press('Delete profile');
-  await press('Delete');
+  await pressControl('Options for Work');
+  await pressControl('Delete profile');
+  await pressControl('Delete');
   expect(screen.queryByText('Work')).toBeNull();
 
-  await press('Options for Social');
-  await press('Delete profile');
+  await pressControl('Options for Social');
+  await pressControl('Delete profile');
   expect(screen.getByText(/^You need at least one profile/)).toBeOnTheScreen();
   expect(app.api.getCalls('DELETE /profiles/{id}').map(({ params }) => params.id)).toEqual([
     WORK.id,
@@ -54,8 +54,8 @@ test('acceptance 9: one of two profiles can be deleted, and the last one cannot'
 test('deleting the default profile names the new default', async () => {
   await renderProfiles([SOCIAL, WORK]);
 
-  await press('Options for Social');
-  await press('Delete profile');
+  await pressControl('Options for Social');
+  await pressControl('Delete profile');
 
   expect(screen.getByText(/“Work” becomes your default/)).toBeOnTheScreen();
 });
@@ -65,9 +65,9 @@ test('a refused deletion keeps the profile and shows the reason', async () => {
   const refusal = createErrorResponse(409, 'last_profile', 'You need at least one profile.');
   app.api.setRoutes({ 'DELETE /profiles/{id}': refusal });
 
-  await press('Options for Work');
-  await press('Delete profile');
-  await press('Delete');
+  await pressControl('Options for Work');
+  await pressControl('Delete profile');
+  await pressControl('Delete');
 
   expect(screen.getByText('You need at least one profile.')).toBeOnTheScreen();
   expect(screen.getByText('Work')).toBeVisible();
@@ -76,8 +76,8 @@ test('a refused deletion keeps the profile and shows the reason', async () => {
 test('Make default moves the badge', async () => {
   await renderProfiles([SOCIAL, WORK]);
 
-  await press('Options for Work');
-  await press('Make default');
+  await pressControl('Options for Work');
+  await pressControl('Make default');
 
   expect(screen.getByRole('button', { name: 'Default' })).toHaveTextContent(/^Work/);
 });
@@ -97,7 +97,7 @@ test('adding a profile offline asks for a connection', async () => {
   const app = await renderProfiles([SOCIAL]);
   await app.setOnline(false);
 
-  await press('New profile');
+  await pressControl('New profile');
 
   expect(screen.getByText('You need a connection to add a profile.')).toBeOnTheScreen();
 });
@@ -107,7 +107,7 @@ test('a failed load can be retried', async () => {
   await screen.findByText('That didn’t load');
   app.api.setRoutes({ 'GET /profiles': [SOCIAL] });
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Social')).toBeVisible();
 });

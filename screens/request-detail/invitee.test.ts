@@ -9,7 +9,8 @@ import {
   SATURDAY_SLOT,
   THURSDAY_SLOT,
 } from '@/test/factories/requestDetail';
-import { pressButton, renderRequest } from '@/test/renderRequest';
+import { pressControl } from '@/test/interactions';
+import { renderRequest } from '@/test/renderRequest';
 
 const RESPONSE_ROUTE = 'PUT /requests/{id}/response';
 
@@ -37,7 +38,7 @@ test('Confirm sends the selection with the version of the options', async () => 
   app.acceptChange(RESPONSE_ROUTE, REPLIED);
 
   fireEvent.press(await findOption(2));
-  await pressButton('Confirm 2 times');
+  await pressControl('Confirm 2 times');
 
   expect(app.listBodies(RESPONSE_ROUTE)).toEqual([
     { slotIds: [SATURDAY_SLOT.id, THURSDAY_SLOT.id], optionsVersion: 3 },
@@ -49,7 +50,7 @@ test('an empty selection replies that no time works', async () => {
   app.acceptChange(RESPONSE_ROUTE, REPLIED);
 
   fireEvent.press(await findOption(1));
-  await pressButton('None of these work');
+  await pressControl('None of these work');
 
   expect(app.listBodies(RESPONSE_ROUTE)).toEqual([{ slotIds: [], optionsVersion: 1 }]);
 });
@@ -58,7 +59,7 @@ test('the first reply asks for the notification permission', async () => {
   const app = await renderRequest(createInvitation());
   app.acceptChange(RESPONSE_ROUTE, REPLIED);
 
-  await pressButton('Confirm 1 time');
+  await pressControl('Confirm 1 time');
 
   expect(app.services.notifications.requestPermission).toHaveBeenCalledTimes(1);
 });
@@ -95,7 +96,7 @@ test('a reply made offline is still shown after a restart', async () => {
   const app = await renderRequest(request);
   await app.setOnline(false);
   fireEvent.press(await findOption(2));
-  await pressButton('Confirm 2 times');
+  await pressControl('Confirm 2 times');
 
   await app.restart(`/requests/${request.id}`);
 
@@ -108,8 +109,8 @@ test('declining leaves a way to join again', async () => {
   const declined = createInvitation({ viewerStatus: 'declined', actions: ['respond', 'join'] });
   app.acceptChange('POST /requests/{id}/decline', declined);
 
-  await pressButton('Decline');
-  await pressButton('Decline and tell Maya');
+  await pressControl('Decline');
+  await pressControl('Decline and tell Maya');
 
   expect(await screen.findByRole('button', { name: 'Join after all' })).toBeOnTheScreen();
 });
@@ -118,8 +119,8 @@ test('an attendee can drop out', async () => {
   const app = await renderRequest(ATTENDING);
   app.acceptChange('POST /requests/{id}/decline', ABSENT);
 
-  await pressButton('Drop out');
-  await pressButton('Drop out and tell Maya');
+  await pressControl('Drop out');
+  await pressControl('Drop out and tell Maya');
 
   expect(await screen.findByText(/You’re not going/)).toBeOnTheScreen();
 });
@@ -128,7 +129,7 @@ test('someone who does not attend can join', async () => {
   const app = await renderRequest(ABSENT);
   app.acceptChange('POST /requests/{id}/join', ATTENDING);
 
-  await pressButton('I can make it');
+  await pressControl('I can make it');
 
   expect(await screen.findByText(/You’re going/)).toBeOnTheScreen();
 });
@@ -138,9 +139,9 @@ test('the menu blocks the organizer after a confirmation', async () => {
     routes: { 'PUT /blocks/{userId}': null },
   });
 
-  await pressButton('More actions');
-  await pressButton(/Block Maya/);
-  await pressButton('Block Maya');
+  await pressControl('More actions');
+  await pressControl(/Block Maya/);
+  await pressControl('Block Maya');
 
   expect(app.api.getCalls('PUT /blocks/{userId}')[0]?.params).toEqual({ userId: MAYA.userId });
   expect(await screen.findByText('Maya is blocked')).toBeOnTheScreen();

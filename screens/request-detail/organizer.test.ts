@@ -11,7 +11,8 @@ import {
   THURSDAY_SLOT,
 } from '@/test/factories/requestDetail';
 import { createErrorResponse } from '@/test/fakeApi';
-import { pressButton, renderRequest } from '@/test/renderRequest';
+import { pressControl } from '@/test/interactions';
+import { renderRequest } from '@/test/renderRequest';
 
 const CHOICE_ROUTE = 'POST /requests/{id}/choice';
 const SEARCH_ROUTE = 'POST /requests/{id}/search';
@@ -49,7 +50,7 @@ describe('options', () => {
     const slot = createSlotDetail({}, ['free', 'confirmed', 'unavailable']);
     await renderRequest(createRequestDetail({ slots: [slot] }));
 
-    await pressButton(/Best time/);
+    await pressControl(/Best time/);
 
     expect(screen.getByLabelText('Option 1')).toHaveTextContent(
       /Confirmed.*Sam Rivera.*Free, not confirmed.*Maya Chen.*Can’t make it.*Lee/,
@@ -67,7 +68,7 @@ describe('options', () => {
     app.acceptChange(SEARCH_ROUTE, SEARCHING);
     await screen.findByText('Evenings only');
 
-    await pressButton('Any time');
+    await pressControl('Any time');
 
     expect(app.listBodies(SEARCH_ROUTE)).toEqual([{ isAnyTime: true }]);
   });
@@ -78,8 +79,8 @@ describe('choosing', () => {
     const app = await renderRequest(createRequestDetail());
     app.acceptChange(CHOICE_ROUTE, createScheduledDetail());
 
-    await pressButton('Choose this time');
-    await pressButton('Schedule and tell 2 people');
+    await pressControl('Choose this time');
+    await pressControl('Schedule and tell 2 people');
 
     expect(app.listBodies(CHOICE_ROUTE)).toEqual([{ slotId: SATURDAY_SLOT.id }]);
     expect(await screen.findByText('It’s on')).toBeOnTheScreen();
@@ -89,8 +90,8 @@ describe('choosing', () => {
   test('sends nothing if the confirmation is dismissed', async () => {
     const app = await renderRequest(createRequestDetail());
 
-    await pressButton('Choose this time');
-    await pressButton('Not yet');
+    await pressControl('Choose this time');
+    await pressControl('Not yet');
 
     expect(app.listBodies(CHOICE_ROUTE)).toEqual([]);
   });
@@ -98,8 +99,8 @@ describe('choosing', () => {
   test('from the sheet of another option names who cannot come', async () => {
     await renderRequest(createRequestDetail());
 
-    await pressButton(/Option 2/);
-    await pressButton('Choose this time');
+    await pressControl(/Option 2/);
+    await pressControl('Choose this time');
 
     expect(screen.getByText(/Thu, Mar 11.*Sam Rivera can’t make it/s)).toBeOnTheScreen();
   });
@@ -108,12 +109,12 @@ describe('choosing', () => {
     const app = await renderRequest(createRequestDetail(), {
       routes: { [CHOICE_ROUTE]: CONFLICT },
     });
-    await pressButton('Choose this time');
-    await pressButton('Schedule and tell 2 people');
+    await pressControl('Choose this time');
+    await pressControl('Schedule and tell 2 people');
     await screen.findByText('Something has come up for Sam.');
     app.acceptChange(CHOICE_ROUTE, createScheduledDetail());
 
-    await pressButton('Schedule anyway');
+    await pressControl('Schedule anyway');
 
     expect(app.listBodies(CHOICE_ROUTE).at(-1)).toEqual({
       slotId: SATURDAY_SLOT.id,
@@ -125,8 +126,8 @@ describe('choosing', () => {
     const app = await renderRequest(createRequestDetail());
     await app.setOnline(false);
 
-    await pressButton('Choose this time');
-    await pressButton('Schedule and tell 2 people');
+    await pressControl('Choose this time');
+    await pressControl('Schedule and tell 2 people');
 
     expect(screen.getByText(/Waiting to send\. You chose Sat, Mar 13/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Choose this time' })).toBeDisabled();
@@ -137,8 +138,8 @@ describe('choosing', () => {
       routes: { [CHOICE_ROUTE]: CONFLICT },
     });
     await app.setOnline(false);
-    await pressButton('Choose this time');
-    await pressButton('Schedule and tell 2 people');
+    await pressControl('Choose this time');
+    await pressControl('Schedule and tell 2 people');
 
     await app.setOnline(true);
 
@@ -164,7 +165,7 @@ describe('the people list', () => {
     const guest = { ...LEE, deliveryFailure: 'unreachable' as const, personalUrl };
     const app = await renderRequest(createRequestDetail({ participants: [MAYA, guest] }));
 
-    await pressButton('Share their link with Lee');
+    await pressControl('Share their link with Lee');
 
     expect(app.services.share.shareText).toHaveBeenCalledWith(
       `Which times work for “Dinner”? ${personalUrl}`,
@@ -177,8 +178,8 @@ describe('the menu', () => {
     const app = await renderRequest(createRequestDetail());
     app.acceptChange(SEARCH_ROUTE, SEARCHING);
 
-    await pressButton('More actions');
-    await pressButton(/Search again/);
+    await pressControl('More actions');
+    await pressControl(/Search again/);
 
     expect(await screen.findByText('Finding times…')).toBeOnTheScreen();
   });
@@ -188,9 +189,9 @@ describe('the menu', () => {
     const cancelled = createRequestDetail({ status: 'cancelled', group: 'past', actions: [] });
     app.acceptChange('POST /requests/{id}/cancel', cancelled);
 
-    await pressButton('More actions');
-    await pressButton(/Cancel plan/);
-    await pressButton('Cancel and tell 2 people');
+    await pressControl('More actions');
+    await pressControl(/Cancel plan/);
+    await pressControl('Cancel and tell 2 people');
 
     expect(await screen.findByText('This plan was cancelled')).toBeOnTheScreen();
   });

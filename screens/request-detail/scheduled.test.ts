@@ -7,14 +7,15 @@ import {
   MAYA,
 } from '@/test/factories/requestDetail';
 import { createErrorResponse } from '@/test/fakeApi';
-import { pressButton, renderRequest } from '@/test/renderRequest';
+import { enterText, pressControl } from '@/test/interactions';
+import { renderRequest } from '@/test/renderRequest';
 
 const DETAILS_ROUTE = 'PUT /requests/{id}/details';
 const REOPEN_ROUTE = 'POST /requests/{id}/reopen';
 
 async function enterPlace(place: string) {
-  await pressButton(/Add a place/);
-  fireEvent.changeText(screen.getByLabelText('Place'), place);
+  await pressControl(/Add a place/);
+  await enterText('Place', place);
 }
 
 test('opening a scheduled request does not repeat the celebration', async () => {
@@ -40,7 +41,7 @@ test('the time names the device’s zone when it is not the request’s', async 
 test('Share sends the time and place, and no personal link', async () => {
   const app = await renderRequest(createScheduledDetail({ location: 'Noodle bar' }));
 
-  await pressButton('Share');
+  await pressControl('Share');
 
   expect(app.services.share.shareText).toHaveBeenCalledWith(
     'Dinner\nSaturday, March 13, 6:30 – 8:30 PM (New York time)\nNoodle bar',
@@ -53,7 +54,7 @@ describe('the details sheet', () => {
     app.acceptChange(DETAILS_ROUTE, createScheduledDetail({ location: 'Noodle bar' }));
 
     await enterPlace(' Noodle bar ');
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(app.listBodies(DETAILS_ROUTE)).toEqual([
       { title: 'Dinner', location: 'Noodle bar', note: '' },
@@ -65,7 +66,7 @@ describe('the details sheet', () => {
     await renderRequest(createScheduledDetail());
 
     await enterPlace('x'.repeat(201));
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('Use up to 200 characters.')).toBeOnTheScreen();
   });
@@ -74,7 +75,7 @@ describe('the details sheet', () => {
     await renderRequest(createScheduledDetail());
 
     await enterPlace('Noodle bar');
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -86,10 +87,10 @@ describe('the details sheet', () => {
     });
     await app.setOnline(false);
     await enterPlace('100%25 Noodles & Co');
-    await pressButton('Save');
+    await pressControl('Save');
 
     await app.setOnline(true);
-    await pressButton('See what you typed');
+    await pressControl('See what you typed');
 
     expect(await screen.findByDisplayValue('100%25 Noodles & Co')).toBeOnTheScreen();
   });
@@ -97,7 +98,7 @@ describe('the details sheet', () => {
 
 test('the menu closes before it opens the details sheet', async () => {
   await renderRequest(createScheduledDetail());
-  await pressButton('More actions');
+  await pressControl('More actions');
 
   fireEvent.press(screen.getByRole('button', { name: /^Edit/ }));
 
@@ -110,9 +111,9 @@ describe('"Find a new time"', () => {
     const app = await renderRequest(createScheduledDetail());
     app.acceptChange(REOPEN_ROUTE, createRequestDetail());
 
-    await pressButton('More actions');
-    await pressButton(/Find a new time/);
-    await pressButton('Search and tell 2 people');
+    await pressControl('More actions');
+    await pressControl(/Find a new time/);
+    await pressControl('Search and tell 2 people');
 
     expect(app.listBodies(REOPEN_ROUTE)).toEqual([{}]);
   });
@@ -121,10 +122,10 @@ describe('"Find a new time"', () => {
     const app = await renderRequest(createScheduledDetail({ reopenRequiresDates: true }));
     app.acceptChange(REOPEN_ROUTE, createRequestDetail());
 
-    await pressButton('More actions');
-    await pressButton(/Find a new time/);
-    fireEvent.changeText(screen.getByLabelText('From'), '2027-03-20');
-    await pressButton('Find times');
+    await pressControl('More actions');
+    await pressControl(/Find a new time/);
+    await enterText('From', '2027-03-20');
+    await pressControl('Find times');
 
     expect(app.listBodies(REOPEN_ROUTE)).toEqual([
       { rangeStart: '2027-03-20', rangeEnd: '2027-03-26' },

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { RequestDetail } from '@/lib/api/generated';
 import { createRequestDetail } from '@/test/factories/requestDetail';
 import { createErrorResponse } from '@/test/fakeApi';
-import { pressButton, renderRequest } from '@/test/renderRequest';
+import { pressControl } from '@/test/interactions';
+import { renderRequest } from '@/test/renderRequest';
 
 const SEARCH_ROUTE = 'POST /requests/{id}/search';
 const NOT_FOUND = createErrorResponse(404, 'request_not_found', 'We couldn’t find that plan.');
@@ -40,7 +41,7 @@ test('a failed search can look outside the usual hours', async () => {
   );
   app.acceptChange(SEARCH_ROUTE, createRequestDetail());
 
-  await pressButton('Look outside my usual hours');
+  await pressControl('Look outside my usual hours');
 
   expect(app.listBodies(SEARCH_ROUTE)).toEqual([{ ignoresUsualHours: true }]);
 });

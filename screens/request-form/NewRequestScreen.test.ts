@@ -3,8 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createId } from '@/test/factories/account';
 import { createProfile } from '@/test/factories/profile';
 import { createErrorResponse } from '@/test/fakeApi';
+import { enterText, pressControl } from '@/test/interactions';
 import { advanceTime } from '@/test/renderApp';
-import { pressControl, renderRequestForm, typeLine, typeText } from '@/test/requestForm';
+import { renderRequestForm, typeLine } from '@/test/requestForm';
 
 async function submitAfter(editForm: () => Promise<void>, options = {}) {
   const app = await renderRequestForm(options);
@@ -96,7 +97,7 @@ describe('fields', () => {
   test('a start after the end moves the whole range', async () => {
     const bodies = await submitAfter(async () => {
       await pressControl(/^When/);
-      typeText('From', '2027-04-01');
+      await enterText('From', '2027-04-01');
     });
 
     expect(bodies).toMatchObject([{ rangeStart: '2027-04-01', rangeEnd: '2027-04-05' }]);
@@ -120,8 +121,8 @@ describe('fields', () => {
     const bodies = await submitAfter(async () => {
       await pressControl(/^Time of day/);
       await pressControl('Custom', 'radio');
-      typeText('Earliest start', '18:30');
-      typeText('Latest start', '19:00');
+      await enterText('Earliest start', '18:30');
+      await enterText('Latest start', '19:00');
     });
 
     expect(bodies).toMatchObject([
@@ -146,8 +147,8 @@ describe('fields', () => {
   test('the place is trimmed, and a blank note is null', async () => {
     const bodies = await submitAfter(async () => {
       await pressControl(/^Place and note/);
-      typeText('Place', ' Noodle bar ');
-      typeText('Note', '  ');
+      await enterText('Place', ' Noodle bar ');
+      await enterText('Note', '  ');
     });
 
     expect(bodies).toMatchObject([{ location: 'Noodle bar', note: null }]);
@@ -156,7 +157,7 @@ describe('fields', () => {
   test('a title of 81 characters is kept and refused', async () => {
     const bodies = await submitAfter(async () => {
       await pressControl(/^Title/);
-      typeText('Title', 'x'.repeat(81));
+      await enterText('Title', 'x'.repeat(81));
     });
 
     expect(bodies).toEqual([]);
@@ -184,7 +185,7 @@ describe('offline', () => {
     await typeLine();
     await app.setOnline(false);
     await pressControl(/^Title/);
-    typeText('Title', title);
+    await enterText('Title', title);
     await pressControl('Done');
     await pressControl('Find times');
     return app;

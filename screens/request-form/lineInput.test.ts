@@ -2,14 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createRequestPreview, createSavedPerson } from '@/test/factories/requestPreview';
 import { createErrorResponse, type FakeCall } from '@/test/fakeApi';
+import { enterText, pressControl } from '@/test/interactions';
 import { advanceTime } from '@/test/renderApp';
-import {
-  pressControl,
-  renderRequestForm,
-  typeLine,
-  typePerson,
-  typeText,
-} from '@/test/requestForm';
+import { renderRequestForm, typeLine, typePerson } from '@/test/requestForm';
 
 const SAM = createSavedPerson('Sam', '+12125550143');
 const UNKNOWN_LEE = { text: 'Lee', match: 'unknown' as const, candidates: [] };
@@ -93,7 +88,7 @@ test('submits the final text even if its preview has not arrived', async () => {
   await typeLine('Dinner with Sam this week 2h');
   app.api.setRoutes({ 'POST /requests/parse': createRequestPreview({ durationMin: 180 }) });
 
-  typeText('Say it in one line', 'Dinner with Sam this week 3h');
+  await enterText('Say it in one line', 'Dinner with Sam this week 3h');
   await pressControl('Find times');
 
   expect(app.listCreatedBodies()).toMatchObject([{ durationMin: 180 }]);

@@ -4,13 +4,8 @@ import { createId } from '@/test/factories/account';
 import { createRequestPreview, createSavedPerson } from '@/test/factories/requestPreview';
 import { createErrorResponse } from '@/test/fakeApi';
 import { createFakeServices } from '@/test/fakeServices';
-import {
-  pressControl,
-  renderRequestForm,
-  typeLine,
-  typePerson,
-  typeText,
-} from '@/test/requestForm';
+import { enterText, pressControl } from '@/test/interactions';
+import { renderRequestForm, typeLine, typePerson } from '@/test/requestForm';
 
 function createServicesWithContacts() {
   const services = createFakeServices();
@@ -67,7 +62,7 @@ test.each(['zoe mu', '555-0176'])('the search %j finds one contact', async (sear
   await renderRequestForm({ services: createServicesWithContacts() });
   await openContacts();
 
-  typeText('Search by name or number', searchText);
+  await enterText('Search by name or number', searchText);
 
   expect(screen.getByRole('checkbox')).toHaveTextContent(/Zoë Müller/);
 });
@@ -102,7 +97,7 @@ test('offers a number that is typed into the search', async () => {
   await renderRequestForm();
   await pressControl('Add people');
 
-  typeText('Search by name or number', '+44 20 7946 0958');
+  await enterText('Search by name or number', '+44 20 7946 0958');
 
   expect(screen.getByRole('checkbox', { name: /\+44 20 7946 0958/ })).toBeOnTheScreen();
 });
@@ -182,7 +177,7 @@ describe('a handle that the server refuses', () => {
     const app = await submitRefusedHandle();
 
     await pressControl('Fix this');
-    typeText('Phone number', '646-555-0151');
+    await enterText('Phone number', '646-555-0151');
     await pressControl('Save');
     await pressControl('Find times');
 

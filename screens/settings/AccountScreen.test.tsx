@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createAccount } from '@/test/factories/account';
 import { createErrorResponse, type FakeCall, type FakeRoutes } from '@/test/fakeApi';
-import { enterText, press, pressDialogButton } from '@/test/interactions';
+import { enterText, pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 const PHOTO = new Blob(['pixels']);
@@ -15,9 +15,9 @@ function renderAccount(routes: FakeRoutes, account = createAccount()) {
 test('a new name shows after saving', async () => {
   await renderAccount({ 'PATCH /account': ({ body }: FakeCall) => createAccount(body) });
 
-  await press('Name');
+  await pressControl('Name');
   await enterText('Name', ' Maya Lin ');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Maya Lin')).toBeVisible();
 });
@@ -26,9 +26,9 @@ test('a refused name stays in the field with the reason', async () => {
   const fields = { displayName: 'Leave out the link.' };
   await renderAccount({ 'PATCH /account': createErrorResponse(422, 'invalid', '', { fields }) });
 
-  await press('Name');
+  await pressControl('Name');
   await enterText('Name', 'maya.example.com');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Leave out the link.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('maya.example.com');
@@ -37,9 +37,9 @@ test('a refused name stays in the field with the reason', async () => {
 test('dismissing an edited name asks first', async () => {
   await renderAccount({});
 
-  await press('Name');
+  await pressControl('Name');
   await enterText('Name', 'Maya Lin');
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -48,7 +48,7 @@ test('a picked photo is uploaded', async () => {
   const app = await renderAccount({ 'PUT /account/photo': ACCOUNT_WITH_PHOTO });
   app.services.photoPicker.pickPhoto.mockResolvedValue(PHOTO);
 
-  await press('Add a photo');
+  await pressControl('Add a photo');
 
   expect(screen.getByRole('button', { name: 'Change photo' })).toBeVisible();
 });
@@ -56,7 +56,7 @@ test('a picked photo is uploaded', async () => {
 test('cancelling the picker uploads nothing', async () => {
   const app = await renderAccount({});
 
-  await press('Add a photo');
+  await pressControl('Add a photo');
 
   expect(app.api.getCalls('PUT /account/photo')).toEqual([]);
 });
@@ -66,7 +66,7 @@ test('a refused photo shows the reason', async () => {
   const app = await renderAccount({ 'PUT /account/photo': refusal });
   app.services.photoPicker.pickPhoto.mockResolvedValue(PHOTO);
 
-  await press('Add a photo');
+  await pressControl('Add a photo');
 
   expect(screen.getByText('Photos can be up to 15 MB.')).toBeVisible();
 });
@@ -74,8 +74,8 @@ test('a refused photo shows the reason', async () => {
 test('the photo can be removed', async () => {
   await renderAccount({ 'DELETE /account/photo': createAccount() }, ACCOUNT_WITH_PHOTO);
 
-  await press('Remove photo');
-  await pressDialogButton('Remove');
+  await pressControl('Remove photo');
+  await pressControl('Remove');
 
   expect(screen.getByRole('button', { name: 'Add a photo' })).toBeVisible();
 });
@@ -87,9 +87,9 @@ test('an email address is added with a code', async () => {
     'POST /account/verify': createAccount({ email }),
   });
 
-  await press('Add an email address');
+  await pressControl('Add an email address');
   await enterText('Email address', email);
-  await press('Send me a code');
+  await pressControl('Send me a code');
   await enterText('6-digit code', '123456');
 
   expect(screen.getByRole('button', { name: email })).toBeVisible();
@@ -99,7 +99,7 @@ test('a change offline asks for a connection', async () => {
   const app = await renderAccount({});
   await app.setOnline(false);
 
-  await press('Phone');
+  await pressControl('Phone');
 
   expect(screen.getByText('You need a connection to change your phone number.')).toBeOnTheScreen();
 });

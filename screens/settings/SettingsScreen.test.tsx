@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createId } from '@/test/factories/account';
 import { createCalendarConnection, createChannels } from '@/test/factories/connections';
-import { press, pressDialogButton } from '@/test/interactions';
+import { pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 test('the Channels row names the connected channels', async () => {
@@ -35,8 +35,8 @@ test('Settings says that the app is free', async () => {
 test('signing out opens Welcome', async () => {
   await renderApp('/settings');
 
-  await press('Sign out');
-  await pressDialogButton('Sign out');
+  await pressControl('Sign out');
+  await pressControl('Sign out');
 
   expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeVisible();
 });

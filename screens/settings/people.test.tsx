@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Contact } from '@/lib/api/generated';
 import { createId } from '@/test/factories/account';
 import type { FakeCall } from '@/test/fakeApi';
-import { enterText, press, pressDialogButton } from '@/test/interactions';
+import { enterText, pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 describe('saved people', () => {
@@ -27,9 +27,9 @@ describe('saved people', () => {
   test('a number without a name can be given one', async () => {
     await renderContacts(['']);
 
-    await press('Rename (212) 555-0150');
+    await pressControl('Rename (212) 555-0150');
     await enterText('Name', 'Raj');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Raj')).toBeVisible();
   });
@@ -37,8 +37,8 @@ describe('saved people', () => {
   test('removing the last person shows the empty state', async () => {
     await renderContacts(['Sam']);
 
-    await press('Remove Sam');
-    await press('Remove');
+    await pressControl('Remove Sam');
+    await pressControl('Remove');
 
     expect(screen.getByText('Nobody saved yet')).toBeVisible();
   });
@@ -55,10 +55,10 @@ describe('saved people', () => {
 test('an unblocked person leaves the list', async () => {
   const user = { id: createId(2), displayName: 'Sam Rivera', photoPath: null };
   const app = await renderApp('/settings/blocked', { routes: { 'GET /blocks': [user] } });
-  await press('Unblock Sam Rivera');
+  await pressControl('Unblock Sam Rivera');
   app.api.setRoutes({ 'DELETE /blocks/{id}': null, 'GET /blocks': [] });
 
-  await pressDialogButton('Unblock');
+  await pressControl('Unblock');
 
   expect(app.api.getCalls(`DELETE /blocks/${user.id}`)).toHaveLength(1);
   expect(screen.getByText('Nobody is blocked')).toBeVisible();

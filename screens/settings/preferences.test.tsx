@@ -5,7 +5,7 @@ import type { PermissionStatus } from '@/services/types';
 import { createAccount } from '@/test/factories/account';
 import type { FakeCall } from '@/test/fakeApi';
 import { createFakeServices } from '@/test/fakeServices';
-import { enterText, press } from '@/test/interactions';
+import { enterText, pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 describe('notifications', () => {
@@ -18,7 +18,7 @@ describe('notifications', () => {
   test('turning them on asks for the permission', async () => {
     const app = await renderNotifications('undetermined');
 
-    await press('Notify me', 'switch');
+    await pressControl('Notify me', 'switch');
 
     expect(app.services.notifications.requestPermission).toHaveBeenCalledTimes(1);
     expect(screen.getByRole('switch', { name: 'Notify me' })).toBeChecked();
@@ -28,7 +28,7 @@ describe('notifications', () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     await renderNotifications('denied');
 
-    await press('Open phone settings');
+    await pressControl('Open phone settings');
 
     expect(openSettings).toHaveBeenCalled();
   });
@@ -36,7 +36,7 @@ describe('notifications', () => {
   test('the reminder time outlasts a restart', async () => {
     const app = await renderNotifications('granted');
 
-    await press('1 day', 'radio');
+    await pressControl('1 day', 'radio');
     await app.restart('/settings/notifications');
 
     expect(await screen.findByRole('radio', { name: '1 day' })).toBeChecked();
@@ -57,17 +57,17 @@ describe('holiday region', () => {
         'PATCH /account': ({ body }: FakeCall) => createAccount(body),
       },
     });
-    await press('Holiday region');
+    await pressControl('Holiday region');
     return () => app.api.getCalls('PATCH /account').map(({ body }) => body.holidayRegion);
   }
 
   test('a searched subdivision shows in Settings', async () => {
     await openHolidayRegion(null);
 
-    await press('Country');
+    await pressControl('Country');
     await enterText('Search countries and regions', 'scot');
-    await press('Scotland', 'radio');
-    await press('Back');
+    await pressControl('Scotland', 'radio');
+    await pressControl('Back');
 
     expect(screen.getByText('Scotland, United Kingdom')).toBeVisible();
   });
@@ -75,7 +75,7 @@ describe('holiday region', () => {
   test('the country of the device is offered', async () => {
     const listSavedRegions = await openHolidayRegion(null);
 
-    await press('Use United States');
+    await pressControl('Use United States');
 
     expect(listSavedRegions()).toEqual(['US']);
   });
@@ -83,7 +83,7 @@ describe('holiday region', () => {
   test('the region can be removed', async () => {
     const listSavedRegions = await openHolidayRegion('GB-SCT');
 
-    await press('Remove region');
+    await pressControl('Remove region');
 
     expect(listSavedRegions()).toEqual([null]);
   });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createAccount, createToken } from '@/test/factories/account';
 import { createServiceInfo } from '@/test/factories/connections';
 import { createErrorResponse, type FakeRoutes, LOST_RESPONSE } from '@/test/fakeApi';
-import { enterText, press } from '@/test/interactions';
+import { enterText, pressControl } from '@/test/interactions';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 const TARGET = { method: 'phone', destination: '+12125550142' };
@@ -81,7 +81,7 @@ test('submits the same code again after a lost response', async () => {
   const app = await renderVerify({ 'POST /auth/verify': LOST_RESPONSE });
   await enterText('6-digit code', '123456');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   const codes = app.api.getCalls('POST /auth/verify').map(({ body }) => body.code);
   expect(codes).toEqual(['123456', '123456']);
@@ -91,7 +91,7 @@ test('repeats the idempotency key after a lost response', async () => {
   const app = await renderVerify({ 'POST /auth/verify': LOST_RESPONSE });
   await enterText('6-digit code', '123456');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   const [first, second] = app.api.getCalls('POST /auth/verify');
   expect(second.body.idempotencyKey).toBe(first.body.idempotencyKey);
@@ -110,7 +110,7 @@ test('restarts the countdown after sending a new code', async () => {
   const app = await renderVerify();
   await advanceTime(31_000);
 
-  await press('Send a new code');
+  await pressControl('Send a new code');
 
   expect(app.api.getCalls('POST /auth/code')[0].body).toEqual(TARGET);
   expect(screen.getByText('Resend in 0:30')).toBeOnTheScreen();
@@ -122,7 +122,7 @@ test('shows the rate limit when a new code is refused', async () => {
   });
   await advanceTime(31_000);
 
-  await press('Send a new code');
+  await pressControl('Send a new code');
 
   expect(screen.getByText('That’s a lot of codes.')).toBeOnTheScreen();
 });

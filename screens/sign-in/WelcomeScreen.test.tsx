@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 
 import { createServiceInfo } from '@/test/factories/connections';
 import { createErrorResponse, type FakeCall, type FakeRoutes } from '@/test/fakeApi';
-import { enterText, press } from '@/test/interactions';
+import { enterText, pressControl } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 const RATE_LIMIT_RESPONSE = createErrorResponse(429, 'rate_limited', 'That’s a lot of codes.');
@@ -25,7 +25,7 @@ function renderWelcome(routes: FakeRoutes = {}) {
 
 async function requestCode(phoneNumber: string) {
   await enterText('Phone number', phoneNumber);
-  await press('Send me a code');
+  await pressControl('Send me a code');
 }
 
 afterEach(() => jest.mocked(getLocales).mockReturnValue(US_LOCALES));
@@ -49,9 +49,9 @@ test('defaults the country code to the region of the device', async () => {
 
 test('reads the number in a country that was found by search', async () => {
   const app = await renderWelcome();
-  await press(/Country code/);
+  await pressControl(/Country code/);
   await enterText('Search by country or code', 'kingdom');
-  await press(/United Kingdom/, 'radio');
+  await pressControl(/United Kingdom/, 'radio');
 
   await requestCode('07400 123456');
 
@@ -60,10 +60,10 @@ test('reads the number in a country that was found by search', async () => {
 
 test('sends a code to an email address without its surrounding spaces', async () => {
   const app = await renderWelcome();
-  await press('Email', 'radio');
+  await pressControl('Email', 'radio');
   await enterText('Email address', ' maya@example.com ');
 
-  await press('Send me a code');
+  await pressControl('Send me a code');
 
   expect(app.api.getCalls('POST /auth/code')[0].body).toEqual({
     method: 'email',
@@ -75,8 +75,8 @@ test('keeps the number while the other method is selected', async () => {
   await renderWelcome();
   await enterText('Phone number', '2125550142');
 
-  await press('Email', 'radio');
-  await press('Phone', 'radio');
+  await pressControl('Email', 'radio');
+  await pressControl('Phone', 'radio');
 
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('(212) 555-0142');
 });
@@ -91,7 +91,7 @@ test('offers only email if the server cannot send texts', async () => {
 test('asks for a number instead of sending an empty one', async () => {
   const app = await renderWelcome();
 
-  await press('Send me a code');
+  await pressControl('Send me a code');
 
   expect(screen.getByText('Enter your phone number.')).toBeOnTheScreen();
   expect(app.api.getCalls('POST /auth/code')).toEqual([]);
@@ -114,7 +114,7 @@ test('opens code entry for an earlier code after a rate limit', async () => {
   await renderWelcome({ 'POST /auth/code': RATE_LIMIT_RESPONSE });
   await requestCode('2125550142');
 
-  await press('Enter my last code');
+  await pressControl('Enter my last code');
 
   expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test('keeps the number after "Change number"', async () => {
   await renderWelcome();
   await requestCode('2125550142');
 
-  await press('Change number');
+  await pressControl('Change number');
 
   expect(await screen.findByLabelText('Phone number')).toHaveDisplayValue('(212) 555-0142');
 });
