@@ -49,11 +49,13 @@ def build_repeated_prompt(prompt: str) -> str:
 def build_not_understood_text(context: MessageContext, plans_text: str) -> str:
     if not context.plans:
         return plans_text
-    is_organizing = any(plan.is_organized for plan in context.plans)
+    organized_plans = [plan for plan in context.plans if plan.is_organized]
+    is_scheduled = all(plan.is_scheduled for plan in organized_plans)
+    editable_parts = "the place" if is_scheduled else "the place and the people"
     return join_lines(
         "We didn’t catch that, so nothing has changed.",
         plans_text,
-        "You can change the place and the people in the app." if is_organizing else None,
+        f"You can change {editable_parts} in the app." if organized_plans else None,
         "HELP shows what you can send.",
     )
 
