@@ -48,7 +48,7 @@ export function EmptyState(props: EmptyStateProps) {
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
-      <Text color="secondary" align="center">
+      <Text color="secondary" align="center" style={styles.message}>
         {message}
       </Text>
       {action && <Button style={styles.action} {...action} />}
@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   illustration: { width: 132, height: 132, marginTop: spacing.sm, marginBottom: spacing.gutter },
   satellite: { position: 'absolute' },
+  message: { maxWidth: 320 },
   action: { marginTop: spacing.lg, paddingHorizontal: spacing.xl },
 });

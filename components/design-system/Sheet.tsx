@@ -61,6 +61,8 @@ function SheetContent({ onClose, title, children, hasList, primary, secondary }:
   }));
   const panelStyle = {
     backgroundColor: colors.page,
+    // In the dark scheme, the scrim alone does not set the panel apart.
+    boxShadow: `0 0 0 1px ${colors.subtle}`,
     marginTop: insets.top + spacing.xl,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
   };
@@ -81,7 +83,12 @@ function SheetContent({ onClose, title, children, hasList, primary, secondary }:
             <View>
               <View style={[styles.handle, { backgroundColor: colors.border }]} />
               <View style={styles.header}>
-                <Text role="heading" variant="heading" style={styles.fill}>
+                <Text
+                  role="heading"
+                  variant="heading"
+                  maxFontSizeMultiplier={1.5}
+                  style={styles.title}
+                >
                   {title}
                 </Text>
                 <IconButton icon="x" label="Close" color="muted" onPress={onClose} />
@@ -129,6 +136,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   buttons: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

@@ -33,7 +33,7 @@ export function Toast({ message, tone = 'success', action }: ToastOptions) {
     opacity: entryProgress.get(),
     transform: [{ translateY: (entryProgress.get() - 1) * spacing.lg }],
   }));
-  const surfaceStyle = { backgroundColor: colors.card, borderColor: colors.subtle };
+  const surfaceStyle = { backgroundColor: colors.card, borderColor: colors.border };
 
   // Without an action the toast lets taps through to the app bar that it covers.
   const content = (

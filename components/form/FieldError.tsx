@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/design-system';
 
 /** Renders nothing if `message` is undefined. */
-export function FieldError({ message }: { message?: string }) {
+export function FieldError({ message, isCentered }: { message?: string; isCentered?: boolean }) {
   useEffect(() => {
     // iOS has no live regions.
     if (message && Platform.OS === 'ios') {
@@ -14,7 +14,7 @@ export function FieldError({ message }: { message?: string }) {
 
   if (!message) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.row}>
+    <View role="alert" aria-live="polite" style={[styles.row, isCentered && styles.centered]}>
       <View style={styles.icon}>
         <Icon name="alert-circle" size={14} color="error" />
       </View>
@@ -28,5 +28,6 @@ export function FieldError({ message }: { message?: string }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   icon: { paddingTop: 2 },
-  message: { flex: 1 },
+  centered: { justifyContent: 'center' },
+  message: { flexShrink: 1 },
 });

@@ -1,21 +1,20 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import { type CountryCode, getCountries, getCountryCallingCode } from 'libphonenumber-js';
-import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Icon, Sheet, Text, Touchable } from '@/components/design-system';
+import { Icon, Text, Touchable } from '@/components/design-system';
 import { SearchableList, type SearchableOption } from '@/components/SearchableList';
 import { sizes } from '@/constants/theme';
 import { useServiceInfo } from '@/hooks/useServiceInfo';
 import { compareNames } from '@/lib/search';
 
+import { editPhoneInput } from './phoneInput';
+import type { DestinationForm } from './useDestinationForm';
+
 // Hermes has no Intl.DisplayNames.
 const COUNTRY_NAMES = new Map(rawTimeZones.map((zone) => [zone.countryCode, zone.countryName]));
 
-interface CountryPickerProps {
-  value: CountryCode;
-  onChange: (regionCode: CountryCode) => void;
-}
+export const COUNTRY_LIST_TITLE = 'Country code';
 
 /** The selected country, then those that the server can text, then the others, each by name. */
 function listCountryOptions(selectedCode: CountryCode, supportedCodes: string[] | undefined) {
@@ -38,46 +37,51 @@ function listCountryOptions(selectedCode: CountryCode, supportedCodes: string[] 
   ];
 }
 
-function CountryList({ value, onChange }: CountryPickerProps) {
+/** Sets the country of `form`. It fills a Sheet that has `hasList`. */
+export function CountryList({
+  form,
+  onSelected,
+}: {
+  form: DestinationForm;
+  onSelected: () => void;
+}) {
   const supportedCodes = useServiceInfo().data?.smsCountryCodes;
+  const { phone, changePhone } = form;
   return (
     <SearchableList
       label="Search by country or code"
       emptyMessage="No country matches. Try its calling code, such as +44."
-      options={listCountryOptions(value, supportedCodes)}
-      value={value}
-      onSelect={onChange}
+      options={listCountryOptions(phone.regionCode, supportedCodes)}
+      value={phone.regionCode}
+      onSelect={(regionCode) => {
+        changePhone(editPhoneInput({ ...phone, regionCode }, phone.text));
+        onSelected();
+      }}
     />
   );
 }
 
-/** A button with the calling code, which opens the searchable list of countries. */
-export function CountryPicker({ value, onChange }: CountryPickerProps) {
-  const [isOpen, setIsOpen] = useState(false);
-  const callingCode = `+${getCountryCallingCode(value)}`;
+/** Shows the calling code of `regionCode`. */
+export function CountryButton({
+  regionCode,
+  onPress,
+}: {
+  regionCode: CountryCode;
+  onPress: () => void;
+}) {
+  const callingCode = `+${getCountryCallingCode(regionCode)}`;
   return (
-    <>
-      <Touchable
-        aria-label={`Country code: ${COUNTRY_NAMES.get(value) ?? value} ${callingCode}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-        style={styles.button}
-      >
-        <Text variant="cardTitle">{callingCode}</Text>
-        <Icon name="chevron-down" size={16} color="secondary" />
-      </Touchable>
-      <Sheet hasList title="Country code" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <CountryList
-          value={value}
-          onChange={(regionCode) => {
-            onChange(regionCode);
-            setIsOpen(false);
-          }}
-        />
-      </Sheet>
-    </>
+    <Touchable
+      aria-label={`Country code: ${COUNTRY_NAMES.get(regionCode) ?? regionCode} ${callingCode}`}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}
+      style={styles.button}
+    >
+      <Text variant="cardTitle">{callingCode}</Text>
+      <Icon name="chevron-down" size={16} color="secondary" />
+    </Touchable>
   );
 }
 

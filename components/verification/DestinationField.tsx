@@ -2,17 +2,18 @@ import { Button } from '@/components/design-system';
 import { TextField } from '@/components/form';
 import { zCodeRequest } from '@/lib/api/generated/zod.gen';
 
-import { CountryPicker } from './CountryPicker';
+import { CountryButton } from './CountryPicker';
 import { editPhoneInput } from './phoneInput';
 import type { DestinationForm } from './useDestinationForm';
 
 interface DestinationFieldProps {
   form: DestinationForm;
   autoFocus?: boolean;
+  onCountryPress: () => void;
 }
 
 /** The phone or email field of `form`, with its error. */
-export function DestinationField({ form, autoFocus }: DestinationFieldProps) {
+export function DestinationField({ form, autoFocus, onCountryPress }: DestinationFieldProps) {
   const { phone, changePhone } = form;
   const sharedProps = {
     autoFocus,
@@ -30,14 +31,7 @@ export function DestinationField({ form, autoFocus }: DestinationFieldProps) {
           placeholder="Phone number"
           inputMode="tel"
           autoComplete="tel"
-          leading={
-            <CountryPicker
-              value={phone.regionCode}
-              onChange={(regionCode) =>
-                changePhone(editPhoneInput({ ...phone, regionCode }, phone.text))
-              }
-            />
-          }
+          leading={<CountryButton regionCode={phone.regionCode} onPress={onCountryPress} />}
           value={phone.text}
           onChangeText={(text) => changePhone(editPhoneInput(phone, text))}
           {...sharedProps}

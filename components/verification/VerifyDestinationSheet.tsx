@@ -10,20 +10,23 @@ import {
 } from '@/lib/api/generated';
 
 import { CodeEntry } from './CodeEntry';
+import { COUNTRY_LIST_TITLE, CountryList } from './CountryPicker';
 import { DestinationField } from './DestinationField';
 import { METHOD_TEXTS } from './methods';
 import { useDestinationForm } from './useDestinationForm';
 
 interface VerificationStepsProps {
+  title: string;
   method: SignInMethod;
   onClose: () => void;
   /** Called after `onClose`, with the updated account. */
   onVerified: (account: Account) => void;
 }
 
-function VerificationSteps({ method, onClose, onVerified }: VerificationStepsProps) {
+function VerificationSteps({ title, method, onClose, onVerified }: VerificationStepsProps) {
   const verification = useVerifyAccountCode();
   const [target, setTarget] = useState<CodeRequest | null>(null);
+  const [isChoosingCountry, setIsChoosingCountry] = useState(false);
   const sendCode = (body: CodeRequest) => sendAccountCode({ body });
   const form = useDestinationForm({ method, sendCode, onSent: setTarget });
 
@@ -33,34 +36,40 @@ function VerificationSteps({ method, onClose, onVerified }: VerificationStepsPro
     onVerified(account);
   }
 
+  // Every step returns a Sheet at the root, so React keeps the same one open.
+  if (isChoosingCountry) {
+    const closeList = () => setIsChoosingCountry(false);
+    return (
+      <Sheet isOpen hasList title={COUNTRY_LIST_TITLE} onClose={closeList}>
+        <CountryList form={form} onSelected={closeList} />
+      </Sheet>
+    );
+  }
   if (target) {
     return (
-      <CodeEntry
-        target={target}
-        verifyCode={(code) => verifyCode(target, code)}
-        resendCode={() => sendCode(target)}
-        onChangeDestination={() => setTarget(null)}
-      />
+      <Sheet isOpen title={title} onClose={onClose}>
+        <CodeEntry
+          target={target}
+          verifyCode={(code) => verifyCode(target, code)}
+          resendCode={() => sendCode(target)}
+          onChangeDestination={() => setTarget(null)}
+        />
+      </Sheet>
     );
   }
   return (
-    <>
+    <Sheet isOpen title={title} onClose={onClose}>
       <Text color="secondary">{METHOD_TEXTS[method].hint} You can then sign in this way too.</Text>
-      <DestinationField autoFocus form={form} />
+      <DestinationField autoFocus form={form} onCountryPress={() => setIsChoosingCountry(true)} />
       <Button label="Send me a code" isLoading={form.isSending} onPress={form.submit} />
-    </>
+    </Sheet>
   );
 }
 
 /** Adds or replaces the account's phone number or email address, verified by a code. */
 export function VerifyDestinationSheet({
-  title,
   isOpen,
   ...stepProps
-}: VerificationStepsProps & { title: string; isOpen: boolean }) {
-  return (
-    <Sheet title={title} isOpen={isOpen} onClose={stepProps.onClose}>
-      <VerificationSteps {...stepProps} />
-    </Sheet>
-  );
+}: VerificationStepsProps & { isOpen: boolean }) {
+  return isOpen ? <VerificationSteps {...stepProps} /> : null;
 }

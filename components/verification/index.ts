@@ -1,4 +1,5 @@
 export { CodeEntry } from './CodeEntry';
+export { COUNTRY_LIST_TITLE, CountryList } from './CountryPicker';
 export { DestinationField } from './DestinationField';
 export { METHOD_TEXTS } from './methods';
 export { useDestinationForm } from './useDestinationForm';

@@ -21,7 +21,7 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
         borderRadius: radii.control,
         background: colors.subtle,
         color: colors.text,
-        font: `15px ${fonts.semibold}`,
+        font: `14px ${fonts.semibold}`,
       }}
     />
   );

@@ -114,7 +114,7 @@ function GoalEditor({ overview: { current, suggestedGoal } }: { overview: GoalOv
       <Banner
         icon="check-circle"
         title={amountSoFar > 0 ? `${formatAmount(amountSoFar, metric.value)} so far.` : undefined}
-        message="Every scheduled plan that you’re going to counts."
+        message="A plan counts once it’s scheduled and you’re going."
       />
       {current.goal && (
         <Button

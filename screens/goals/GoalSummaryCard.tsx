@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, ProgressBar, ProgressRing, Text } from '@/components/design-system';
 import { spacing } from '@/constants/theme';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import type { GoalMonth, GoalTarget } from '@/lib/api/generated';
 import { formatCount } from '@/lib/format';
 import { formatMonth, formatRemainder, formatTarget, getProgressProps } from '@/lib/goals';
@@ -15,12 +16,13 @@ interface GoalSummaryCardProps {
 export function GoalSummaryCard({ goalMonth, goal, daysLeft }: GoalSummaryCardProps) {
   const { month, progress, isMet } = goalMonth;
   const progressProps = getProgressProps(goalMonth);
+  const ringSize = useIsCompactWidth() ? 64 : 88;
   const percentage = Math.floor((progress * 100) / goal.target);
   const timeLeft = daysLeft === 0 ? 'last day' : `${formatCount(daysLeft, 'day')} left`;
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <ProgressRing {...progressProps} size={88} text={`${percentage}%`} />
+        <ProgressRing {...progressProps} size={ringSize} text={`${percentage}%`} />
         <View style={styles.text}>
           <Text variant="label" color="secondary">
             {formatMonth(month)}

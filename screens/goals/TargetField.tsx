@@ -66,7 +66,7 @@ export function TargetField({ metric, value, onChange, caption, error }: TargetF
       <Text variant="bodyStrong" color="secondary" align="center">
         {caption}
       </Text>
-      <FieldError message={error} />
+      <FieldError isCentered message={error} />
       <ChipGroup role="radiogroup" aria-label="Common targets" style={styles.chips}>
         {COMMON_TARGETS[metric].map((amount) => (
           <Chip

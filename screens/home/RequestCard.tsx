@@ -14,6 +14,7 @@ import {
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useIsOnline } from '@/hooks/useConnection';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import type { QueuedRequest } from '@/hooks/useQueuedRequests';
 import type { RequestSummary } from '@/lib/api/generated';
 import { getAvailabilityCounts } from '@/lib/requestFormat';
@@ -25,6 +26,8 @@ import {
   WAITING_BADGE,
 } from './cardContent';
 
+/** A longer title needs the card's whole width, so the badge goes below it. */
+const MAX_INLINE_TITLE_LENGTH = 28;
 /** A search can end within a few frames of the reconnection that sent it. */
 const MIN_SEARCH_DISPLAY_MS = 1200;
 
@@ -63,6 +66,7 @@ export function RequestCard({ request, hasQueuedChange }: RequestCardProps) {
   const isLeavingQueue = useIsLeavingQueue(request.status === 'queued');
   const content = isLeavingQueue ? describeSearchingCard(request) : describeCard(request);
   const badge = hasQueuedChange ? WAITING_BADGE : content.badge;
+  const isStacked = useIsCompactWidth() || request.title.length > MAX_INLINE_TITLE_LENGTH;
   return (
     <Card
       stripe={content.stripe}
@@ -71,8 +75,8 @@ export function RequestCard({ request, hasQueuedChange }: RequestCardProps) {
     >
       <View style={styles.row}>
         <Tile {...content} />
-        <View style={styles.body}>
-          <View style={styles.text}>
+        <View style={isStacked ? styles.stackedBody : styles.inlineBody}>
+          <View style={!isStacked && styles.inlineText}>
             <Text variant="cardTitle" numberOfLines={2}>
               {request.title}
             </Text>
@@ -94,16 +98,9 @@ export function RequestCard({ request, hasQueuedChange }: RequestCardProps) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  // The badge wraps below text that needs the whole width.
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: 6,
-  },
-  text: { flexGrow: 1, flexShrink: 1 },
+  inlineBody: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  inlineText: { flex: 1 },
+  stackedBody: { flex: 1, alignItems: 'flex-start', gap: 6 },
   iconTile: {
     alignItems: 'center',
     justifyContent: 'center',

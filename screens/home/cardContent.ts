@@ -93,8 +93,10 @@ export function describeCard(request: RequestSummary | QueuedRequest): CardConte
       return describeWithoutSlot(request, 'upload-cloud', WAITING_BADGE.label, 'neutral');
     case 'searching':
       return describeSearchingCard(request);
-    case 'failed':
-      return describeWithoutSlot(request, 'alert-circle', 'No times found', 'error');
+    case 'failed': {
+      const label = request.failureReason === 'timed_out' ? 'Search stopped' : 'No times found';
+      return describeWithoutSlot(request, 'alert-circle', label, 'error');
+    }
     case 'expired':
       return describeWithoutSlot(request, 'clock', 'Expired', 'neutral');
     case 'cancelled':

@@ -77,7 +77,7 @@ function getHint(request: RequestDetail, { hasReplied }: ReplySelection): string
     return `You can change your reply until ${getFirstName(request.organizerName)} chooses.`;
   }
   return request.preselectedSlotIds.length > 0
-    ? 'We ticked the ones when you look free.'
+    ? 'We ticked the times when you look free.'
     : 'Tick every time that you can make.';
 }
 

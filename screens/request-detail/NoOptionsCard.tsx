@@ -80,12 +80,13 @@ function describeForOrganizer(request: RequestDetail, actions: RequestActions): 
       buttons: [searchButton, datesButton],
     };
   }
-  const hoursText = request.ignoresUsualHours ? 'even outside' : 'at least in';
   return {
     icon: 'calendar',
-    tone: 'warning',
+    tone: 'error',
     title: 'No times found',
-    message: `Nothing on these dates fits your schedule, ${hoursText} your usual hours.`,
+    message: request.ignoresUsualHours
+      ? 'Nothing on these dates fits, even outside your usual hours.'
+      : 'Nothing on these dates fits your usual hours and your calendar.',
     buttons: [
       datesButton,
       !request.ignoresUsualHours &&

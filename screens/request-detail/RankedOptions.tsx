@@ -17,6 +17,7 @@ import {
   useTransitionValue,
 } from '@/components/design-system';
 import { durations, spacing } from '@/constants/theme';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import type { RequestDetail, SlotDetail } from '@/lib/api/generated';
 import { formatTimeRange } from '@/lib/format';
 import { getAvailabilityCounts } from '@/lib/requestFormat';
@@ -82,21 +83,28 @@ function BestSlotCard({ request, actions, slot, onPress }: RankedOptionsProps & 
 }
 
 function SlotRow({ slot, onPress }: SlotCardProps) {
+  const isCompact = useIsCompactWidth();
+  const availability = (
+    <View style={styles.rowAvailability}>
+      <SlotCounts slot={slot} />
+      <AvailabilityBar {...getAvailabilityCounts(slot)} />
+    </View>
+  );
   return (
     <Animated.View layout={REORDER_TRANSITION}>
       <Touchable onPress={onPress} style={styles.row}>
-        <DateTile date={slot.start} tone="neutral" />
-        <View style={styles.rowBody}>
-          <View style={styles.spread}>
-            <Text variant="bodyStrong">{formatTimeRange(slot.start, slot.end)}</Text>
-            <SlotScore slot={slot} />
-          </View>
-          <MostConfirmedMark slot={slot} />
-          <SlotCounts slot={slot} />
-          <View style={styles.rowAvailability}>
-            <AvailabilityBar {...getAvailabilityCounts(slot)} />
+        <View style={styles.rowSummary}>
+          <DateTile date={slot.start} tone="neutral" />
+          <View style={styles.rowBody}>
+            <View style={styles.spread}>
+              <Text variant="bodyStrong">{formatTimeRange(slot.start, slot.end)}</Text>
+              <SlotScore slot={slot} />
+            </View>
+            <MostConfirmedMark slot={slot} />
+            {!isCompact && availability}
           </View>
         </View>
+        {isCompact && availability}
       </Touchable>
     </Animated.View>
   );
@@ -178,13 +186,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  rowSummary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rowBody: { flex: 1 },
-  rowAvailability: { marginTop: 6 },
+  rowAvailability: { gap: 6 },
 });

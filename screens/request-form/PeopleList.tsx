@@ -107,7 +107,7 @@ function OtherSources({ contacts, onTypePerson }: OtherSourcesProps) {
           <Row
             icon="book"
             title="Pick from your contacts"
-            subtitle="Only the people you pick leave your phone."
+            subtitle="We save only the people you pick."
             onPress={contacts.requestContacts}
           />
         )}

@@ -1,13 +1,21 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Banner, Button, Text } from '@/components/design-system';
+import { Banner, Button, Sheet, Text } from '@/components/design-system';
 import { SegmentedControl } from '@/components/form';
-import { DestinationField, METHOD_TEXTS, useDestinationForm } from '@/components/verification';
+import {
+  COUNTRY_LIST_TITLE,
+  CountryList,
+  DestinationField,
+  METHOD_TEXTS,
+  useDestinationForm,
+} from '@/components/verification';
 import { sendSignInCode, type SignInMethod } from '@/lib/api/generated';
 
 export function SignInForm({ methods }: { methods: SignInMethod[] }) {
   const [selectedMethod, setSelectedMethod] = useState<SignInMethod>();
+  const [isChoosingCountry, setIsChoosingCountry] = useState(false);
+  const closeCountryList = () => setIsChoosingCountry(false);
   const method = methods.find((candidate) => candidate === selectedMethod) ?? methods[0];
   const form = useDestinationForm({
     method: method ?? 'phone',
@@ -32,11 +40,19 @@ export function SignInForm({ methods }: { methods: SignInMethod[] }) {
           onChange={setSelectedMethod}
         />
       )}
-      <DestinationField form={form} />
+      <DestinationField form={form} onCountryPress={() => setIsChoosingCountry(true)} />
       <Button label="Send me a code" isLoading={form.isSending} onPress={form.submit} />
       <Text variant="caption" color="muted" align="center">
         {METHOD_TEXTS[method].hint}
       </Text>
+      <Sheet
+        hasList
+        title={COUNTRY_LIST_TITLE}
+        isOpen={isChoosingCountry}
+        onClose={closeCountryList}
+      >
+        <CountryList form={form} onSelected={closeCountryList} />
+      </Sheet>
     </>
   );
 }

@@ -1,6 +1,6 @@
 """What the templates may show of a request. They get no model, so they can show no handle."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -93,7 +93,7 @@ def build_plan_view(request: SchedulingRequest, viewer: Participant, now: dateti
         ),
         has_new_options=has_new_options(request, viewer),
         scheduled_time=_build_time(slot, time_zone) if slot else None,
-        attendees=[_build_person(item) for item in list_attendees(request)],
+        attendees=_build_attendees(request),
         location=request.location if viewer.attends else None,
         note=request.note if viewer.attends else None,
         viewer_name=viewer.name,
@@ -110,6 +110,16 @@ def _build_person(participant: Participant) -> PersonView:
         initial=next((character.upper() for character in name if character.isalpha()), "#"),
         tint_index=_compute_tint_index(user.id if user else participant.id),
     )
+
+
+def _build_attendees(request: SchedulingRequest) -> list[PersonView]:
+    """An attendee whose tint equals that of the previous one takes the next tint."""
+    attendees: list[PersonView] = []
+    for person in map(_build_person, list_attendees(request)):
+        repeats_tint = bool(attendees) and attendees[-1].tint_index == person.tint_index
+        tint_index = (person.tint_index + repeats_tint) % AVATAR_TINT_COUNT
+        attendees.append(replace(person, tint_index=tint_index))
+    return attendees
 
 
 def _compute_tint_index(person_id: UUID) -> int:

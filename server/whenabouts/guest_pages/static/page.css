@@ -503,8 +503,8 @@ footer .neutral {
   color: #155e75;
 }
 .tint-5 {
-  background: #e0e7ff;
-  color: #3730a3;
+  background: #ecfccb;
+  color: #3f6212;
 }
 
 .pulse {
