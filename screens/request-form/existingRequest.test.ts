@@ -10,7 +10,8 @@ import {
   SAM,
 } from '@/test/factories/requestDetail';
 import { createErrorResponse } from '@/test/fakeApi';
-import { pressControl, renderRequestForm } from '@/test/requestForm';
+import { pressControl } from '@/test/interactions';
+import { renderRequestForm } from '@/test/requestForm';
 
 function renderEditor(request: RequestDetail, query = '') {
   const routes = { 'GET /requests/{id}': request };
