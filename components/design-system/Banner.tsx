@@ -7,16 +7,24 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
+interface BannerAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface BannerProps {
   message: string;
   /** Bold text before `message`. */
   title?: string;
   tone?: Tone;
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: BannerAction;
+  /** Shown beside `action`. */
+  secondaryAction?: BannerAction;
 }
 
-export function Banner({ message, title, tone = 'primary', icon, action }: BannerProps) {
+export function Banner(props: BannerProps) {
+  const { message, title, tone = 'primary', icon, action, secondaryAction } = props;
   const { tones } = useTheme();
   const isAlert = tone === 'error' || tone === 'warning';
   return (
@@ -35,7 +43,12 @@ export function Banner({ message, title, tone = 'primary', icon, action }: Banne
           ) : null}
           {message}
         </Text>
-        {action && <Button variant="link" style={styles.action} {...action} />}
+        {action && (
+          <View style={styles.actions}>
+            <Button variant="link" {...action} />
+            {secondaryAction && <Button variant="link" {...secondaryAction} />}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -51,5 +64,10 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1 },
   text: { fontSize: 14, lineHeight: 20 },
-  action: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xl,
+    marginBottom: -spacing.sm,
+  },
 });

@@ -15,6 +15,7 @@ import { DetailsSheet } from './DetailsSheet';
 import { Invitation, InvitationFooter } from './Invitation';
 import { buildMenuItems, type SheetName } from './menuItems';
 import { NewDatesSheet } from './NewDatesSheet';
+import { NoCommonTimeBanner } from './NoCommonTimeBanner';
 import { NoOptionsCard } from './NoOptionsCard';
 import { PeopleSection, UnreachedBanner } from './PeopleSection';
 import { applyQueuedChange, describeQueuedChange } from './queuedChanges';
@@ -94,6 +95,7 @@ export function RequestView({ savedRequest }: { savedRequest: RequestDetail }) {
           <>
             <TimeZoneNote requestTimeZone={request.timeZone} />
             <UnreachedBanner request={request} />
+            <NoCommonTimeBanner {...{ request, actions }} />
             <RankedOptions {...{ request, actions }} />
           </>
         )}

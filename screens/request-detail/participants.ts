@@ -73,8 +73,18 @@ export function getStatusBadge(
   participant: ParticipantDetail,
 ): StatusBadge {
   if (participant.isOrganizer) return { label: 'Organizer', tone: 'primary' };
+  // Invitations go out with the first options.
+  if (request.optionsVersion === 0) return { label: 'Not asked yet', tone: 'neutral' };
   if (request.status !== 'scheduled' || participant.status === 'declined') {
     return STATUS_BADGES[participant.status];
+  }
+  // A silent guest attends by default, but nothing is known about their availability.
+  if (participant.type === 'guest' && participant.status === 'invited') {
+    return { label: 'No reply', tone: 'neutral' };
+  }
+  // A guest who never answered is expected, but has not said so.
+  if (participant.type === 'guest' && participant.status === 'invited' && participant.attends) {
+    return { label: 'No reply', tone: 'neutral' };
   }
   const isPast = request.group === 'past';
   return participant.attends

@@ -16,7 +16,7 @@ import { type PersonError, TOO_MANY_PEOPLE_MESSAGE } from './validation';
 
 /** With neither property, the sheet adds and removes any number of people. */
 export interface PeopleSheetTarget {
-  /** A name in the one-line text to identify. */
+  /** A name in the one-line text to identify. The other unresolved names follow it. */
   unresolvedPerson?: ParsedPerson;
   /** A person whom the server refused, to correct. */
   personError?: PersonError;
@@ -24,7 +24,8 @@ export interface PeopleSheetTarget {
 
 /** Shows either the list of known people or the fields for typing one. */
 export function PeopleSheet(props: FormSheetProps & PeopleSheetTarget) {
-  const { form, onClose, unresolvedPerson, personError } = props;
+  const { form, onClose, personError } = props;
+  const [unresolvedPerson, setUnresolvedPerson] = useState(props.unresolvedPerson);
   const refusedPerson = personError?.person;
   const [searchText, setSearchText] = useState(unresolvedPerson?.text ?? '');
   const [isTyping, setIsTyping] = useState(Boolean(refusedPerson));
@@ -49,15 +50,18 @@ export function PeopleSheet(props: FormSheetProps & PeopleSheetTarget) {
       dismissUnresolvedPerson(unresolvedPerson);
     } else {
       form.changePeople({ added: person, removed: refusedPerson });
+      setSearchText('');
       if (refusedPerson) onClose();
     }
-    setSearchText('');
     setIsTyping(false);
   }
 
   function dismissUnresolvedPerson({ text }: ParsedPerson) {
     form.dismissTexts([text]);
-    onClose();
+    const nextPerson = form.unresolvedPeople.find((person) => person.text !== text);
+    if (!nextPerson) return onClose();
+    setUnresolvedPerson(nextPerson);
+    setSearchText(nextPerson.text);
   }
 
   function togglePerson(person: Person) {

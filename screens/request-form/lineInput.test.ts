@@ -118,6 +118,18 @@ test('an unknown name takes a typed number', async () => {
   ]);
 });
 
+test('identifying one unknown name asks about the next', async () => {
+  await renderWithPreview({ people: [UNKNOWN_LEE, { ...UNKNOWN_LEE, text: 'Jo' }] });
+  await typeLine('Dinner with Lee and Jo this week 2h');
+
+  await pressControl('Who’s Lee?');
+  await pressControl(/Type a number or handle/);
+  await typePerson('Phone number', '646 555 0151');
+
+  expect(screen.getByRole('heading', { name: 'Who’s Jo?' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Search by name or number')).toHaveDisplayValue('Jo');
+});
+
 test('an unknown name can be left out', async () => {
   const app = await renderWithPreview({ people: [SAM, UNKNOWN_LEE] });
   await typeLine('Dinner with Sam and Lee this week 2h');
