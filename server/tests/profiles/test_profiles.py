@@ -50,7 +50,8 @@ def test_only_the_first_profile_claims_participations(create_user, task_queue):
     save_profile(sam)
 
     assert [task[1:] for task in task_queue.pending_tasks] == [
-        (TaskName.CLAIM_PARTICIPATIONS, (str(sam.id),))
+        (TaskName.CLAIM_PARTICIPATIONS, (str(sam.id),)),
+        (TaskName.RANK_USER_REQUESTS, (str(sam.id),)),
     ]
 
 

@@ -112,3 +112,60 @@ def test_first_profile_of_a_claimed_guest_updates_the_counts(
     run_tasks()
 
     assert request.get_detail()["bestSlot"]["freeCount"] == 2
+
+
+def count_unavailable(request):
+    return get_option(request.get_detail(), 1)["unavailableCount"]
+
+
+def test_scheduled_meeting_makes_its_member_unavailable_in_an_open_request(
+    create_request, maya, sam
+):
+    request = create_request(maya, sam)
+
+    create_request(sam, GUEST).choose(1)
+
+    assert count_unavailable(request) == 1
+
+
+def test_cancelled_meeting_frees_its_member_in_an_open_request(create_request, maya, sam):
+    request = create_request(maya, sam)
+    meeting = create_request(sam, GUEST)
+    meeting.choose(1)
+
+    meeting.cancel()
+
+    assert count_unavailable(request) == 0
+
+
+def test_dropping_out_frees_the_member_in_an_open_request(create_request, maya, sam):
+    request = create_request(sam, GUEST)
+    meeting = create_request(maya, sam)
+    meeting.choose(1)
+
+    meeting.decline(sam)
+
+    assert count_unavailable(request) == 0
+
+
+def test_joining_makes_the_member_unavailable_in_an_open_request(create_request, maya, sam):
+    request = create_request(sam, GUEST)
+    meeting = create_request(maya, sam)
+    meeting.decline(sam)
+    meeting.choose(1)
+
+    meeting.join(sam)
+
+    assert count_unavailable(request) == 1
+
+
+def test_edited_windows_update_the_counts(create_request, run_tasks, maya, sam):
+    request = create_request(maya, sam)
+    [profile] = sam.client.get("/profiles").json()
+    body = ProfileInput(**DEFAULT_PROFILE_FIELDS).model_dump(mode="json")
+    body["windows"] = [{"weekday": 5, "start": "10:00", "end": "12:00"}]
+
+    sam.client.put(f"/profiles/{profile['id']}", json=body).raise_for_status()
+    run_tasks()
+
+    assert count_unavailable(request) == 1

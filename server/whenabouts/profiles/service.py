@@ -66,6 +66,8 @@ def upsert_profile(
         user.default_profile_id = profile.id
         # With a profile, the user counts as a member in the requests that they are invited to.
         unit_of_work.enqueue(TaskName.CLAIM_PARTICIPATIONS, user.id)
+    else:
+        unit_of_work.enqueue(TaskName.RANK_USER_REQUESTS, user.id)
     return profile
 
 

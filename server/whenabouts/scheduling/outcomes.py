@@ -33,6 +33,7 @@ from whenabouts.scheduling.models import (
 )
 from whenabouts.scheduling.names import get_name, get_person_key
 from whenabouts.scheduling.options import clear_options, rank_options
+from whenabouts.scheduling.reranking import enqueue_reranking
 from whenabouts.scheduling.search import start_search
 from whenabouts.scheduling.search_input import store_calendar_states
 from whenabouts.scheduling.validation import get_local_date, validate_fields
@@ -81,6 +82,7 @@ def choose_slot(
         is_available = slot.get_state(invitee) is not ParticipantState.UNAVAILABLE
         invitee.attends = is_available and not invitee.is_muted
     request.organizer.attends = True
+    enqueue_reranking(unit_of_work, [item for item in request.participants if item.attends])
     if request.reply_channel:
         recipients.append(request.organizer)
     announce_outcome(unit_of_work, request, recipients)
@@ -117,7 +119,7 @@ def cancel_request(unit_of_work: UnitOfWork, request: SchedulingRequest) -> None
     request.status = RequestStatus.CANCELLED
     request.failure_reason = None
     request.ends_at = min(request.ends_at, unit_of_work.now)
-    _withdraw_meeting(request)
+    _withdraw_meeting(unit_of_work, request)
     send_messages(
         unit_of_work,
         request,
@@ -163,7 +165,7 @@ def reopen_request(
     )
     apply_fields(request, fields)
     assign_letters(unit_of_work, request, request.participants)
-    _withdraw_meeting(request)
+    _withdraw_meeting(unit_of_work, request)
     _restart_responses(request)
     start_search(unit_of_work, request)
     texts = dict.fromkeys(recipients, notifications.describe_reopening(request))
@@ -191,7 +193,8 @@ def _list_involved_invitees(request: SchedulingRequest) -> list[Participant]:
     return [item for item in request.invitees if item.has_access and not item.has_declined]
 
 
-def _withdraw_meeting(request: SchedulingRequest) -> None:
+def _withdraw_meeting(unit_of_work: UnitOfWork, request: SchedulingRequest) -> None:
+    enqueue_reranking(unit_of_work, [item for item in request.participants if item.attends])
     if request.chosen_slot_id:
         request.event_sequence += 1
     for participant in request.participants:

@@ -1,17 +1,26 @@
-"""Updates stored rankings after a change to a member's calendar, first profile or blocks."""
+"""Updates stored rankings after a change to a member's calendar, meetings, profiles or blocks."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, or_, select
 
 from whenabouts.calendars.busy_blocks import CalendarState
+from whenabouts.runtime.task_queue import TaskName
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.events import publish_change
 from whenabouts.scheduling.loading import build_active_condition
 from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
 from whenabouts.scheduling.options import update_ranking
 from whenabouts.scheduling.search_input import store_calendar_states
+
+
+def enqueue_reranking(unit_of_work: UnitOfWork, participants: Iterable[Participant]) -> None:
+    """Rerank the other requests of the members in `participants`, whose meetings changed."""
+    for participant in participants:
+        if participant.user_id is not None:
+            unit_of_work.enqueue(TaskName.RANK_USER_REQUESTS, participant.user_id)
 
 
 def build_rerank_condition(user_id: UUID, now: datetime) -> ColumnElement[bool]:

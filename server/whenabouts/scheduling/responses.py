@@ -27,6 +27,7 @@ from whenabouts.scheduling.notices import send_tally_if_complete
 from whenabouts.scheduling.options import update_ranking
 from whenabouts.scheduling.outcomes import require_upcoming_meeting
 from whenabouts.scheduling.participants import sanitize_name
+from whenabouts.scheduling.reranking import enqueue_reranking
 from whenabouts.scheduling.wording import notifications, organizer_messages
 
 
@@ -78,6 +79,7 @@ def decline_request(
     if participant.has_blocked_organizer:
         return
     if was_attending:
+        enqueue_reranking(unit_of_work, [participant])
         text = organizer_messages.build_attendance_notice(request, participant)
         send_to_organizer(unit_of_work, request, text)
     _announce_reply(unit_of_work, request, notifications.describe_decline(participant))
@@ -97,6 +99,7 @@ def join_request(
         _store_response(participant, slot, is_available=True)
         participant.status = ParticipantStatus.RESPONDED
         participant.attends, participant.has_dropped_out = True, False
+        enqueue_reranking(unit_of_work, [participant])
         text = organizer_messages.build_attendance_notice(request, participant)
         send_to_organizer(unit_of_work, request, text)
     elif participant.status is ParticipantStatus.DECLINED:
