@@ -59,7 +59,12 @@ class CeleryTaskQueue:
 def create_celery(settings: Settings) -> Celery:
     celery = Celery("whenabouts", broker=settings.redis_url, set_as_current=False)
     celery.conf.update(
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            # Beat recovers lost tasks from their rows. With emulated acknowledgements, a worker
+            # that holds a task when Redis goes down can exit while it tries to return the task.
+            "ack_emulation": False,
+        },
         broker_connection_max_retries=None,
         task_default_queue=DEFAULT_QUEUE,
         task_routes={TaskName.SEARCH_SLOTS.value: {"queue": SEARCH_QUEUE}},
