@@ -5,6 +5,7 @@ import { Icon, ProgressRing, Skeleton, Text, Touchable } from '@/components/desi
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useGoalOverview } from '@/hooks/useGoals';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatMonth, formatRingText, getProgressProps } from '@/lib/goals';
 
 const RING_SIZE = 52;
@@ -12,6 +13,7 @@ const RING_SIZE = 52;
 /** The current month's progress, for Home's title. It opens Goals. */
 export function HomeGoalRing() {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { data: overview, isLoading } = useGoalOverview();
   if (isLoading) return <Skeleton width={RING_SIZE} height={RING_SIZE} radius={radii.pill} />;
   if (!overview) return null;
@@ -24,10 +26,12 @@ export function HomeGoalRing() {
       onPress={() => router.navigate('/goals')}
       style={styles.button}
     >
-      <Text variant="caption" color="muted" align="right" maxFontSizeMultiplier={1.2}>
-        {goal ? formatMonth(month) : 'Set a'}
-        {'\n'}goal
-      </Text>
+      {!isLargeText && (
+        <Text variant="caption" color="muted" align="right" maxFontSizeMultiplier={1.2}>
+          {goal ? formatMonth(month) : 'Set a'}
+          {'\n'}goal
+        </Text>
+      )}
       {goal ? (
         <ProgressRing {...progressProps} size={RING_SIZE} text={formatRingText(goal, progress)} />
       ) : (

@@ -89,7 +89,7 @@ export const avatarColors = [
   { text: '#5B21B6', tint: '#EDE9FE' },
   { text: '#9D174D', tint: '#FCE7F3' },
   { text: '#155E75', tint: '#CFFAFE' },
-  { text: '#3F6212', tint: '#ECFCCB' },
+  { text: '#3F6212', tint: '#E6F5D0' },
 ] as const satisfies ToneColors[];
 
 export const fonts = {

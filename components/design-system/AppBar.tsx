@@ -54,11 +54,11 @@ export function ScreenTitle({ title, overline, subtitle, trailing }: ScreenTitle
     <View style={styles.screenTitle}>
       <View style={styles.title}>
         {overline ? (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
             {overline}
           </Text>
         ) : null}
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="title" style={!overline && styles.heading}>
           {title}
         </Text>
         {subtitle ? (
@@ -85,7 +85,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: sizes.touchTarget,
   },
-  subtitle: { marginTop: spacing.sm },
+  // As tall as a trailing button, so that the title has the same position without one.
+  heading: { paddingVertical: spacing.xs },
+  subtitle: { marginTop: spacing.xs },
 });

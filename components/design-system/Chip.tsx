@@ -69,7 +69,7 @@ export function ChipGroup({ style, ...props }: ViewProps) {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { justifyContent: 'center', minHeight: sizes.touchTarget, maxWidth: '100%' },
+  touchTarget: { minHeight: sizes.touchTarget, maxWidth: '100%', paddingVertical: spacing.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

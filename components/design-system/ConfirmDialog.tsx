@@ -48,8 +48,16 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
           onPress={() => onResult(true)}
+          style={styles.button}
         />
-        {cancelLabel && <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />}
+        {cancelLabel && (
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            onPress={cancelDialog}
+            style={styles.button}
+          />
+        )}
       </View>
     </Animated.View>
   );
@@ -70,15 +78,16 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   dialog: {
     width: '100%',
-    maxWidth: 360,
+    maxWidth: 340,
     maxHeight: '85%',
     gap: spacing.sm,
     padding: spacing.gutter,
     borderRadius: radii.hero,
     boxShadow: shadows.overlay,
   },
+  button: { paddingHorizontal: spacing.sm },
   text: { gap: spacing.sm, paddingBottom: spacing.md },
 });

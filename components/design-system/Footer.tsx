@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Button, type ButtonProps } from './Button';
-
-const STACKED_FONT_SCALE = 1.3;
 
 export interface ButtonPairProps {
   primary: ButtonProps;
@@ -16,7 +15,7 @@ export interface ButtonPairProps {
 
 /** Buttons 1:2 wide, stacked at large text sizes. */
 export function ButtonPair({ primary, secondary }: ButtonPairProps) {
-  const isStacked = useWindowDimensions().fontScale > STACKED_FONT_SCALE;
+  const isStacked = useIsLargeText();
   return (
     <View style={isStacked ? styles.stackedPair : styles.pair}>
       {secondary && (

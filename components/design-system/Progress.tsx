@@ -51,7 +51,7 @@ export function ProgressRing({ text, size = 52, ...props }: ProgressRingProps) {
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - fraction.get()),
   }));
-  const fontSize = Math.min(20, size * 0.28, (size * 1.05) / text.length);
+  const fontSize = Math.min(20, size * 0.28, (size * 0.92) / text.length);
   return (
     <View style={[styles.ring, { width: size, height: size }]} {...accessibilityProps}>
       <View style={styles.arc}>

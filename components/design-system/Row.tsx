@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Icon, IconCircle, type IconName } from './Icon';
 import { Text, type TextColor } from './Text';
@@ -45,10 +46,12 @@ export function Row({
   hasChevron = Boolean(onPress),
   ...props
 }: RowProps) {
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
-      {leading ?? (icon && <IconCircle name={icon} tone={iconTone} />)}
-      <View style={styles.text}>
+      {leading ?? (icon && !isLargeText && <IconCircle name={icon} tone={iconTone} />)}
+      <View style={[styles.text, isLargeText && styles.wideText]}>
         {overline ? (
           <Text variant="caption" color="muted">
             {overline}
@@ -77,9 +80,9 @@ export function Row({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row} {...props}>
+    <Touchable onPress={onPress} style={rowStyle} {...props}>
       {content}
     </Touchable>
   );
@@ -95,4 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   text: { flex: 1 },
+  // A trailing control that would squeeze the text moves below it.
+  wrappingRow: { flexWrap: 'wrap' },
+  wideText: { minWidth: '60%' },
 });

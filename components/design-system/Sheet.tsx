@@ -83,12 +83,7 @@ function SheetContent({ onClose, title, children, hasList, primary, secondary }:
             <View>
               <View style={[styles.handle, { backgroundColor: colors.border }]} />
               <View style={styles.header}>
-                <Text
-                  role="heading"
-                  variant="heading"
-                  maxFontSizeMultiplier={1.5}
-                  style={styles.title}
-                >
+                <Text role="heading" variant="heading" style={styles.title}>
                   {title}
                 </Text>
                 <IconButton icon="x" label="Close" color="muted" onPress={onClose} />

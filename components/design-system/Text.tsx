@@ -11,6 +11,9 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+/** These start large, so they grow less with the system's text size. */
+const HEADING_VARIANTS = ['display', 'title', 'heading'];
+
 export function resolveTextColor({ colors, tones }: Theme, color: TextColor): string {
   switch (color) {
     case 'default':
@@ -31,7 +34,7 @@ export function Text({ variant = 'body', color = 'default', align, style, ...pro
   const colorStyle = { color: resolveTextColor(theme, color), textAlign: align };
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={HEADING_VARIANTS.includes(variant) ? 1.5 : 2}
       style={[typography[variant], colorStyle, style]}
       {...props}
     />

@@ -40,7 +40,9 @@ export function Toast({ message, tone = 'success', action }: ToastOptions) {
     <View style={[styles.frame, !action && styles.passThrough, { top: insets.top + spacing.sm }]}>
       <Animated.View role="alert" style={[styles.toast, surfaceStyle, entryStyle]}>
         <IconCircle name={ICONS[tone]} tone={tone} size={32} />
-        <Text style={styles.message}>{message}</Text>
+        <Text maxFontSizeMultiplier={1.5} style={styles.message}>
+          {message}
+        </Text>
         {action && <Button variant="link" {...action} />}
       </Animated.View>
     </View>

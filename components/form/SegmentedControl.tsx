@@ -45,6 +45,7 @@ export function SegmentedControl<Value extends string | number>(
                 variant="bodyStrong"
                 color={isSelected ? 'default' : 'secondary'}
                 align="center"
+                maxFontSizeMultiplier={1.4}
                 style={styles.label}
               >
                 {option.label}

@@ -88,6 +88,14 @@ export function WeekEditor({ value, onChange, error }: WeekEditorProps) {
 
   return (
     <View style={styles.editor}>
+      <SectionLabel
+        label="When you like to meet"
+        trailing={
+          <Text variant="caption" color="muted">
+            Tap a day
+          </Text>
+        }
+      />
       <ChipGroup role="radiogroup" aria-label="Presets">
         {WINDOW_PRESETS.map((preset) => (
           <Chip
@@ -99,27 +107,17 @@ export function WeekEditor({ value, onChange, error }: WeekEditorProps) {
           />
         ))}
       </ChipGroup>
-      <View style={styles.section}>
-        <SectionLabel
-          label="When you like to meet"
-          trailing={
-            <Text variant="caption" color="muted">
-              Tap a day
-            </Text>
-          }
-        />
-        <FieldError message={error} />
-        <Card style={styles.week}>
-          {WEEKDAYS.map((weekday) => (
-            <DayRow
-              key={weekday}
-              windows={value}
-              weekday={weekday}
-              onPress={() => setEditedWeekday(weekday)}
-            />
-          ))}
-        </Card>
-      </View>
+      <FieldError message={error} />
+      <Card style={styles.week}>
+        {WEEKDAYS.map((weekday) => (
+          <DayRow
+            key={weekday}
+            windows={value}
+            weekday={weekday}
+            onPress={() => setEditedWeekday(weekday)}
+          />
+        ))}
+      </Card>
       {editedWeekday !== null && (
         <DayRangesSheet
           windows={value}
@@ -135,8 +133,7 @@ export function WeekEditor({ value, onChange, error }: WeekEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  editor: { gap: spacing.xs },
-  section: { gap: spacing.md },
+  editor: { gap: spacing.sm },
   week: { paddingHorizontal: 0, paddingVertical: 6 },
   day: {
     flexDirection: 'row',

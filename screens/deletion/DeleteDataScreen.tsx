@@ -62,7 +62,7 @@ export function DeleteDataScreen() {
           icon="x-circle"
           iconTone="error"
           title="Right away"
-          subtitle="We sign you out everywhere, remove your calendars, decline your invitations, and cancel the plans you organize. Their people are told."
+          subtitle="We sign you out everywhere, remove your calendars, decline your invitations, and cancel the plans you organize. We tell the people in them."
         />
         <Row
           icon="trash-2"

@@ -24,7 +24,7 @@ export function NextUpCard({ request, slot, hasQueuedChange }: NextUpCardProps) 
       <Text variant="label" color="onPrimary">
         Next up · {formatRelativeDay(slot.start)}
       </Text>
-      <Text variant="heading" color="onPrimary" numberOfLines={2} style={styles.title}>
+      <Text variant="heading" color="onPrimary" numberOfLines={3} style={styles.title}>
         {title}
       </Text>
       <Text color="onPrimary">
@@ -35,7 +35,12 @@ export function NextUpCard({ request, slot, hasQueuedChange }: NextUpCardProps) 
         <Text color="onPrimary" numberOfLines={1} style={styles.location}>
           {location ?? formatPeopleCount(attendeeCount)}
         </Text>
-        <AvatarStack people={people} totalCount={attendeeCount} ringColor={colors.heroEnd} />
+        <AvatarStack
+          people={people}
+          totalCount={attendeeCount}
+          maxCount={3}
+          ringColor={colors.heroEnd}
+        />
       </View>
       {hasQueuedChange && <Badge {...WAITING_BADGE} style={styles.badge} />}
     </HeroCard>

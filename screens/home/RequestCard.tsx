@@ -77,7 +77,7 @@ export function RequestCard({ request, hasQueuedChange }: RequestCardProps) {
         <Tile {...content} />
         <View style={isStacked ? styles.stackedBody : styles.inlineBody}>
           <View style={!isStacked && styles.inlineText}>
-            <Text variant="cardTitle" numberOfLines={2}>
+            <Text variant="cardTitle" numberOfLines={3}>
               {request.title}
             </Text>
             <Text variant="caption" color="muted">

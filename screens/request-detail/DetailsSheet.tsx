@@ -56,7 +56,7 @@ export function DetailsSheet({ request, actions, refusedDetails, onClose }: Deta
   return (
     <Sheet
       isOpen
-      title="Place and note"
+      title="Edit details"
       onClose={closeSheet}
       secondary={{ label: 'Cancel', onPress: closeSheet }}
       primary={{ label: 'Save', isLoading: isSubmitting, onPress: () => saveDetails() }}

@@ -45,7 +45,6 @@ function InvitationHero({ request }: { request: RequestDetail }) {
         role="heading"
         variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
         color="onPrimary"
-        maxFontSizeMultiplier={1.5}
       >
         {title}
       </Text>

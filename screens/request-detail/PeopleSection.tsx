@@ -115,13 +115,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   body: { flex: 1 },
+  // The badge wraps below a name that needs the whole width.
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: 2,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 100, minWidth: 0 },
+  name: { flexShrink: 1, minWidth: 0 },
   shareButton: { alignSelf: 'flex-start', marginTop: spacing.sm },
 });

@@ -41,7 +41,6 @@ export function RequestHeading({ request }: { request: DisplayedRequest }) {
         <Text
           role="heading"
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-          maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
           {title}

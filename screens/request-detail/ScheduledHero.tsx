@@ -57,7 +57,6 @@ export function ScheduledHero({ request, slot, isCelebrating }: ScheduledHeroPro
         variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
         color="onPrimary"
         align="center"
-        maxFontSizeMultiplier={1.5}
       >
         {title}
       </Text>

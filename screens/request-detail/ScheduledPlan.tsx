@@ -34,7 +34,7 @@ export function ScheduledPlan(props: ScheduledPlanProps) {
   const canEdit = request.actions.includes('edit_details');
   const hasCalendarRow = viewerAttends && request.group === 'scheduled';
   const hasPlaceRow = Boolean(canEdit || location || note);
-  const missingPlaceText = canEdit ? 'Add a place' : 'No place set';
+  const missingPlaceText = canEdit ? 'Add a place' : 'Note';
 
   return (
     <>
@@ -52,7 +52,7 @@ export function ScheduledPlan(props: ScheduledPlanProps) {
           {hasCalendarRow && <CalendarRow request={request} />}
           {hasPlaceRow && (
             <Row
-              icon="map-pin"
+              icon={location || canEdit ? 'map-pin' : 'file-text'}
               title={location ?? missingPlaceText}
               subtitle={note ?? (location ? null : 'We’ll tell everyone where to go')}
               onPress={canEdit ? onEditDetails : undefined}

@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   person: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

@@ -82,10 +82,6 @@ export function getStatusBadge(
   if (participant.type === 'guest' && participant.status === 'invited') {
     return { label: 'No reply', tone: 'neutral' };
   }
-  // A guest who never answered is expected, but has not said so.
-  if (participant.type === 'guest' && participant.status === 'invited' && participant.attends) {
-    return { label: 'No reply', tone: 'neutral' };
-  }
   const isPast = request.group === 'past';
   return participant.attends
     ? { label: isPast ? 'Went' : 'Going', tone: 'success' }

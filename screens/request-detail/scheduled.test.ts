@@ -102,8 +102,8 @@ test('the menu closes before it opens the details sheet', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: /^Edit/ }));
 
-  expect(screen.queryByText(/^(Manage plan|Place and note)$/)).toBeNull();
-  expect(await screen.findByText('Place and note')).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Manage plan|Edit details)$/)).toBeNull();
+  expect(await screen.findByText('Edit details')).toBeOnTheScreen();
 });
 
 describe('"Find a new time"', () => {

@@ -29,6 +29,8 @@ interface PeopleListProps {
   searchText: string;
   /** Listed first. */
   candidates?: Person[];
+  /** Those who are neither recent nor a contact get a section of their own. */
+  selectedPeople: Person[];
   isSelected: (person: Person) => boolean;
   onPress: (person: Person) => void;
   onTypePerson: () => void;
@@ -36,7 +38,7 @@ interface PeopleListProps {
 
 /** The recent people and the contacts that match `searchText`. */
 export function PeopleList(props: PeopleListProps) {
-  const { searchText, candidates = [], isSelected, onPress, onTypePerson } = props;
+  const { searchText, candidates = [], selectedPeople, isSelected, onPress, onTypePerson } = props;
   const { data: savedContacts } = useContacts();
   const contacts = useDeviceContacts();
 
@@ -46,8 +48,13 @@ export function PeopleList(props: PeopleListProps) {
     .filter((person) => matchesSearch(person, searchText))
     .filter((person) => !candidateKeys.includes(getPersonKey(person)));
   const matchingContacts = contacts.people.filter((person) => matchesSearch(person, searchText));
+  const listedKeys = [...candidates, ...recentPeople, ...matchingContacts].map(getPersonKey);
+  const addedPeople = selectedPeople
+    .filter((person) => matchesSearch(person, searchText))
+    .filter((person) => !listedKeys.includes(getPersonKey(person)));
   const typedNumber = normalizePhoneNumber(searchText);
-  const isNewNumber = typedNumber && recentPeople.length + matchingContacts.length === 0;
+  const isNewNumber =
+    typedNumber && addedPeople.length + recentPeople.length + matchingContacts.length === 0;
   const typedPeople: Person[] = isNewNumber
     ? [{ name: '', channel: 'sms', handle: typedNumber }]
     : [];
@@ -56,6 +63,7 @@ export function PeopleList(props: PeopleListProps) {
   const sections = [
     { key: 'Best matches', data: candidates },
     { key: 'New number', data: typedPeople },
+    { key: 'Added', data: addedPeople },
     { key: 'Recent', data: recentPeople.slice(0, recentCount) },
     { key: 'Contacts', data: matchingContacts },
   ].filter(({ data }) => data.length > 0);
@@ -118,7 +126,7 @@ function OtherSources({ contacts, onTypePerson }: OtherSourcesProps) {
           icon="lock"
           title="Contacts are off."
           message="You can still type a number or handle."
-          action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+          action={{ label: 'Open phone settings', onPress: () => Linking.openSettings() }}
         />
       )}
       {contacts.status === 'failed' && (

@@ -93,7 +93,7 @@ function HolidayRegionFields({ countries }: { countries: HolidayRegion[] }) {
       {openSheet === 'country' && (
         <Sheet isOpen hasList title="Country" onClose={closeSheet}>
           <SearchableList
-            label="Search countries and regions"
+            label="Search for your region"
             emptyMessage="We don’t know the holidays there. Check the spelling, or try the country."
             options={listCountryOptions(countries)}
             value={code ?? undefined}

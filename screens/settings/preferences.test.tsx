@@ -65,7 +65,7 @@ describe('holiday region', () => {
     await openHolidayRegion(null);
 
     await pressControl('Country');
-    await enterText('Search countries and regions', 'scot');
+    await enterText('Search for your region', 'scot');
     await pressControl('Scotland', 'radio');
     await pressControl('Back');
 

@@ -40,7 +40,7 @@ export function WelcomeScreen() {
       <View style={styles.introduction}>
         <WelcomeIllustration />
         <View style={styles.headline}>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+          <Text role="heading" variant="display">
             Find a time that works{NO_BREAK_SPACE}for everyone
           </Text>
           <Text color="secondary">

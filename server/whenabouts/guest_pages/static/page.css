@@ -503,7 +503,7 @@ footer .neutral {
   color: #155e75;
 }
 .tint-5 {
-  background: #ecfccb;
+  background: #e6f5d0;
   color: #3f6212;
 }
 
