@@ -8,6 +8,7 @@ from whenabouts.calendars.sync import sync_calendar
 from whenabouts.profiles.schemas import ProfileInput
 from whenabouts.providers.calendars.protocol import ProviderUnavailableError
 from whenabouts.runtime.task_queue import TaskName
+from whenabouts.scheduling import tasks
 
 MONDAY_EVENING = (build_local_time(8, 18), build_local_time(8, 21))
 
@@ -169,3 +170,22 @@ def test_edited_windows_update_the_counts(create_request, run_tasks, maya, sam):
     run_tasks()
 
     assert count_unavailable(request) == 1
+
+
+def test_changes_during_a_ranking_cause_one_more_ranking(
+    create_request, runtime, monkeypatch, maya, sam
+):
+    create_request(maya, sam)
+    ranked_ids = []
+
+    def rank_while_more_tasks_arrive(_, request):
+        ranked_ids.append(request.id)
+        if len(ranked_ids) == 1:
+            for _ in range(3):
+                tasks.rank_user_requests(runtime, str(sam.id))
+
+    monkeypatch.setattr(tasks, "rerank_request", rank_while_more_tasks_arrive)
+
+    tasks.rank_user_requests(runtime, str(sam.id))
+
+    assert len(ranked_ids) == 2

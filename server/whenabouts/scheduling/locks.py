@@ -18,6 +18,12 @@ def acquire_locks(unit_of_work: UnitOfWork, names: Iterable[str]) -> None:
     unit_of_work.session.execute(select(func.pg_advisory_xact_lock(key)))
 
 
+def try_acquire_lock(unit_of_work: UnitOfWork, name: str) -> bool:
+    """Take the lock of `name` until the transaction ends, or return False if it is taken."""
+    key = literal(_compute_key(name), BigInteger)
+    return bool(unit_of_work.session.scalar(select(func.pg_try_advisory_xact_lock(key))))
+
+
 def _compute_key(name: str) -> int:
     digest = hashlib.blake2b(name.encode(), digest_size=8, person=b"scheduling").digest()
     return int.from_bytes(digest, signed=True)

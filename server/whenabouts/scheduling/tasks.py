@@ -19,6 +19,7 @@ from whenabouts.scheduling.claims import (
 from whenabouts.scheduling.erasure import erase_guest_handles
 from whenabouts.scheduling.events import publish_change
 from whenabouts.scheduling.loading import find_request, load_request
+from whenabouts.scheduling.locks import try_acquire_lock
 from whenabouts.scheduling.models import (
     UNDECIDED_STATUSES,
     Participant,
@@ -33,6 +34,8 @@ from whenabouts.scheduling.notices import (
 )
 from whenabouts.scheduling.reranking import build_rerank_condition, rerank_request
 from whenabouts.scheduling.search import RECOVERY_INTERVAL, recover_searches, search_slots
+
+RANKING_FLAG_LIFETIME = timedelta(hours=1)
 
 
 def expire_requests(runtime: Runtime) -> None:
@@ -59,8 +62,19 @@ def claim_participations(runtime: Runtime, user_id: str) -> None:
 
 
 def rank_user_requests(runtime: Runtime, user_id: str) -> None:
-    now = runtime.providers.clock.get_current_time()
-    _process_requests(runtime, build_rerank_condition(UUID(user_id), now), rerank_request)
+    """Occupy one worker thread for each user, however many changes they make.
+
+    A task that finds the lock taken leaves its flag, which the holder reads after each release.
+    """
+    flag_key = f"{runtime.settings.redis_key_prefix}:needs-ranking:{user_id}"
+    runtime.redis.set(flag_key, 1, ex=RANKING_FLAG_LIFETIME)
+    while runtime.redis.exists(flag_key):
+        with UnitOfWork(runtime) as unit_of_work:
+            if not try_acquire_lock(unit_of_work, f"ranking:{user_id}"):
+                return
+            runtime.redis.delete(flag_key)
+            condition = build_rerank_condition(UUID(user_id), unit_of_work.now)
+            _process_requests(runtime, condition, rerank_request)
 
 
 def sweep_participations(runtime: Runtime) -> None:
