@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import {
   type Account,
@@ -15,6 +16,7 @@ import {
   deleteAccountMutation,
   getAccountQueryKey,
 } from '@/lib/api/generated/@tanstack/react-query.gen';
+import { removeWrittenEvents } from '@/lib/deviceCalendar';
 import { refreshQueries } from '@/lib/queryClient';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -65,8 +67,15 @@ export function useKeepAccount() {
   return useAccountMutation(() => keepAccount());
 }
 
-/** The server revokes every token, so the session ends locally. */
+/** The server revokes every token and calls off the user's meetings. This mirrors both locally. */
 export function useDeleteAccount() {
   const { endSession } = useSession();
-  return useMutation({ ...deleteAccountMutation(), onSuccess: endSession });
+  const { calendar } = useDeviceServices();
+  return useMutation({
+    ...deleteAccountMutation(),
+    async onSuccess(account) {
+      await endSession();
+      await removeWrittenEvents({ calendar, userId: account.id });
+    },
+  });
 }

@@ -57,6 +57,12 @@ async function removeEvent({ calendar, userId }: CalendarContext, requestId: str
   await storeWrittenEvent(userId, requestId, undefined);
 }
 
+/** Removes the events of the account's upcoming meetings. */
+export async function removeWrittenEvents(context: CalendarContext): Promise<void> {
+  const writtenEvents = await loadWrittenEvents(context.userId);
+  for (const requestId of Object.keys(writtenEvents)) await removeEvent(context, requestId);
+}
+
 /** Creates, updates or removes the event of `request`. Requires the calendar permission. */
 export async function writeEvent(context: CalendarContext, request: RequestDetail): Promise<void> {
   const { calendar, userId } = context;

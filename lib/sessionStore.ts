@@ -66,8 +66,12 @@ export function createSessionStore(options: SessionStoreOptions): SessionStore {
   }
 
   async function closeSession({ keepsQueue }: { keepsQueue: boolean }): Promise<void> {
-    setToken(null);
-    unloadAccountData();
+    // A refused token can close the session first. Clearing the cache again would then remove
+    // the signed-out screens' queries, which stay pending without a refetch.
+    if (state.status === 'signedIn') {
+      setToken(null);
+      unloadAccountData();
+    }
     await Promise.all([
       services.tokenStore.deleteToken(),
       eraseStoredCache(),

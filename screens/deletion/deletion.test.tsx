@@ -1,12 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAccount, createToken } from '@/test/factories/account';
+import { createCalendarConnection, createServiceInfo } from '@/test/factories/connections';
+import { createScheduledDetail } from '@/test/factories/requestDetail';
 import { createErrorResponse } from '@/test/fakeApi';
 import { enterText, pressControl } from '@/test/interactions';
-import { renderApp } from '@/test/renderApp';
+import { advanceTime, renderApp } from '@/test/renderApp';
+import { renderRequest } from '@/test/renderRequest';
 
 const CONFIRMATION_LABEL = 'Type DELETE to confirm';
+const TOKEN_REFUSED_CLOSE_CODE = 4401;
 const PENDING_ACCOUNT = createAccount({ erasureDate: '2027-04-09T14:00:00Z' });
+
+function createDelayedRoute(body: object, delayMs: number) {
+  return () => new Promise((resolve) => setTimeout(() => resolve(body), delayMs));
+}
 
 async function openDeletion() {
   const app = await renderApp('/settings', { routes: { 'DELETE /account': PENDING_ACCOUNT } });
@@ -31,6 +39,34 @@ test('acceptance 12: typing DELETE signs out, and the next sign-in shows the not
   await enterText('6-digit code', '123456');
   expect(await screen.findByText('Deletion pending')).toBeVisible();
   expect(screen.getByText('Friday, April 9, 2027')).toBeVisible();
+});
+
+test('the sign-in form appears if the socket is refused before the response arrives', async () => {
+  const app = await openDeletion();
+  app.api.setRoutes({
+    'DELETE /account': createDelayedRoute(PENDING_ACCOUNT, 1000),
+    'GET /service': createDelayedRoute(createServiceInfo(), 2000),
+  });
+  await enterText(CONFIRMATION_LABEL, 'DELETE');
+  await pressControl('Delete my data');
+
+  await app.socket.disconnect(TOKEN_REFUSED_CLOSE_CODE);
+  await advanceTime(3000);
+
+  expect(await screen.findByLabelText('Phone number')).toBeVisible();
+});
+
+test('deletion removes an upcoming meeting from the device’s calendar', async () => {
+  const app = await renderRequest(createScheduledDetail(), {
+    route: '/settings/delete',
+    routes: { 'GET /calendars': [createCalendarConnection()], 'DELETE /account': PENDING_ACCOUNT },
+  });
+  await waitFor(() => expect(app.services.calendar.events.size).toBe(1));
+
+  await enterText(CONFIRMATION_LABEL, 'DELETE');
+  await pressControl('Delete my data');
+
+  expect(app.services.calendar.events.size).toBe(0);
 });
 
 test.each(['', 'DELET', 'yes'])('the confirmation %j keeps the button disabled', async (text) => {
