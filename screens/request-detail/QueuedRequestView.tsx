@@ -10,6 +10,7 @@ import {
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { useIsOnline } from '@/hooks/useConnection';
 import type { QueuedRequest } from '@/hooks/useQueuedRequests';
+import { getPersonName } from '@/lib/people';
 
 import { RequestHeading } from './RequestHeading';
 import { SearchingCard } from './SearchingCard';
@@ -17,7 +18,9 @@ import { StatusCard } from './StatusCard';
 
 export function QueuedRequestView({ request }: { request: QueuedRequest }) {
   const isOnline = useIsOnline();
-  const names = request.participants.map(({ name, handle }) => name || handle || 'Guest');
+  const names = request.participants.map((person) =>
+    getPersonName({ name: '', channel: 'sms', ...person }),
+  );
   return (
     <Screen header={<AppBar />}>
       <RequestHeading request={request} />

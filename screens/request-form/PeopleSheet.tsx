@@ -126,6 +126,7 @@ export function PeopleSheet(props: FormSheetProps & PeopleSheetTarget) {
       <PeopleList
         searchText={searchText}
         candidates={unresolvedPerson?.candidates}
+        selectedPeople={people}
         isSelected={isSelected}
         onPress={togglePerson}
         onTypePerson={startTyping}

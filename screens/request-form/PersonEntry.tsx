@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 import { Banner } from '@/components/design-system';
 import { FormTextField, SegmentedControl } from '@/components/form';
-import { useChannels } from '@/hooks/useChannels';
+import { useChannelOAuth, useChannels } from '@/hooks/useChannels';
+import type { ChannelType } from '@/lib/api/generated';
 import { zChannelType, zParticipantInput } from '@/lib/api/generated/zod.gen';
 import { CHANNEL_LABELS, normalizePhoneNumber } from '@/lib/people';
 
@@ -39,6 +40,24 @@ export function createEntryValues(searchText: string): PersonEntryValues {
   return { channel: 'sms', name: text, handle: '' };
 }
 
+/** Connects `channel` without leaving the form. Renders nothing once it is connected. */
+function ConnectChannelBanner({ channel }: { channel: ChannelType }) {
+  const state = useChannels().data?.find(({ type }) => type === channel);
+  const { connectProvider } = useChannelOAuth();
+  const label = CHANNEL_LABELS[channel];
+  if (!state || state.isConnected) return null;
+  if (!state.isAvailable) {
+    return <Banner tone="warning" message={`${label} isn’t available. Use their phone number.`} />;
+  }
+  return (
+    <Banner
+      tone="warning"
+      message={`We find people on ${label} through your own account.`}
+      action={{ label: `Connect ${label}`, onPress: () => void connectProvider(channel) }}
+    />
+  );
+}
+
 interface PersonEntryProps {
   entryForm: UseFormReturn<PersonEntryValues>;
   onSubmit: () => void;
@@ -48,11 +67,7 @@ interface PersonEntryProps {
 export function PersonEntry({ entryForm, onSubmit }: PersonEntryProps) {
   const { control } = entryForm;
   const channel = useWatch({ control, name: 'channel' });
-  const { data: channelStates } = useChannels();
   const isPhone = channel === 'sms';
-  const isDisconnected = channelStates?.some(
-    (state) => state.type === channel && !state.isConnected,
-  );
   const channelLabel = CHANNEL_LABELS[channel];
   return (
     <>
@@ -65,12 +80,7 @@ export function PersonEntry({ entryForm, onSubmit }: PersonEntryProps) {
           entryForm.clearErrors('handle');
         }}
       />
-      {!isPhone && isDisconnected && (
-        <Banner
-          tone="warning"
-          message={`Connect ${channelLabel} in Settings to invite people there.`}
-        />
-      )}
+      {!isPhone && <ConnectChannelBanner channel={channel} />}
       <FormTextField
         // Remounting is what switches the keyboard on iOS.
         key={channel}

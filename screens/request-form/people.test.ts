@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { createId } from '@/test/factories/account';
+import { createChannels } from '@/test/factories/connections';
 import { createRequestPreview, createSavedPerson } from '@/test/factories/requestPreview';
 import { createErrorResponse } from '@/test/fakeApi';
 import { createFakeServices } from '@/test/fakeServices';
 import { enterText, pressControl } from '@/test/interactions';
+import { OAUTH_START_ROUTES, setNextOAuthReturn } from '@/test/oauth';
 import { renderRequestForm, typeLine, typePerson } from '@/test/requestForm';
 
 function createServicesWithContacts() {
@@ -185,4 +187,32 @@ describe('a handle that the server refuses', () => {
       { name: 'Sam', channel: 'sms', handle: '646-555-0151' },
     ]);
   });
+});
+
+test('a typed person is listed as selected', async () => {
+  await renderRequestForm();
+  await openPersonEntry();
+
+  await typePerson('Phone number', '646 555 0151');
+
+  expect(screen.getByRole('checkbox', { name: /\(646\) 555-0151/ })).toBeChecked();
+});
+
+test('Slack can be connected without losing the typed handle', async () => {
+  const app = await renderRequestForm({
+    routes: {
+      ...OAUTH_START_ROUTES,
+      'GET /channels': createChannels({ connected: ['sms'] }),
+      'POST /channels/{channel}/link': createChannels({ connected: ['sms', 'slack'] }),
+    },
+  });
+  setNextOAuthReturn(app.services);
+  await openPersonEntry();
+  await pressControl('Slack', 'radio');
+  await enterText('Slack handle', '@priya');
+
+  await pressControl('Connect Slack');
+
+  expect(screen.queryByRole('button', { name: 'Connect Slack' })).toBeNull();
+  expect(screen.getByLabelText('Slack handle')).toHaveDisplayValue('@priya');
 });

@@ -133,7 +133,7 @@ def _resolve_chat_handle(
     link = load_channel_links(unit_of_work, organizer.id).get(entry.channel)
     channel = unit_of_work.providers.channels.get(entry.channel)
     if link is None or channel is None:
-        message = f"Connect {label} in Settings to invite people there."
+        message = f"Connect {label} to invite people there."
         raise InvalidParticipantError(user_message=message, field=field)
     workspace_prefix = link.external_handle.rpartition(":")[0] + ":"
     name = handle.removeprefix("@").removeprefix(workspace_prefix)
