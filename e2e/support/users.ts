@@ -35,22 +35,28 @@ const EVENING_PROFILE: ProfileInput = {
 
 let phoneNumberCount = 0;
 
-/** Returns a US number in E.164 that no other test uses. A failure starts a new worker. */
+/** Returns a unique US number in E.164. The worker that replaces a failed one has a new index. */
 export function createPhoneNumber(): string {
   const exchange = 555 + test.info().workerIndex;
   return `+1415${exchange}${String(phoneNumberCount++).padStart(4, '0')}`;
 }
 
-/** Creates an onboarded user who is reached by text and meets from 18:00 to 22:00 every day. */
-export async function createUser(name: string, profile: Partial<ProfileInput> = {}): Promise<User> {
-  const phone = createPhoneNumber();
+/** Signs in with `phone`. An unknown number gets an account that is not onboarded. */
+export async function signInUser(phone: string): Promise<User> {
   const client = createClient({ baseURL: API_URL, throwOnError: true });
   const target = { method: 'phone', destination: phone } as const;
 
   await sendSignInCode({ client, body: target });
   const code = await waitForCode(phone);
-  const { token } = (await verifySignInCode({ client, body: { ...target, code } })).data;
+  const { token, account } = (await verifySignInCode({ client, body: { ...target, code } })).data;
   client.setConfig({ headers: { Authorization: `Bearer ${token}` } });
+  return { name: account.displayName, phone, token, client };
+}
+
+/** Creates an onboarded user who is reached by text and meets from 18:00 to 22:00 every day. */
+export async function createUser(name: string, profile: Partial<ProfileInput> = {}): Promise<User> {
+  const user = await signInUser(createPhoneNumber());
+  const { client } = user;
 
   await updateAccount({ client, body: { displayName: name } });
   await connectSmsChannel({ client });
@@ -59,5 +65,5 @@ export async function createUser(name: string, profile: Partial<ProfileInput> = 
     path: { profile_id: randomUUID() },
     body: { ...EVENING_PROFILE, ...profile },
   });
-  return { name, phone, token, client };
+  return { ...user, name };
 }
