@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 
 import { AvatarStack, DateTile, Row, RowGroup, SectionLabel } from '@/components/design-system';
 import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { GoalOverview } from '@/lib/api/generated';
 import { formatDuration, moment } from '@/lib/format';
 
 export function CountedPlans({ overview }: { overview: GoalOverview }) {
   const { plans, timeZone, current } = overview;
   const showsDurations = current.goal?.metric === 'hours';
+  const isLargeText = useIsLargeText();
   const maxAvatarCount = useIsCompactWidth() ? 2 : 4;
   return (
     <>
@@ -21,12 +23,14 @@ export function CountedPlans({ overview }: { overview: GoalOverview }) {
             maxTitleLines={2}
             subtitle={showsDurations && formatDuration(moment(end).diff(start, 'minutes'))}
             trailing={
-              <AvatarStack
-                people={people}
-                totalCount={attendeeCount}
-                maxCount={maxAvatarCount}
-                size={28}
-              />
+              !isLargeText && (
+                <AvatarStack
+                  people={people}
+                  totalCount={attendeeCount}
+                  maxCount={maxAvatarCount}
+                  size={28}
+                />
+              )
             }
             hasChevron={false}
             onPress={() => router.push(`/requests/${id}`)}

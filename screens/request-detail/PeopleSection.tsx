@@ -12,6 +12,7 @@ import {
 import { spacing } from '@/constants/theme';
 import { useDeviceServices } from '@/contexts/DeviceServicesContext';
 import { useFeedback } from '@/contexts/FeedbackContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ParticipantDetail, RequestDetail } from '@/lib/api/generated';
 
 import {
@@ -59,13 +60,14 @@ function DeliveryFailureNote({ request, participant }: ParticipantRowProps) {
 }
 
 function ParticipantRow({ request, participant }: ParticipantRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       <Avatar {...participant} />
       <View style={styles.body}>
         <View accessible>
-          <View style={styles.heading}>
-            <Text variant="bodyStrong" style={styles.name}>
+          <View style={[styles.heading, !isLargeText && styles.inlineHeading]}>
+            <Text variant="bodyStrong" style={isLargeText ? styles.stackedName : styles.inlineName}>
               {formatParticipantName(request, participant)}
             </Text>
             <Badge {...getStatusBadge(request, participant)} />
@@ -115,15 +117,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   body: { flex: 1 },
-  // The badge wraps below a name that needs the whole width.
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: 2,
-  },
-  name: { flexShrink: 1, minWidth: 0 },
+  heading: { alignItems: 'flex-start', columnGap: spacing.sm },
+  inlineHeading: { flexDirection: 'row' },
+  inlineName: { flex: 1 },
+  stackedName: { alignSelf: 'stretch' },
   shareButton: { alignSelf: 'flex-start', marginTop: spacing.sm },
 });
