@@ -1,4 +1,4 @@
-import { matchesQuery } from './search';
+import { getCountryKeywords, matchesQuery } from './search';
 
 test.each([
   ['São Paulo', 'sao'],
@@ -14,4 +14,12 @@ test.each([
   ['New York', 'new delhi'],
 ])('%j does not match the query %j', (text, query) => {
   expect(matchesQuery(text, query)).toBe(false);
+});
+
+test.each([
+  ['GB', 'uk'],
+  ['US', 'usa'],
+  ['DE', 'de'],
+])('the keywords of %s match the query %j', (countryCode, query) => {
+  expect(matchesQuery(getCountryKeywords(countryCode), query)).toBe(true);
 });

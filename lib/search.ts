@@ -11,3 +11,15 @@ export function matchesQuery(text: string, query: string): boolean {
 
 /** Orders names alphabetically. On Hermes, `localeCompare` builds a native collator on every call. */
 export const compareNames = new Intl.Collator().compare;
+
+const COUNTRY_ALIASES: Partial<Record<string, string>> = {
+  AE: 'UAE',
+  GB: 'UK Great Britain',
+  NL: 'Holland',
+  US: 'USA America',
+};
+
+/** The words besides its name that find the country with the ISO 3166 `countryCode`. */
+export function getCountryKeywords(countryCode: string): string {
+  return `${countryCode} ${COUNTRY_ALIASES[countryCode] ?? ''}`;
+}

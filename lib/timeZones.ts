@@ -1,6 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb';
 
 import { formatTime, formatTimeZone, getDeviceTimeZone } from './format';
+import { getCountryKeywords } from './search';
 
 interface TimeZoneOption {
   /** The IANA name. */
@@ -30,7 +31,12 @@ export function listTimeZoneOptions(selectedTimeZone: string): TimeZoneOption[] 
       title: formatTimeZone(name),
       subtitle: zone ? `${zone.countryName} · ${zone.alternativeName}` : 'Universal time',
       keywords: zone
-        ? [...zone.mainCities, ...zone.group, zone.abbreviation, zone.countryCode].join(' ')
+        ? [
+            ...zone.mainCities,
+            ...zone.group,
+            zone.abbreviation,
+            getCountryKeywords(zone.countryCode),
+          ].join(' ')
         : '',
       // A getter, so that only the rendered rows unpack their zone's data.
       get detail() {

@@ -6,7 +6,7 @@ import { Icon, Text, Touchable } from '@/components/design-system';
 import { SearchableList, type SearchableOption } from '@/components/SearchableList';
 import { sizes } from '@/constants/theme';
 import { useServiceInfo } from '@/hooks/useServiceInfo';
-import { compareNames } from '@/lib/search';
+import { compareNames, getCountryKeywords } from '@/lib/search';
 
 import { editPhoneInput } from './phoneInput';
 import type { DestinationForm } from './useDestinationForm';
@@ -25,7 +25,8 @@ function listCountryOptions(selectedCode: CountryCode, supportedCodes: string[] 
       const detail = `+${getCountryCallingCode(code)}`;
       const isUnsupported = supportedCodes && !supportedCodes.includes(code);
       const subtitle = isUnsupported ? 'We can’t text this country' : undefined;
-      return [{ value: code, title, subtitle, detail, keywords: `${code} ${detail}` }];
+      const keywords = `${getCountryKeywords(code)} ${detail}`;
+      return [{ value: code, title, subtitle, detail, keywords }];
     })
     .sort((first, second) => compareNames(first.title, second.title));
   return [

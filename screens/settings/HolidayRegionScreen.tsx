@@ -12,13 +12,18 @@ import { useRequireConnection } from '@/hooks/useConnection';
 import { useHolidayRegions } from '@/hooks/useHolidayRegions';
 import type { HolidayRegion } from '@/lib/api/generated';
 import { findHolidayRegion } from '@/lib/holidayRegions';
+import { getCountryKeywords } from '@/lib/search';
 
 type RegionOption = SearchableOption<string | undefined>;
 
 /** A search also finds subdivisions, so that "Scotland" needs no second step. */
 function listCountryOptions(countries: HolidayRegion[]): RegionOption[] {
   return [
-    ...countries.map(({ code, name }) => ({ value: code, title: name, keywords: code })),
+    ...countries.map(({ code, name }) => ({
+      value: code,
+      title: name,
+      keywords: getCountryKeywords(code),
+    })),
     ...countries.flatMap((country) =>
       country.subdivisions.map(({ code, name }) => ({
         value: code,
