@@ -1,13 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page, Route } from '@playwright/test';
 
-import { createRequest, listActiveRequests } from '@/lib/api/generated';
+import { listActiveRequests } from '@/lib/api/generated';
 
 import { API_URL } from './support/environment';
 import { expect, setAirplaneMode, test } from './support/fixtures';
 import { listReceivedTexts, waitForText } from './support/messages';
 import { submitRequestForm } from './support/requestForm';
+import { createOpenRequest } from './support/requests';
 import { createPhoneNumber, createUser, type User } from './support/users';
 
 async function listTitles({ client }: User) {
@@ -29,17 +28,7 @@ test('acceptance 10: a request made offline survives a restart and is searched a
 }) => {
   const maya = await createUser('Maya Chen');
   const lee = { name: 'Lee', phone: createPhoneNumber() };
-  await createRequest({
-    client: maya.client,
-    body: {
-      id: randomUUID(),
-      title: 'Book club',
-      durationMin: 60,
-      rangeStart: '2027-03-15',
-      rangeEnd: '2027-03-21',
-      participants: [{ name: 'Ana', handle: createPhoneNumber() }],
-    },
-  });
+  await createOpenRequest(maya, 'Book club', [{ name: 'Ana', phone: createPhoneNumber() }]);
   const page = await openApp(maya);
   const cachedCard = page.getByRole('button', { name: /Book club/ });
   const queuedCard = page.getByRole('button', { name: /Game night/ });
@@ -67,13 +56,13 @@ test('acceptance 10: a request made offline survives a restart and is searched a
   });
 
   await test.step('after reconnect, the card passes through “Finding times…”', async () => {
-    // The search can finish between two polls of an assertion, so the call is held back.
-    const heldRoutes: Route[] = [];
-    await interceptCreation(page, async (route) => void heldRoutes.push(route));
+    // The search can finish between two polls of an assertion, so the test delays the call.
+    const pendingRoutes: Route[] = [];
+    await interceptCreation(page, async (route) => void pendingRoutes.push(route));
     await setAirplaneMode(page, false);
     await expect(queuedCard).toContainText('Finding times…');
-    await expect.poll(() => heldRoutes.length).toBe(1);
-    await heldRoutes[0].continue();
+    await expect.poll(() => pendingRoutes.length).toBe(1);
+    await pendingRoutes[0].continue();
 
     await expect(queuedCard).toContainText('0 of 1 replied');
     await expect(offlineBanner).toBeHidden();

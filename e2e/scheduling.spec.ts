@@ -1,5 +1,8 @@
+import { chooseSlot } from '@/lib/api/generated';
+
 import { expect, test } from './support/fixtures';
-import { waitForText } from './support/messages';
+import { sendText, waitForText } from './support/messages';
+import { createOpenRequest } from './support/requests';
 import { createPhoneNumber, createUser } from './support/users';
 
 test('an organizer invites a member and a guest, sees a reply live and schedules a time', async ({
@@ -54,4 +57,37 @@ test('an organizer invites a member and a guest, sees a reply live and schedules
     await expect(samPage.getByText('It’s on', { exact: true })).toBeVisible();
     await waitForText(leePhone, /“Dinner” with Maya Chen is on for Tue Mar 16 6:00pm/);
   });
+});
+
+test('a conflict that arose after the search needs a second confirmation', async ({ openApp }) => {
+  const maya = await createUser('Maya Chen');
+  const sam = await createUser('Sam Rivera');
+  const dinner = await createOpenRequest(maya, 'Dinner', [sam]);
+  const gym = await createOpenRequest(sam, 'Gym', [{ name: 'Lee', phone: createPhoneNumber() }]);
+  const page = await openApp(maya, `/requests/${dinner.id}`);
+  await page.getByRole('button', { name: 'Choose this time' }).click();
+  await chooseSlot({
+    client: sam.client,
+    path: { request_id: gym.id },
+    body: { slotId: gym.slots[0].id },
+  });
+
+  await page.getByRole('button', { name: /^Schedule and tell/ }).click();
+
+  await expect(page.getByText(/Something has come up .* Sam Rivera/)).toBeVisible();
+  await page.getByRole('button', { name: 'Schedule anyway' }).click();
+  await expect(page.getByText('It’s on', { exact: true })).toBeVisible();
+});
+
+test('a guest who can make no option is offered other times', async ({ openApp }) => {
+  const maya = await createUser('Maya Chen');
+  const dana = { name: 'Dana', phone: createPhoneNumber() };
+  const request = await createOpenRequest(maya, 'Play date', [dana]);
+  const page = await openApp(maya, `/requests/${request.id}`);
+  await waitForText(dana.phone, /Options: 1\) Mon Mar 15 6:00pm/);
+  await sendText(dana.phone, '0');
+
+  await page.getByRole('button', { name: 'Find other times' }).click();
+
+  await waitForText(dana.phone, /has new times.*Options: 1\) Mon Mar 15 9:00pm/s);
 });

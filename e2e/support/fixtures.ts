@@ -34,7 +34,7 @@ export const test = base.extend<Fixtures>({
   },
 });
 
-/** Cuts or restores the device's network. The app's own files still load, as on a phone. */
+/** Disconnects or reconnects the device. The app's bundle still loads, as on a phone. */
 export async function setAirplaneMode(page: Page, isEnabled: boolean) {
   const context = page.context();
   const previewFiles = `${PREVIEW_URL}/**`;
