@@ -9,6 +9,9 @@ from tests.support.requests import (
 )
 from whenabouts.accounts.models import User
 from whenabouts.providers.calendars.protocol import ProviderUnavailableError
+from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.loading import load_request
+from whenabouts.scheduling.search_input import load_search_context
 
 ALL_DAY = [{"weekday": weekday, "start": "00:00", "end": "00:00"} for weekday in range(7)]
 MORNINGS = [{"weekday": weekday, "start": "08:00", "end": "11:00"} for weekday in range(7)]
@@ -81,6 +84,20 @@ def test_rerun_after_the_profile_is_deleted_uses_the_default(create_request, may
     request.rerun()
 
     assert list_starts(request.get_detail())[0] == "Mon 18:00"
+
+
+def test_default_profile_deleted_during_a_search_is_replaced_by_the_new_default(
+    runtime, create_request, maya, sam
+):
+    add_profile(sam, "Work", MORNINGS)
+    request_id = create_request(maya, sam).id
+
+    with UnitOfWork(runtime) as unit_of_work:
+        request = load_request(unit_of_work, request_id)
+        sam.client.delete(f"/profiles/{sam.profile_id}").raise_for_status()
+        context = load_search_context(unit_of_work, request, now=unit_of_work.now)
+
+    assert f"{context.search_input.members[1].windows[0].start:%H:%M}" == MORNINGS[0]["start"]
 
 
 def test_members_public_holiday_is_skipped(create_request, session_factory, maya, sam):

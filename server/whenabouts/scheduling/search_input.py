@@ -124,11 +124,16 @@ def _select_profiles(
     unit_of_work: UnitOfWork, request: SchedulingRequest, users: Sequence[User]
 ) -> dict[UUID, Profile]:
     """Select the organizer's chosen profile, and each member's of the same name or default."""
-    profiles = unit_of_work.session.scalars(
-        select(Profile).where(Profile.user_id.in_([user.id for user in users]))
+    # One statement reads both, since a default that `users` names may have been deleted since.
+    rows = unit_of_work.session.execute(
+        select(Profile, User.default_profile_id)
+        .join(User, User.id == Profile.user_id)
+        .where(User.id.in_([user.id for user in users]))
     ).all()
-    default_ids = {user.default_profile_id for user in users}
-    selected = {profile.user_id: profile for profile in profiles if profile.id in default_ids}
+    profiles = [profile for profile, _ in rows]
+    selected = {
+        profile.user_id: profile for profile, default_id in rows if profile.id == default_id
+    }
     organizer_profile = next(
         (profile for profile in profiles if profile.id == request.profile_id), selected[users[0].id]
     )
