@@ -6,7 +6,6 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, func, select
 from sqlalchemy.dialects.postgresql import array
-from sqlalchemy.orm import selectinload
 
 from whenabouts.accounts.models import User
 from whenabouts.goals.models import Goal, GoalMetric
@@ -21,6 +20,7 @@ from whenabouts.goals.schemas import (
 from whenabouts.profiles.models import Profile
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.counts import list_attendees
+from whenabouts.scheduling.listing import SUMMARY_PARTICIPANTS
 from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
 from whenabouts.scheduling.summaries import MAX_AVATAR_COUNT, build_person
 
@@ -110,7 +110,7 @@ def _load_counted_plans(
 ) -> list[CountedPlan]:
     requests = unit_of_work.session.scalars(
         _select_attended_requests(user_id, month, month, time_zone)
-        .options(selectinload(SchedulingRequest.participants).joinedload(Participant.user))
+        .options(SUMMARY_PARTICIPANTS)
         .order_by(SchedulingRequest.scheduled_start, SchedulingRequest.id)
         .limit(MAX_COUNT_TARGET)
     )

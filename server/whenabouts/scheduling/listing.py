@@ -8,6 +8,7 @@ from sqlalchemy import (
     BindParameter,
     ColumnExpressionArgument,
     Select,
+    and_,
     bindparam,
     func,
     or_,
@@ -30,29 +31,25 @@ from whenabouts.scheduling.summaries import build_summary
 
 PAGE_SIZE = 20
 
-# Only the columns that a summary reads; reading any other raises.
-_SUMMARY_OPTIONS = (
-    contains_eager(SchedulingRequest.slots).options(
-        defer(CandidateSlot.unavailable_ids_at_search, raiseload=True),
-        defer(CandidateSlot.busy_ids_at_search, raiseload=True),
+_IS_VIEWER = and_(Participant.user_id == bindparam("user_id"), HAS_ACCESS)
+
+SUMMARY_PARTICIPANTS = selectinload(SchedulingRequest.participants).options(
+    load_only(
+        Participant.user_id,
+        Participant.position,
+        Participant.name,
+        Participant.channel,
+        Participant.handle,
+        Participant.status,
+        Participant.attends,
+        Participant.has_blocked_organizer,
+        raiseload=True,
     ),
-    selectinload(SchedulingRequest.participants).options(
-        load_only(
-            Participant.user_id,
-            Participant.position,
-            Participant.name,
-            Participant.channel,
-            Participant.handle,
-            Participant.status,
-            Participant.attends,
-            Participant.has_blocked_organizer,
-            raiseload=True,
-        ),
-        joinedload(Participant.user).load_only(
-            User.display_name, User.photo_id, User.deletion_requested_at, raiseload=True
-        ),
+    joinedload(Participant.user).load_only(
+        User.display_name, User.photo_id, User.deletion_requested_at, raiseload=True
     ),
 )
+"""Loads only the columns that a summary reads; reading any other raises."""
 
 
 def load_active_summaries(unit_of_work: UnitOfWork, user_id: UUID) -> list[RequestSummary]:
@@ -67,16 +64,26 @@ def load_ended_page(
     unit_of_work: UnitOfWork, user_id: UUID, cursor: UUID | None
 ) -> EndedRequestPage:
     """Return the requests that ended before the one whose id is `cursor`, latest first."""
-    query = (
-        _build_query(SchedulingRequest.chosen_slot_id)
-        .where(~build_active_condition(unit_of_work.now))
-        .order_by(SchedulingRequest.ends_at.desc(), SchedulingRequest.id.desc())
+    order = (SchedulingRequest.ends_at.desc(), SchedulingRequest.id.desc())
+    page_ids = (
+        select(SchedulingRequest.id)
+        .join(SchedulingRequest.participants)
+        .where(_IS_VIEWER, ~build_active_condition(unit_of_work.now))
+        .order_by(*order)
         .limit(PAGE_SIZE + 1)
     )
     if cursor:
         last = aliased(SchedulingRequest)
         last_key = select(last.ends_at, last.id).where(last.id == cursor).scalar_subquery()
-        query = query.where(tuple_(SchedulingRequest.ends_at, SchedulingRequest.id) < last_key)
+        page_ids = page_ids.where(
+            tuple_(SchedulingRequest.ends_at, SchedulingRequest.id) < last_key
+        )
+    # Selecting the page first keeps PostgreSQL from joining a slot to every ended request.
+    query = (
+        _build_query(SchedulingRequest.chosen_slot_id)
+        .where(SchedulingRequest.id.in_(page_ids))
+        .order_by(*order)
+    )
     summaries = _load_summaries(unit_of_work, query, user_id)
     items = summaries[:PAGE_SIZE]
     return EndedRequestPage(
@@ -97,7 +104,9 @@ def _build_active_query() -> Select[SchedulingRequest]:
     )
     return (
         _build_query(func.coalesce(SchedulingRequest.chosen_slot_id, best_slot_id))
+        .join(SchedulingRequest.participants)
         .where(
+            _IS_VIEWER,
             build_active_condition(now),
             or_(SchedulingRequest.status != RequestStatus.FAILED, Participant.position == 0),
         )
@@ -109,10 +118,14 @@ def _build_query(slot_id: ColumnExpressionArgument[UUID | None]) -> Select[Sched
     """A summary shows one slot, so each request's `slots` holds only the one with `slot_id`."""
     return (
         select(SchedulingRequest)
-        .join(SchedulingRequest.participants)
         .outerjoin(CandidateSlot, CandidateSlot.id == slot_id)
-        .where(Participant.user_id == bindparam("user_id"), HAS_ACCESS)
-        .options(*_SUMMARY_OPTIONS)
+        .options(
+            SUMMARY_PARTICIPANTS,
+            contains_eager(SchedulingRequest.slots).options(
+                defer(CandidateSlot.unavailable_ids_at_search, raiseload=True),
+                defer(CandidateSlot.busy_ids_at_search, raiseload=True),
+            ),
+        )
     )
 
 
