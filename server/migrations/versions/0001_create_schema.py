@@ -429,6 +429,7 @@ def upgrade() -> None:
         "scheduling_requests",
         ["ends_at", "id"],
         unique=False,
+        postgresql_include=["status"],
     )
     op.create_index(
         op.f("ix_scheduling_requests_organizer_id"),
@@ -603,7 +604,13 @@ def upgrade() -> None:
         ["options_message_id"],
         unique=False,
     )
-    op.create_index(op.f("ix_participants_user_id"), "participants", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_participants_user_id"),
+        "participants",
+        ["user_id"],
+        unique=False,
+        postgresql_include=["request_id", "position", "invited_at", "attends"],
+    )
     op.create_table(
         "pending_questions",
         sa.Column(
