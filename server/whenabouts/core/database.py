@@ -10,6 +10,10 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column, sess
 
 from whenabouts.core.settings import Settings
 
+# The default `random_page_cost` of 4 assumes spinning disks, and makes PostgreSQL scan every
+# user's requests instead of looking up one user's.
+CONNECTION_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1"
+
 
 def _list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
     return [member.value for member in enum_class]
@@ -56,6 +60,6 @@ def create_session_factory(settings: Settings) -> sessionmaker[Session]:
         max_overflow=2 * settings.max_concurrent_transactions,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
+        connect_args={"options": CONNECTION_OPTIONS, "connect_timeout": 5},
     )
     return sessionmaker(engine, expire_on_commit=False)

@@ -8,7 +8,6 @@ from sqlalchemy import (
     BindParameter,
     ColumnExpressionArgument,
     Select,
-    and_,
     bindparam,
     func,
     or_,
@@ -30,8 +29,6 @@ from whenabouts.scheduling.response_schemas import EndedRequestPage, RequestSumm
 from whenabouts.scheduling.summaries import build_summary
 
 PAGE_SIZE = 20
-
-_IS_VIEWER = and_(Participant.user_id == bindparam("user_id"), HAS_ACCESS)
 
 SUMMARY_PARTICIPANTS = selectinload(SchedulingRequest.participants).options(
     load_only(
@@ -66,9 +63,8 @@ def load_ended_page(
     """Return the requests that ended before the one whose id is `cursor`, latest first."""
     order = (SchedulingRequest.ends_at.desc(), SchedulingRequest.id.desc())
     page_ids = (
-        select(SchedulingRequest.id)
-        .join(SchedulingRequest.participants)
-        .where(_IS_VIEWER, ~build_active_condition(unit_of_work.now))
+        _select_viewer_request_ids()
+        .where(~build_active_condition(unit_of_work.now))
         .order_by(*order)
         .limit(PAGE_SIZE + 1)
     )
@@ -78,12 +74,7 @@ def load_ended_page(
         page_ids = page_ids.where(
             tuple_(SchedulingRequest.ends_at, SchedulingRequest.id) < last_key
         )
-    # Selecting the page first keeps PostgreSQL from joining a slot to every ended request.
-    query = (
-        _build_query(SchedulingRequest.chosen_slot_id)
-        .where(SchedulingRequest.id.in_(page_ids))
-        .order_by(*order)
-    )
+    query = _build_query(page_ids, SchedulingRequest.chosen_slot_id).order_by(*order)
     summaries = _load_summaries(unit_of_work, query, user_id)
     items = summaries[:PAGE_SIZE]
     return EndedRequestPage(
@@ -102,23 +93,33 @@ def _build_active_query() -> Select[SchedulingRequest]:
         .limit(1)
         .scalar_subquery()
     )
-    return (
-        _build_query(func.coalesce(SchedulingRequest.chosen_slot_id, best_slot_id))
-        .join(SchedulingRequest.participants)
-        .where(
-            _IS_VIEWER,
-            build_active_condition(now),
-            or_(SchedulingRequest.status != RequestStatus.FAILED, Participant.position == 0),
-        )
-        .order_by(SchedulingRequest.created_at.desc(), SchedulingRequest.id)
+    active_ids = _select_viewer_request_ids().where(
+        build_active_condition(now),
+        or_(SchedulingRequest.status != RequestStatus.FAILED, Participant.position == 0),
+    )
+    shown_slot_id = func.coalesce(SchedulingRequest.chosen_slot_id, best_slot_id)
+    return _build_query(active_ids, shown_slot_id).order_by(
+        SchedulingRequest.created_at.desc(), SchedulingRequest.id
     )
 
 
-def _build_query(slot_id: ColumnExpressionArgument[UUID | None]) -> Select[SchedulingRequest]:
+def _select_viewer_request_ids() -> Select[UUID]:
+    """The ids are selected first, since PostgreSQL can then filter in the indexes alone."""
+    return (
+        select(SchedulingRequest.id)
+        .join(SchedulingRequest.participants)
+        .where(Participant.user_id == bindparam("user_id"), HAS_ACCESS)
+    )
+
+
+def _build_query(
+    request_ids: Select[UUID], slot_id: ColumnExpressionArgument[UUID | None]
+) -> Select[SchedulingRequest]:
     """A summary shows one slot, so each request's `slots` holds only the one with `slot_id`."""
     return (
         select(SchedulingRequest)
         .outerjoin(CandidateSlot, CandidateSlot.id == slot_id)
+        .where(SchedulingRequest.id.in_(request_ids))
         .options(
             SUMMARY_PARTICIPANTS,
             contains_eager(SchedulingRequest.slots).options(

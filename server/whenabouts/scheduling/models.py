@@ -66,7 +66,7 @@ class SchedulingRequest(Entity):
     __tablename__ = "scheduling_requests"
     __table_args__ = (
         Index(None, "status", "ends_at"),
-        Index(None, "ends_at", "id"),
+        Index(None, "ends_at", "id", postgresql_include=["status"]),
         Index(None, "ends_at", postgresql_where="NOT are_handles_erased"),
     )
 
@@ -167,15 +167,17 @@ class Participant(Entity):
     __tablename__ = "participants"
     __table_args__ = (
         UniqueConstraint("request_id", "user_id"),
+        # A user's rows are spread over the table, so Home and Goals filter them in the index.
+        Index(
+            None, "user_id", postgresql_include=["request_id", "position", "invited_at", "attends"]
+        ),
         Index(None, "channel", "handle", postgresql_where="user_id IS NULL AND handle IS NOT NULL"),
     )
 
     request_id: Mapped[UUID] = mapped_column(
         ForeignKey("scheduling_requests.id", ondelete="CASCADE")
     )
-    user_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     position: Mapped[int]
     """0 for the organizer."""
     name: Mapped[str]

@@ -117,7 +117,7 @@ class RequestSummary(ApiModel):
     invitee_count: int
     replied_count: int = Field(description="Invitees who responded or declined.")
     attendee_count: int
-    people: list[PersonSummary] = Field(description="The first few; attendees once scheduled.")
+    people: list[PersonSummary] = Field(description="The first few attendees, once scheduled.")
     best_slot: SlotSummary | None = Field(description="Set while the request is open.")
     chosen_slot: SlotSummary | None
 

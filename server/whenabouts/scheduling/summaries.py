@@ -25,8 +25,8 @@ MAX_AVATAR_COUNT = 5
 
 def build_summary(request: SchedulingRequest, viewer: Participant, now: datetime) -> RequestSummary:
     status = request.get_status(now)
-    involved = [item for item in request.participants if not item.has_declined]
     attendees = list_attendees(request)
+    invitee_count = len(request.invitees)
     silent_count = len(list_silent_invitees(request))
     ranked_slots = request.list_ranked_slots(now) if status is RequestStatus.OPEN else []
     chosen_slot = request.chosen_slot
@@ -39,7 +39,7 @@ def build_summary(request: SchedulingRequest, viewer: Participant, now: datetime
         range_end=request.range_end,
         time_zone=request.time_zone,
         status=status,
-        group=_get_home_group(request, now),
+        group=_get_home_group(status, has_ended=request.ends_at <= now),
         failure_reason=request.failure_reason if viewer.is_organizer else None,
         is_still_working=status is RequestStatus.SEARCHING and request.search_attempt_count > 1,
         created_at=request.created_at,
@@ -48,12 +48,14 @@ def build_summary(request: SchedulingRequest, viewer: Participant, now: datetime
         viewer_role=ViewerRole.ORGANIZER if viewer.is_organizer else ViewerRole.INVITEE,
         viewer_status=viewer.status,
         viewer_attends=viewer.attends,
-        is_viewers_turn=_is_viewers_turn(request, viewer, now),
-        participant_count=len(involved),
-        invitee_count=len(request.invitees),
-        replied_count=len(request.invitees) - silent_count,
+        is_viewers_turn=_is_viewers_turn(
+            request, viewer, status, has_offer=bool(ranked_slots), silent_count=silent_count
+        ),
+        participant_count=sum(not item.has_declined for item in request.participants),
+        invitee_count=invitee_count,
+        replied_count=invitee_count - silent_count,
         attendee_count=len(attendees),
-        people=[build_person(item, viewer) for item in (attendees or involved)[:MAX_AVATAR_COUNT]],
+        people=[build_person(item, viewer) for item in attendees[:MAX_AVATAR_COUNT]],
         best_slot=build_slot_summary(request, ranked_slots[0]) if ranked_slots else None,
         chosen_slot=build_slot_summary(request, chosen_slot) if chosen_slot else None,
     )
@@ -79,21 +81,25 @@ def build_slot_summary(request: SchedulingRequest, slot: CandidateSlot) -> SlotS
     )
 
 
-def _get_home_group(request: SchedulingRequest, now: datetime) -> HomeGroup:
-    status = request.get_status(now)
+def _get_home_group(status: RequestStatus, *, has_ended: bool) -> HomeGroup:
     if status in UNDECIDED_STATUSES:
         return HomeGroup.OPEN
     if status is RequestStatus.EXPIRED:
         return HomeGroup.EXPIRED
-    is_upcoming = status is RequestStatus.SCHEDULED and request.ends_at > now
+    is_upcoming = status is RequestStatus.SCHEDULED and not has_ended
     return HomeGroup.SCHEDULED if is_upcoming else HomeGroup.PAST
 
 
-def _is_viewers_turn(request: SchedulingRequest, viewer: Participant, now: datetime) -> bool:
-    status = request.get_status(now)
+def _is_viewers_turn(
+    request: SchedulingRequest,
+    viewer: Participant,
+    status: RequestStatus,
+    *,
+    has_offer: bool,
+    silent_count: int,
+) -> bool:
     if status is not RequestStatus.OPEN:
         return status is RequestStatus.FAILED and viewer.is_organizer
-    has_offer = bool(request.list_offered_slots(now))
     if viewer.is_organizer:
-        return not has_offer or request.is_tally_sent or not list_silent_invitees(request)
+        return not has_offer or request.is_tally_sent or silent_count == 0
     return has_offer and viewer.status is ParticipantStatus.INVITED
