@@ -10,7 +10,6 @@ import subprocess
 import sys
 import time
 from contextlib import ExitStack, contextmanager
-from pathlib import Path
 
 import httpx
 from cryptography.fernet import Fernet
@@ -91,7 +90,7 @@ class ProductionServer:
         if name == "api":
             arguments += ["--port", str(self._port)]
         return subprocess.Popen(
-            [Path(sys.executable).with_name(program), *arguments],
+            [sys.executable, "-m", program, *arguments],
             cwd=self._directory,
             env=self.environment,
             stdout=log_file,
