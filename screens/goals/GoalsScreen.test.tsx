@@ -68,7 +68,7 @@ describe('progress', () => {
       attendeeCount: 0,
       people: [],
     };
-    const app = await renderGoals(createGoalOverview([{ meetingCount: 1 }], { plans: [plan] }));
+    const app = await renderGoals(createGoalOverview([{ meetingCount: 1 }], { requests: [plan] }));
 
     await pressControl('Board games');
 

@@ -7,7 +7,7 @@ import { useRequireConnection } from '@/hooks/useConnection';
 import { useGoalOverview } from '@/hooks/useGoals';
 import type { GoalOverview } from '@/lib/api/generated';
 
-import { CountedPlans } from './CountedPlans';
+import { CountedRequests } from './CountedRequests';
 import { GoalSummaryCard } from './GoalSummaryCard';
 import { HistoryCard } from './HistoryCard';
 import { NoGoalState } from './NoGoalState';
@@ -21,7 +21,7 @@ export function GoalsScreen() {
   }
 
   function renderOverview(overview: GoalOverview) {
-    const { current, history, daysLeft, suggestedGoal, plans } = overview;
+    const { current, history, daysLeft, suggestedGoal, requests } = overview;
     const hasHistory = history.some((month) => month.goal || month.meetingCount > 0);
     const chartMetric = (current.goal ?? suggestedGoal)?.metric ?? 'count';
     return (
@@ -32,7 +32,7 @@ export function GoalsScreen() {
           <NoGoalState overview={overview} onOpenEditor={openEditor} />
         )}
         {hasHistory && <HistoryCard history={history} metric={chartMetric} />}
-        {(current.goal || plans.length > 0) && <CountedPlans overview={overview} />}
+        {(current.goal || requests.length > 0) && <CountedRequests overview={overview} />}
       </>
     );
   }

@@ -33,7 +33,7 @@ const NEW_REQUEST_BUTTON = {
   onPress: () => router.push('/requests/new'),
 } as const;
 
-function NoPlans() {
+function NoRequests() {
   return (
     <>
       <EmptyState
@@ -124,7 +124,7 @@ export function HomeScreen() {
               hasQueuedChange={hasQueuedChange(nextRequest.id)}
             />
           )}
-          {isEmpty && <NoPlans />}
+          {isEmpty && <NoRequests />}
         </>
       }
       ListFooterComponent={

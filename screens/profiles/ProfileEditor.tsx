@@ -31,7 +31,7 @@ import {
   formatBuffer,
   formatNotice,
   NOTICE_STEPS,
-  PLANS_PER_DAY_STEPS,
+  MAX_PER_DAY_STEPS,
 } from './limits';
 import { ProfileNameField } from './ProfileNameField';
 import { useProfileDeletion } from './useProfileDeletion';
@@ -55,7 +55,7 @@ const LIMIT_FIELDS = [
     steps: BUFFER_STEPS,
     formatValue: formatBuffer,
   },
-  { name: 'maxPerDay', label: 'Plans per day', hint: 'At most', steps: PLANS_PER_DAY_STEPS },
+  { name: 'maxPerDay', label: 'Plans per day', hint: 'At most', steps: MAX_PER_DAY_STEPS },
 ] as const;
 
 /** Edits `profile`, or creates one if it is undefined. */

@@ -18,7 +18,7 @@ export const NOTICE_STEPS = createSchemaSteps(minNoticeHours).filter(
   (hours) => hours % HOURS_PER_DAY === 0 || [1, 2, 3, 4, 6, 8, 12].includes(hours),
 );
 export const BUFFER_STEPS = createSchemaSteps(bufferMinutes, 5);
-export const PLANS_PER_DAY_STEPS = createSchemaSteps(maxPerDay);
+export const MAX_PER_DAY_STEPS = createSchemaSteps(maxPerDay);
 
 /** "None", "4 h" or "2 days" */
 export function formatNotice(hours: number): string {

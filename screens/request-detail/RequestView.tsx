@@ -21,7 +21,7 @@ import { PeopleSection, UnreachedBanner } from './PeopleSection';
 import { applyQueuedChange, describeQueuedChange } from './queuedChanges';
 import { RankedOptions } from './RankedOptions';
 import { RequestHeading } from './RequestHeading';
-import { ScheduledPlan } from './ScheduledPlan';
+import { ScheduledRequest } from './ScheduledRequest';
 import { SearchingCard } from './SearchingCard';
 import { TimeZoneNote } from './TimeZoneNote';
 import { useReplySelection } from './useReplySelection';
@@ -100,7 +100,7 @@ export function RequestView({ savedRequest }: { savedRequest: RequestDetail }) {
           </>
         )}
         {layout === 'scheduled' && request.chosenSlot && (
-          <ScheduledPlan
+          <ScheduledRequest
             {...{ request, actions, isCelebrating }}
             slot={request.chosenSlot}
             onEditDetails={() => setSheet('details')}

@@ -30,7 +30,7 @@ export function createGoalOverview(
     daysLeft: 21,
     history,
     suggestedGoal: null,
-    plans: [],
+    requests: [],
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-"""The test logins, and the guests who appear in their plans."""
+"""The test logins, and the guests who appear in their requests."""
 
 from dataclasses import dataclass
 from uuid import UUID, uuid4

@@ -1,4 +1,4 @@
-"""Fills an empty database by running the demo plans through the real services."""
+"""Fills an empty database by running the demo requests through the real services."""
 
 from collections.abc import Sequence
 from dataclasses import replace
@@ -10,7 +10,7 @@ from sqlalchemy import select
 from dev.clock import OffsetClock
 from dev.demo.goals import add_goals
 from dev.demo.people import MAYA, TIME_ZONE, Person, connect_calendars, create_test_logins
-from dev.demo.plans import CURRENT_PLANS, DemoPlan, list_past_plans
+from dev.demo.requests import CURRENT_REQUESTS, DemoRequest, list_past_requests
 from dev.providers import create_development_providers
 from dev.settings import DevelopmentSettings
 from whenabouts.accounts.models import User
@@ -27,7 +27,7 @@ from whenabouts.scheduling.responses import record_response
 from whenabouts.scheduling.validation import get_local_date
 
 SEARCH_DELAY = timedelta(minutes=2)
-"""How long the plan that shows "Finding times…" waits for its search."""
+"""How long the request that shows "Finding times…" waits for its search."""
 
 
 class ManualTaskQueue:
@@ -46,51 +46,59 @@ class ManualTaskQueue:
             definitions[name].run(runtime, *arguments)
 
 
-def _create_request(runtime: Runtime, plan: DemoPlan, organizer_id: UUID, today: date) -> UUID:
-    range_start = today + timedelta(days=plan.first_day)
+def _create_request(
+    runtime: Runtime, demo_request: DemoRequest, organizer_id: UUID, today: date
+) -> UUID:
+    range_start = today + timedelta(days=demo_request.first_day)
     fields = RequestFields(
-        title=plan.title,
-        duration_minutes=plan.duration_minutes,
+        title=demo_request.title,
+        duration_minutes=demo_request.duration_minutes,
         range_start=range_start,
-        range_end=range_start + timedelta(days=plan.day_count - 1),
-        latest_start_time=plan.latest_start_time,
-        location=plan.location,
-        note=plan.note,
+        range_end=range_start + timedelta(days=demo_request.day_count - 1),
+        latest_start_time=demo_request.latest_start_time,
+        location=demo_request.location,
+        note=demo_request.note,
     )
     with UnitOfWork(runtime) as unit_of_work:
         organizer = unit_of_work.session.get_one(User, organizer_id)
-        invitees = [person.to_invitee() for person in plan.invitees]
+        invitees = [person.to_invitee() for person in demo_request.invitees]
         return create_request(unit_of_work, organizer, fields, invitees).id
 
 
-def _apply_replies_and_status(runtime: Runtime, plan: DemoPlan, request_id: UUID) -> None:
+def _apply_replies_and_status(
+    runtime: Runtime, demo_request: DemoRequest, request_id: UUID
+) -> None:
     with UnitOfWork(runtime) as unit_of_work:
         request = lock_request(unit_of_work, request_id)
-        for person, participant in zip(plan.invitees, request.invitees, strict=True):
-            if option_numbers := plan.replies.get(person):
+        for person, participant in zip(demo_request.invitees, request.invitees, strict=True):
+            if option_numbers := demo_request.replies.get(person):
                 ids = [slot.id for slot in request.slots if slot.option_number in option_numbers]
                 record_response(unit_of_work, request, participant, ids)
-        if plan.status is RequestStatus.SCHEDULED:
+        if demo_request.status is RequestStatus.SCHEDULED:
             choose_slot(unit_of_work, request, request.list_ranked_slots(unit_of_work.now)[0].id)
-        elif plan.status is RequestStatus.CANCELLED:
+        elif demo_request.status is RequestStatus.CANCELLED:
             cancel_request(unit_of_work, request)
 
 
-def _add_plan(runtime: Runtime, plan: DemoPlan, user_ids: dict[Person, UUID], today: date) -> None:
+def _add_request(
+    runtime: Runtime, demo_request: DemoRequest, user_ids: dict[Person, UUID], today: date
+) -> None:
     task_queue = ManualTaskQueue()
     manual_runtime = replace(runtime, task_queue=task_queue)
-    request_id = _create_request(manual_runtime, plan, user_ids[plan.organizer], today)
-    if plan.status is RequestStatus.SEARCHING:
+    request_id = _create_request(
+        manual_runtime, demo_request, user_ids[demo_request.organizer], today
+    )
+    if demo_request.status is RequestStatus.SEARCHING:
         # Beat finds the search without a task, and enqueues it.
         with UnitOfWork(runtime) as unit_of_work:
             lock_request(unit_of_work, request_id).search_enqueued_at += SEARCH_DELAY
         return
     task_queue.run_tasks(manual_runtime)
-    _apply_replies_and_status(manual_runtime, plan, request_id)
+    _apply_replies_and_status(manual_runtime, demo_request, request_id)
     task_queue.run_tasks(manual_runtime)
 
 
-def _add_past_plans(
+def _add_past_requests(
     settings: DevelopmentSettings, user_ids: dict[Person, UUID], today: date
 ) -> None:
     # Its own Redis keys keep a year of messages out of the console and the rate limits.
@@ -101,10 +109,10 @@ def _add_past_plans(
         }
     )
     runtime = create_runtime(past_settings, create_development_providers(past_settings))
-    for plan in list_past_plans():
-        offset = timedelta(days=plan.first_day - 1, seconds=settings.clock_offset_seconds)
+    for demo_request in list_past_requests():
+        offset = timedelta(days=demo_request.first_day - 1, seconds=settings.clock_offset_seconds)
         providers = replace(runtime.providers, clock=OffsetClock(offset.total_seconds()))
-        _add_plan(replace(runtime, providers=providers), plan, user_ids, today)
+        _add_request(replace(runtime, providers=providers), demo_request, user_ids, today)
 
 
 def seed_empty_database(settings: DevelopmentSettings) -> None:
@@ -115,8 +123,8 @@ def seed_empty_database(settings: DevelopmentSettings) -> None:
             return
         today = get_local_date(unit_of_work.now, TIME_ZONE)
     user_ids = create_test_logins(runtime)
-    _add_past_plans(settings, user_ids, today)
+    _add_past_requests(settings, user_ids, today)
     connect_calendars(runtime, user_ids)
     add_goals(runtime, user_ids[MAYA])
-    for plan in CURRENT_PLANS:
-        _add_plan(runtime, plan, user_ids, today)
+    for demo_request in CURRENT_REQUESTS:
+        _add_request(runtime, demo_request, user_ids, today)

@@ -85,7 +85,7 @@ def read_log_entries(server):
     return [json.loads(line) for line in server.read_log().splitlines() if line.startswith("{")]
 
 
-def test_plan_is_scheduled_with_the_replies_of_the_member_and_the_guest(job):
+def test_request_is_scheduled_with_the_replies_of_the_member_and_the_guest(job):
     [slot] = job.detail["slots"]
 
     assert (job.detail["status"], slot["confirmedCount"]) == ("scheduled", 2)

@@ -18,7 +18,7 @@ def test_organizers_remark_is_told_where_the_place_is_changed(maya):
     assert "change the place and the people in the app" in maya.send("at the noodle bar")
 
 
-def test_remark_on_a_scheduled_plan_does_not_offer_to_change_the_people(maya):
+def test_remark_on_a_scheduled_request_does_not_offer_to_change_the_people(maya):
     maya.send("PICK 1")
 
     assert "You can change the place in the app." in maya.send("at the noodle bar")

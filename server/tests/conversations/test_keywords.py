@@ -13,7 +13,7 @@ def test_opt_out_keyword_suppresses_invitations(maya, sam, keyword):
     assert sam.texts == []
 
 
-def test_cancel_never_cancels_a_plan(dinner, maya):
+def test_cancel_never_cancels_a_request(dinner, maya):
     maya.send("CANCEL")
 
     assert maya.get_request()["status"] == "open"

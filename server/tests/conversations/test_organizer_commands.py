@@ -151,7 +151,7 @@ def test_unclear_search_changes_nothing(maya, text, cause):
     assert maya.get_request() == earlier_detail
 
 
-def test_search_reopens_a_scheduled_plan_only_once_confirmed(dinner, maya):
+def test_search_reopens_a_scheduled_request_only_once_confirmed(dinner, maya):
     maya.send("PICK 1")
 
     maya.send("SEARCH next week")
@@ -196,5 +196,5 @@ def test_confirmation_expires_after_30_minutes(dinner, maya, clock):
     assert maya.send("CONFIRM").startswith("Nothing is waiting for a confirmation")
 
 
-def test_command_without_a_plan_says_how_to_start_one(maya):
+def test_command_without_a_request_says_how_to_start_one(maya):
     assert "To plan something, send who, when and how long" in maya.send("PICK 1")

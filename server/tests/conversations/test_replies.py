@@ -47,7 +47,7 @@ def test_correction_states_a_count_below_five(maya, sam):
     assert sam.send("4") == f"{CORRECTION} There are only 3 options this time."
 
 
-def test_acknowledgement_names_the_plan_and_the_times(sam):
+def test_acknowledgement_names_the_request_and_the_times(sam):
     assert sam.send("1 and 3 work") == (
         "Got it: you can do Mon 6:00pm and Wed 6:00pm for “Dinner”. "
         "We’ll tell you when Maya picks a time. Send new numbers to change your answer."
@@ -125,20 +125,20 @@ def test_remaining_options_count_beside_one_that_has_passed(sam, clock):
     assert sam.send("1 4").startswith("Option 1 has passed.\nGot it: you can do Thu 6:00pm for")
 
 
-def test_reply_to_a_scheduled_plan_gets_the_time(maya, sam):
+def test_reply_to_a_scheduled_request_gets_the_time(maya, sam):
     maya.send("PICK 3")
 
     assert sam.send("2").startswith("“Dinner” is on for Wed Feb 10 6:00pm–8:00pm")
 
 
-def test_reply_to_a_cancelled_plan_says_so(maya, sam):
+def test_reply_to_a_cancelled_request_says_so(maya, sam):
     maya.send("CALL OFF")
     maya.send("CONFIRM")
 
     assert sam.send("2").startswith("“Dinner” was cancelled.")
 
 
-def test_reply_to_an_expired_plan_says_so(sam, clock):
+def test_reply_to_an_expired_request_says_so(sam, clock):
     clock.advance(days=7)
 
     assert sam.send("2").startswith("The dates for “Dinner” passed")
@@ -170,14 +170,14 @@ def test_join_after_the_options_changed_sends_one_message(maya, sam):
     assert sam.send("JOIN").count("Options: 1) Mon Feb 15") == 1
 
 
-def test_join_on_an_upcoming_plan_sends_the_calendar_link(maya, sam):
+def test_join_on_an_upcoming_request_sends_the_calendar_link(maya, sam):
     sam.send("1")
     maya.send("PICK 3")
 
     assert "/event.ics" in sam.send("JOIN")
 
 
-def test_join_on_an_upcoming_plan_tells_the_organizer(maya, sam):
+def test_join_on_an_upcoming_request_tells_the_organizer(maya, sam):
     sam.send("1")
     maya.send("PICK 3")
 
@@ -186,7 +186,7 @@ def test_join_on_an_upcoming_plan_tells_the_organizer(maya, sam):
     assert "Sam is now coming to “Dinner”" in maya.texts[-1]
 
 
-def test_decline_on_an_upcoming_plan_tells_the_organizer(maya, sam):
+def test_decline_on_an_upcoming_request_tells_the_organizer(maya, sam):
     maya.send("PICK 3")
 
     sam.send("DECLINE")

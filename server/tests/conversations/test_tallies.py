@@ -27,7 +27,7 @@ def test_failure_names_the_time_of_day_as_a_cause(maya):
     assert "on Tue Feb 9 at that time of day" in maya.send("tea with Sam tomorrow at 3pm 1h")
 
 
-def test_failure_of_a_second_plan_states_its_letter(dinner, maya):
+def test_failure_of_a_second_request_states_its_letter(dinner, maya):
     assert "B SEARCH anytime" in maya.send("tea with Sam saturday 1h")
 
 

@@ -63,7 +63,7 @@ def test_meeting_of_a_blocked_organizer_does_not_count(maya, sam, create_request
 
     sam.client.put(f"/blocks/{maya.id}").raise_for_status()
 
-    assert (get_progress_by_month(sam), get_overview(sam)["plans"]) == ({}, [])
+    assert (get_progress_by_month(sam), get_overview(sam)["requests"]) == ({}, [])
 
 
 class TestMeetingOnJanuary31At1800InLosAngeles:
@@ -91,7 +91,7 @@ class TestMeetingOnJanuary31At1800InLosAngeles:
         overview = get_overview(organizer)
 
         assert (overview["current"]["month"], overview["daysLeft"]) == ("2027-01", 0)
-        assert len(overview["plans"]) == 1
+        assert len(overview["requests"]) == 1
 
     def test_cancelling_lowers_the_progress(self, organizer, meeting):
         assert get_progress_by_month(organizer) == {"2027-01": 1}
@@ -101,20 +101,23 @@ class TestMeetingOnJanuary31At1800InLosAngeles:
         assert get_progress_by_month(organizer) == {}
 
 
-def test_plans_are_the_current_months_meetings_by_start(maya, sam, create_request):
+def test_requests_are_the_current_months_meetings_by_start(maya, sam, create_request):
     create_request(maya, sam, title="Later").choose(3)
     create_request(maya, sam, title="Sooner").choose(1)
     create_request(maya, sam, rangeStart="2027-03-01", rangeEnd="2027-03-05").choose(1)
 
-    assert [plan["title"] for plan in get_overview(maya)["plans"]] == ["Sooner", "Later"]
+    assert [counted_request["title"] for counted_request in get_overview(maya)["requests"]] == [
+        "Sooner",
+        "Later",
+    ]
 
 
-def test_plan_shows_a_member_the_attendees_names_and_no_handle(maya, sam, create_request):
+def test_request_shows_a_member_the_attendees_names_and_no_handle(maya, sam, create_request):
     create_request(maya, sam, {"handle": "+12125550177"}).choose(1)
 
-    [plan] = get_overview(sam)["plans"]
+    [counted_request] = get_overview(sam)["requests"]
 
-    assert [person["name"] for person in plan["people"]] == ["Maya", "Sam", "Guest"]
+    assert [person["name"] for person in counted_request["people"]] == ["Maya", "Sam", "Guest"]
 
 
 def test_query_count_is_independent_of_the_number_of_meetings(

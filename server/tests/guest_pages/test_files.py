@@ -13,23 +13,23 @@ def download_event(client, page):
     return event
 
 
-def test_calendar_file_has_the_chosen_time(plan, page, client):
-    plan.choose(2)
+def test_calendar_file_has_the_chosen_time(dinner, page, client):
+    dinner.choose(2)
 
     assert download_event(client, page).start == datetime(2027, 2, 9, 23, tzinfo=UTC)
 
 
-def test_calendar_file_of_an_attendee_has_the_location_and_note(plan, page, client):
-    plan.choose(2)
+def test_calendar_file_of_an_attendee_has_the_location_and_note(dinner, page, client):
+    dinner.choose(2)
 
     event = download_event(client, page)
 
     assert (event["location"], event["description"]) == ("Noodle bar", "Door code 4711")
 
 
-def test_calendar_file_of_a_cancelled_plan_cancels_the_event(plan, page, client):
-    plan.choose(2)
-    plan.cancel()
+def test_calendar_file_of_a_cancelled_request_cancels_the_event(dinner, page, client):
+    dinner.choose(2)
+    dinner.cancel()
 
     assert download_event(client, page)["status"] == "CANCELLED"
 
@@ -41,10 +41,10 @@ def test_calendar_link_leads_to_the_page_while_no_time_is_chosen(page):
 def test_title_with_markup_and_a_newline_stays_text_in_the_calendar_file(
     maya, create_request, create_page, client
 ):
-    plan = create_request(maya, GUEST, title="<b>Tea</b>; cake\r\nSTATUS:CANCELLED")
-    plan.choose(1)
+    dinner = create_request(maya, GUEST, title="<b>Tea</b>; cake\r\nSTATUS:CANCELLED")
+    dinner.choose(1)
 
-    event = download_event(client, create_page(plan))
+    event = download_event(client, create_page(dinner))
 
     assert (event["summary"], event["status"]) == ("<b>Tea</b>; cake STATUS:CANCELLED", "CONFIRMED")
 

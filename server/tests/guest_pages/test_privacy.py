@@ -9,9 +9,9 @@ MARKUP = '<img src=x onerror="alert(1)">'
 
 
 def test_page_names_other_guests_without_their_handles(maya, create_request, create_page):
-    plan = create_request(maya, GUEST, {"handle": "+16465550177"})
+    dinner = create_request(maya, GUEST, {"handle": "+16465550177"})
 
-    document = create_page(plan).open()
+    document = create_page(dinner).open()
 
     assert "with 1 other" in document.text
     assert "5550177" not in document.response.text
@@ -23,17 +23,17 @@ def test_location_and_note_are_hidden_until_the_outcome(page):
     assert ("Noodle bar" in content, "4711" in content) == (False, False)
 
 
-def test_location_is_hidden_from_someone_who_is_not_coming(plan, page):
+def test_location_is_hidden_from_someone_who_is_not_coming(dinner, page):
     page.submit("decline")
 
-    plan.choose(1)
+    dinner.choose(1)
 
     assert "Noodle bar" not in page.open().response.text
 
 
-def test_calendar_file_of_someone_who_is_not_coming_has_no_location_or_note(plan, page):
+def test_calendar_file_of_someone_who_is_not_coming_has_no_location_or_note(dinner, page):
     page.submit("decline")
-    plan.choose(1)
+    dinner.choose(1)
 
     content = page.open("/event.ics").response.text
 
@@ -43,29 +43,29 @@ def test_calendar_file_of_someone_who_is_not_coming_has_no_location_or_note(plan
 def test_member_who_blocked_the_organizer_appears_as_entered(
     maya, sam, create_request, create_page
 ):
-    plan = create_request(maya, {"name": "Neighbour", "handle": sam.phone}, GUEST)
-    plan.respond(sam, 1)
+    dinner = create_request(maya, {"name": "Neighbour", "handle": sam.phone}, GUEST)
+    dinner.respond(sam, 1)
 
     sam.client.put(f"/blocks/{maya.id}").raise_for_status()
 
-    text = create_page(plan).open().text
+    text = create_page(dinner).open().text
     assert "with Neighbour" in text
     assert "said yes" not in text
 
 
-def test_link_of_a_member_who_blocked_the_organizer_is_unknown(plan, maya, sam, create_page):
+def test_link_of_a_member_who_blocked_the_organizer_is_unknown(dinner, maya, sam, create_page):
     sam.client.put(f"/blocks/{maya.id}").raise_for_status()
 
-    assert create_page(plan, sam.phone).open().response.status_code == 404
+    assert create_page(dinner, sam.phone).open().response.status_code == 404
 
 
-def test_link_of_a_member_pending_deletion_is_unknown(plan, sam, create_page):
+def test_link_of_a_member_pending_deletion_is_unknown(dinner, sam, create_page):
     sam.client.request("DELETE", "/account", json={"confirmation": "DELETE"})
 
-    assert create_page(plan, sam.phone).open().response.status_code == 404
+    assert create_page(dinner, sam.phone).open().response.status_code == 404
 
 
-def test_erased_organizer_is_not_named(plan, page, maya, clock, runtime):
+def test_erased_organizer_is_not_named(dinner, page, maya, clock, runtime):
     maya.client.request("DELETE", "/account", json={"confirmation": "DELETE"})
     clock.advance(days=28)
 
@@ -79,11 +79,11 @@ def test_erased_organizer_is_not_named(plan, page, maya, clock, runtime):
 @pytest.mark.parametrize("is_scheduled", [False, True])
 def test_markup_in_users_text_stays_text(create_user, create_request, create_page, is_scheduled):
     guest = {"name": MARKUP, "handle": GUEST_PHONE}
-    plan = create_request(create_user(MARKUP), guest, title=MARKUP, location=MARKUP, note=MARKUP)
+    dinner = create_request(create_user(MARKUP), guest, title=MARKUP, location=MARKUP, note=MARKUP)
     if is_scheduled:
-        plan.choose(1)
+        dinner.choose(1)
 
-    document = create_page(plan).open()
+    document = create_page(dinner).open()
 
     assert MARKUP in document.text
     assert [attributes for _, attributes in document.elements if "onerror" in attributes] == []
@@ -108,7 +108,7 @@ def test_page_keeps_its_link_private(page, header, expected_value):
     assert page.open().response.headers[header] == expected_value
 
 
-def test_link_preview_names_the_plan_and_its_organizer(page):
+def test_link_preview_names_the_request_and_its_organizer(page):
     [tag] = page.open().find_all("meta", property="og:title")
 
     assert tag["content"] == "Coffee with Maya"

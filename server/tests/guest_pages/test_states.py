@@ -11,8 +11,8 @@ def test_open_request_shows_the_invitation_and_its_options(page):
     assert "Mon 8 6:00 – 7:00 PM Feb 8 · Option 1 no replies yet" in text
 
 
-def test_option_shows_how_many_said_yes(plan, page, sam):
-    plan.respond(sam, 2)
+def test_option_shows_how_many_said_yes(dinner, page, sam):
+    dinner.respond(sam, 2)
 
     assert "Option 2 1 said yes" in page.open().text
 
@@ -27,20 +27,20 @@ def test_guest_is_invited_to_create_an_account(page):
     assert page.open().find_all("a", href="/get")
 
 
-def test_member_is_not_asked_for_a_name(plan, sam, create_page):
-    assert create_page(plan, sam.phone).open().find_all("input", name="name") == []
+def test_member_is_not_asked_for_a_name(dinner, sam, create_page):
+    assert create_page(dinner, sam.phone).open().find_all("input", name="name") == []
 
 
-def test_new_options_after_a_reply_say_that_the_times_changed(plan, page):
+def test_new_options_after_a_reply_say_that_the_times_changed(dinner, page):
     page.submit("pick", 0)
 
-    plan.edit(rangeStart="2027-02-22", rangeEnd="2027-02-26")
+    dinner.edit(rangeStart="2027-02-22", rangeEnd="2027-02-26")
 
     assert "The times have changed" in page.open().text
 
 
-def test_rerun_shows_that_it_is_searching(plan, page, maya):
-    maya.client.post(f"{plan.path}/search", json={}).raise_for_status()
+def test_rerun_shows_that_it_is_searching(dinner, page, maya):
+    maya.client.post(f"{dinner.path}/search", json={}).raise_for_status()
 
     assert "Finding times…" in page.open().text
 
@@ -51,8 +51,8 @@ def test_request_whose_options_all_passed_offers_none(page, clock):
     assert "No times on offer right now" in page.open().text
 
 
-def test_attendee_sees_the_time_the_location_and_the_calendar_link(plan, page):
-    plan.choose(2)
+def test_attendee_sees_the_time_the_location_and_the_calendar_link(dinner, page):
+    dinner.choose(2)
 
     document = page.open()
 
@@ -61,8 +61,8 @@ def test_attendee_sees_the_time_the_location_and_the_calendar_link(plan, page):
     assert document.find_all("a", href=f"{page.path}/event.ics")
 
 
-def test_ended_meeting_took_place_and_has_no_form(plan, page, clock):
-    plan.choose(1)
+def test_ended_meeting_took_place_and_has_no_form(dinner, page, clock):
+    dinner.choose(1)
     clock.advance(days=1)
 
     document = page.open()
@@ -71,8 +71,8 @@ def test_ended_meeting_took_place_and_has_no_form(plan, page, clock):
     assert document.find_all("form") == []
 
 
-def test_cancelled_request_says_so(plan, page):
-    plan.cancel()
+def test_cancelled_request_says_so(dinner, page):
+    dinner.cancel()
 
     assert "This plan was cancelled" in page.open().text
 
@@ -83,8 +83,8 @@ def test_expired_request_says_so_before_the_expiry_job_runs(page, clock):
     assert "The dates have passed" in page.open().text
 
 
-def test_organizers_link_offers_no_reply(plan, create_page):
-    document = create_page(plan, handle=None).open()
+def test_organizers_link_offers_no_reply(dinner, create_page):
+    document = create_page(dinner, handle=None).open()
 
     assert "You’re planning Coffee" in document.text
     assert document.find_all("form") == []

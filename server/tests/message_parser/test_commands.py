@@ -4,7 +4,7 @@ from whenabouts.message_parser import (
     CommandType,
     ParsedCommand,
     parse_command_text,
-    split_plan_letter,
+    split_request_letter,
 )
 
 
@@ -43,8 +43,8 @@ def test_pick_without_a_single_number_has_no_option_number(text):
 
 
 @pytest.mark.parametrize("text", ["b: pick 2", "PICK B 2", "pick 2 for plan b"])
-def test_command_takes_a_plan_letter(text):
-    expected = ParsedCommand(CommandType.PICK, option_number=2, plan_letter="B")
+def test_command_takes_a_request_letter(text):
+    expected = ParsedCommand(CommandType.PICK, option_number=2, request_letter="B")
     assert parse_command_text(text) == expected
 
 
@@ -59,7 +59,7 @@ def test_command_takes_a_plan_letter(text):
 )
 def test_search_keeps_the_remaining_text(text, expected_letter, expected_text):
     command = parse_command_text(text)
-    assert (command.plan_letter, command.search_text) == (expected_letter, expected_text)
+    assert (command.request_letter, command.search_text) == (expected_letter, expected_text)
 
 
 @pytest.mark.parametrize(
@@ -92,10 +92,10 @@ def test_text_that_only_starts_with_a_command_word_is_no_command(text):
         ("b.", ("B", "")),
     ],
 )
-def test_plan_letter_is_split_off(text, expected):
-    assert split_plan_letter(text) == expected
+def test_request_letter_is_split_off(text, expected):
+    assert split_request_letter(text) == expected
 
 
 @pytest.mark.parametrize("text", ["1 3", "I can do 2", "a 2h hike with Ravi", "w/ Ravi", ""])
-def test_text_without_a_plan_letter_is_unchanged(text):
-    assert split_plan_letter(text) == (None, text)
+def test_text_without_a_request_letter_is_unchanged(text):
+    assert split_request_letter(text) == (None, text)

@@ -12,7 +12,7 @@ from whenabouts.message_parser import (
     parse_command_text,
     parse_contact_answer,
     parse_reply_text,
-    split_plan_letter,
+    split_request_letter,
 )
 
 MAX_MESSAGE_LENGTH = 1600
@@ -36,7 +36,7 @@ def run_all_parsers(text):
     parse_request(text)
     parse_reply_text(text, option_count=5)
     parse_command_text(text)
-    split_plan_letter(text)
+    split_request_letter(text)
     parse_contact_answer(text, region_code="US")
 
 

@@ -1,4 +1,4 @@
-"""One plan from sign-in to outcome, through HTTP alone, on the system clock."""
+"""One request from sign-in to outcome, through HTTP alone, on the system clock."""
 
 import re
 from datetime import UTC, datetime, timedelta

@@ -16,7 +16,7 @@ from whenabouts.scheduling.models import (
 )
 
 
-class Plan(NamedTuple):
+class Participation(NamedTuple):
     """A request, with the participant who is the message's sender."""
 
     request: SchedulingRequest
@@ -51,11 +51,11 @@ class MessageContext:
     channel: ChannelType
     handle: str
     user: User | None
-    plans: list[Plan]
+    participations: list[Participation]
     """The sender's undecided and upcoming requests, loaded without a lock."""
     text: str
     received_at: datetime
-    plan_letter: str | None = None
+    request_letter: str | None = None
     confirmed_request_id: UUID | None = None
     """Set while a deferred command runs again because the sender confirmed it."""
 
@@ -64,16 +64,21 @@ class MessageContext:
         return self.unit_of_work.now
 
     @property
-    def open_invitations(self) -> list[Plan]:
-        return [plan for plan in self.plans if plan.is_open_invitation]
+    def open_invitations(self) -> list[Participation]:
+        return [
+            participation
+            for participation in self.participations
+            if participation.is_open_invitation
+        ]
 
-    def get_command_prefix(self, plan: Plan) -> str:
-        """Return the letter that commands about `plan` need, such as "B ", or ""."""
+    def get_command_prefix(self, participation: Participation) -> str:
+        """Return the letter that commands about `participation` need, such as "B ", or ""."""
         is_ambiguous = any(
-            other.request.id != plan.request.id and other.is_organized == plan.is_organized
-            for other in self.plans
+            other.request.id != participation.request.id
+            and other.is_organized == participation.is_organized
+            for other in self.participations
         )
-        return f"{plan.participant.letter} " if is_ambiguous else ""
+        return f"{participation.participant.letter} " if is_ambiguous else ""
 
 
 @dataclass(frozen=True)
@@ -82,8 +87,8 @@ class Reply:
     """None if the sender needs no reply, or gets one from the scheduling service."""
     error: str | None = None
     created_request_id: UUID | None = None
-    delivered_options: Plan | None = None
-    """The plan whose current options `text` lists for a sender who did not have them."""
+    delivered_options: Participation | None = None
+    """The request whose current options `text` lists for a sender who did not have them."""
     is_question: bool = False
     """Whether the handler has stored a `PendingQuestion`."""
     bypasses_opt_out: bool = False

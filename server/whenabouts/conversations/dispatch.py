@@ -33,7 +33,7 @@ from whenabouts.message_parser import (
     CommandType,
     ParsedCommand,
     parse_command_text,
-    split_plan_letter,
+    split_request_letter,
 )
 
 _COMMAND_HANDLERS: dict[CommandType, Callable[[MessageContext, ParsedCommand], Reply]] = {
@@ -87,8 +87,8 @@ def _handle_keyword(context: MessageContext, command_type: CommandType) -> Reply
 def _handle_command(context: MessageContext, command: ParsedCommand | None) -> Reply | None:
     if command is None or command.command_type not in _COMMAND_HANDLERS:
         return None
-    context = replace(context, plan_letter=context.plan_letter or command.plan_letter)
-    has_target = context.plan_letter or context.confirmed_request_id
+    context = replace(context, request_letter=context.request_letter or command.request_letter)
+    has_target = context.request_letter or context.confirmed_request_id
     is_bare_call_off = command.command_type is CommandType.CALL_OFF and not has_target
     if is_bare_call_off and (draft := find_draft(context)):
         return discard_draft(context, draft)
@@ -99,14 +99,17 @@ def _answer_question(context: MessageContext, question: PendingQuestion) -> Repl
     deferred = replace(context, text=question.deferred_text, received_at=question.deferred_at)
     if question.request_id and is_confirmation(context.text):
         deferred = replace(deferred, confirmed_request_id=question.request_id)
-    elif question.request_id is None and (plan_letter := _read_plan_letter(context)):
-        if all(plan.participant.letter != plan_letter for plan in context.plans):
+    elif question.request_id is None and (request_letter := _read_request_letter(context)):
+        if all(
+            participation.participant.letter != request_letter
+            for participation in context.participations
+        ):
             return _repeat_question(question)
-        deferred = replace(deferred, plan_letter=plan_letter)
+        deferred = replace(deferred, request_letter=request_letter)
     elif is_dismissal(context.text) or (question.request_id and is_refusal(context.text)):
         return Reply(wording.NOTHING_CHANGED)
     elif is_selection(context.text) and not has_digits(context.text):
-        # "the second one" and "both" could mean plans as well as options.
+        # "the second one" and "both" could mean requests as well as options.
         return _repeat_question(question)
     else:
         return None
@@ -114,19 +117,23 @@ def _answer_question(context: MessageContext, question: PendingQuestion) -> Repl
     return _handle_command(deferred, command) or handle_selection(deferred)
 
 
-def _read_plan_letter(context: MessageContext) -> str | None:
-    """Return the letter of the plan that the whole message names, by its letter or its title."""
-    plan_letter, remaining_text = split_plan_letter(context.text)
-    if plan_letter:
-        return None if remaining_text else plan_letter
-    plans = [plan for plan in context.plans if matches_name(context.text, plan.request.title)]
-    return plans[0].participant.letter if len(plans) == 1 else None
+def _read_request_letter(context: MessageContext) -> str | None:
+    """Return the letter of the request that the whole message names, by its letter or its title."""
+    request_letter, remaining_text = split_request_letter(context.text)
+    if request_letter:
+        return None if remaining_text else request_letter
+    participations = [
+        participation
+        for participation in context.participations
+        if matches_name(context.text, participation.request.title)
+    ]
+    return participations[0].participant.letter if len(participations) == 1 else None
 
 
 def _handle_free_text(context: MessageContext, question: PendingQuestion | None) -> Reply:
-    plan_letter, remaining_text = split_plan_letter(context.text)
-    if plan_letter and remaining_text:
-        return handle_selection(replace(context, plan_letter=plan_letter))
+    request_letter, remaining_text = split_request_letter(context.text)
+    if request_letter and remaining_text:
+        return handle_selection(replace(context, request_letter=request_letter))
     reader = load_request_reader(context.unit_of_work, context.user)
     if (draft := find_draft(context)) and (reply := continue_draft(context, reader, draft)):
         return reply

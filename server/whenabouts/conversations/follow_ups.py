@@ -67,8 +67,9 @@ def discard_draft(context: MessageContext, draft: Draft) -> Reply:
 def _has_newer_invitation(context: MessageContext, draft: Draft) -> bool:
     """An unanswered invitation that came after the draft's question is the latest question."""
     return any(
-        plan.awaits_reply and (plan.participant.invited_at or draft.updated_at) > draft.updated_at
-        for plan in context.plans
+        participation.awaits_reply
+        and (participation.participant.invited_at or draft.updated_at) > draft.updated_at
+        for participation in context.participations
     )
 
 
@@ -77,7 +78,7 @@ def _is_asking_who(parts: RequestParts) -> bool:
 
 
 def _completes_draft(parts: RequestParts, title: str) -> bool:
-    """Tell whether a whole request names the draft's people, or else is a different plan."""
+    """Tell whether a whole request names the draft's people, or else is a different request."""
     return _is_asking_who(parts) and (parts.title or title).casefold() == title.casefold()
 
 

@@ -1,7 +1,7 @@
 """STOP, START and HELP, which SMS gateways also act on."""
 
 from whenabouts.conversations.context import MessageContext, Reply
-from whenabouts.conversations.plan_selection import describe_plans
+from whenabouts.conversations.participation_selection import describe_participations
 from whenabouts.conversations.status import report_status
 from whenabouts.conversations.wording import general as wording
 from whenabouts.outbox.recipients import is_opted_out, record_opt_out, remove_opt_out
@@ -22,9 +22,9 @@ def handle_opt_in(context: MessageContext) -> Reply | None:
     if not is_opted_out(context.unit_of_work, context.channel, context.handle):
         return None
     remove_opt_out(context.unit_of_work, context.channel, context.handle)
-    if len(context.plans) != 1:
-        return Reply(wording.build_opted_in_text(describe_plans(context)))
-    status = report_status(context, context.plans[0])
+    if len(context.participations) != 1:
+        return Reply(wording.build_opted_in_text(describe_participations(context)))
+    status = report_status(context, context.participations[0])
     text = wording.build_opted_in_text(status.text)
     return Reply(text, delivered_options=status.delivered_options)
 

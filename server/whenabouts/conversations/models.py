@@ -20,7 +20,7 @@ class MessageError(StrEnum):
     MISSING_PARTS = "missing_parts"
     UNRESOLVED_NAME = "unresolved_name"
     INVALID_REPLY = "invalid_reply"
-    NO_MATCHING_PLAN = "no_matching_plan"
+    NO_MATCHING_PARTICIPATION = "no_matching_participation"
     NOT_UNDERSTOOD = "not_understood"
 
 
@@ -63,7 +63,7 @@ class RequestDraft(Base):
 
 
 class PendingQuestion(Base):
-    """A reply or command that is deferred until its sender names a plan or confirms."""
+    """A reply or command that is deferred until its sender names a request or confirms."""
 
     __tablename__ = "pending_questions"
 
@@ -76,5 +76,5 @@ class PendingQuestion(Base):
     request_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("scheduling_requests.id", ondelete="CASCADE"), index=True
     )
-    """Set for a confirmation, and null while the question is which plan was meant."""
+    """Set for a confirmation, and null while the question is which request was meant."""
     expires_at: Mapped[datetime]

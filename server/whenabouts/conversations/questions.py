@@ -7,12 +7,12 @@ from whenabouts.conversations.context import MessageContext, Reply
 from whenabouts.conversations.models import PendingQuestion
 
 CONFIRMATION_LIFETIME = timedelta(minutes=30)
-PLAN_QUESTION_LIFETIME = timedelta(hours=24)
+PARTICIPATION_QUESTION_LIFETIME = timedelta(hours=24)
 
 
 def ask_question(context: MessageContext, prompt: str, *, request_id: UUID | None = None) -> Reply:
-    """Defer the message until a confirmation for `request_id`, or else until a plan's letter."""
-    lifetime = CONFIRMATION_LIFETIME if request_id else PLAN_QUESTION_LIFETIME
+    """Defer the message until a confirmation for `request_id`, or else until a request's letter."""
+    lifetime = CONFIRMATION_LIFETIME if request_id else PARTICIPATION_QUESTION_LIFETIME
     context.unit_of_work.session.merge(
         PendingQuestion(
             channel=context.channel,

@@ -152,7 +152,7 @@ PARTS_BY_ERROR_CODE = {
 def flag_ambiguous_weekday(parsed: ParsedRequest, text: str, parts: RequestParts) -> ParsedRequest:
     """Mark a bare weekday as unclear if it falls before the dates that `parts` already has.
 
-    For a plan in next week, "Thursday" can be this week's or that week's.
+    For a request in next week, "Thursday" can be this week's or that week's.
     """
     if not (parsed.range_end and parts.range_start and parsed.range_end < parts.range_start):
         return parsed

@@ -5,8 +5,8 @@ from dataclasses import asdict, replace
 from whenabouts.conversations.answer_words import is_only_courtesy
 from whenabouts.conversations.context import MessageContext, Reply
 from whenabouts.conversations.models import MessageError
-from whenabouts.conversations.organizer_commands import select_organized_plan
-from whenabouts.conversations.plan_selection import lock_plan
+from whenabouts.conversations.organizer_commands import select_organized_participation
+from whenabouts.conversations.participation_selection import lock_participation
 from whenabouts.conversations.questions import ask_question
 from whenabouts.conversations.request_parts import (
     RequestParts,
@@ -25,11 +25,13 @@ from whenabouts.scheduling.outcomes import reopen_request
 
 
 def handle_search(context: MessageContext, command: ParsedCommand) -> Reply:
-    plan = select_organized_plan(context, lambda plan: not plan.is_scheduled)
-    if isinstance(plan, Reply):
-        return plan
+    participation = select_organized_participation(
+        context, lambda participation: not participation.is_scheduled
+    )
+    if isinstance(participation, Reply):
+        return participation
     unit_of_work = context.unit_of_work
-    request = lock_plan(context, plan).request
+    request = lock_participation(context, participation).request
     # In a deferred command, "tomorrow" counts from when it was sent.
     reader = replace(load_request_reader(unit_of_work, context.user), now=context.received_at)
     parts = RequestParts.model_validate(asdict(RequestFields.from_request(request)))
@@ -39,14 +41,18 @@ def handle_search(context: MessageContext, command: ParsedCommand) -> Reply:
     fields = parts.build_fields()
     reason = _find_refusal_reason(parts, parsed, command.search_text)
     if reason or fields is None:
-        text = wording.build_search_refusal(context, plan, reason or wording.UNCLEAR_SEARCH_REASON)
+        text = wording.build_search_refusal(
+            context, participation, reason or wording.UNCLEAR_SEARCH_REASON
+        )
         return Reply(text, error=MessageError.NOT_UNDERSTOOD)
-    if plan.is_scheduled and context.confirmed_request_id is None:
-        return ask_question(context, wording.build_reopen_question(plan), request_id=request.id)
+    if participation.is_scheduled and context.confirmed_request_id is None:
+        return ask_question(
+            context, wording.build_reopen_question(participation), request_id=request.id
+        )
 
     fields = _complete_fields(fields, request, parsed)
     request.reply_channel = context.channel
-    if plan.is_scheduled:
+    if participation.is_scheduled:
         reopen_request(
             unit_of_work, request, range_start=fields.range_start, range_end=fields.range_end
         )

@@ -1,12 +1,12 @@
 """Ensures that numbers in a message refer to a list that its sender has received."""
 
-from whenabouts.conversations.context import MessageContext, Plan
+from whenabouts.conversations.context import MessageContext, Participation
 from whenabouts.outbox.models import DeliveryStatus, OutboundMessage
 
 
-def has_current_options(context: MessageContext, plan: Plan) -> bool:
+def has_current_options(context: MessageContext, participation: Participation) -> bool:
     """Return whether the current list had been sent to the sender when their message arrived."""
-    request, participant = plan
+    request, participant = participation
     message_id = participant.options_message_id
     message = context.unit_of_work.session.get(OutboundMessage, message_id) if message_id else None
     is_delivered = message is None or (
@@ -15,7 +15,7 @@ def has_current_options(context: MessageContext, plan: Plan) -> bool:
     return is_delivered and participant.options_version == request.options_version
 
 
-def record_delivered_options(plan: Plan, message: OutboundMessage) -> None:
+def record_delivered_options(participation: Participation, message: OutboundMessage) -> None:
     """Make later numbers refer to the options in `message`, once it has been sent."""
-    plan.participant.options_version = plan.request.options_version
-    plan.participant.options_message_id = message.id
+    participation.participant.options_version = participation.request.options_version
+    participation.participant.options_message_id = message.id

@@ -12,7 +12,7 @@ from whenabouts.goals.models import Goal, GoalMetric
 from whenabouts.goals.months import add_months, format_month, get_month_start
 from whenabouts.goals.schemas import (
     MAX_COUNT_TARGET,
-    CountedPlan,
+    CountedRequest,
     GoalMonth,
     GoalOverview,
     GoalTarget,
@@ -40,7 +40,7 @@ def load_overview(unit_of_work: UnitOfWork, user: User) -> GoalOverview:
         days_left=(add_months(current_month, 1) - today).days - 1,
         history=history,
         suggested_goal=None if history[-1].goal else latest_goal,
-        plans=_load_counted_plans(unit_of_work, user.id, current_month, time_zone),
+        requests=_load_counted_requests(unit_of_work, user.id, current_month, time_zone),
     )
 
 
@@ -105,22 +105,22 @@ def _build_month(
     )
 
 
-def _load_counted_plans(
+def _load_counted_requests(
     unit_of_work: UnitOfWork, user_id: UUID, month: date, time_zone: ZoneInfo
-) -> list[CountedPlan]:
+) -> list[CountedRequest]:
     requests = unit_of_work.session.scalars(
         _select_attended_requests(user_id, month, month, time_zone)
         .options(SUMMARY_PARTICIPANTS)
         .order_by(SchedulingRequest.scheduled_start, SchedulingRequest.id)
         .limit(MAX_COUNT_TARGET)
     )
-    return [_build_counted_plan(request, user_id) for request in requests]
+    return [_build_counted_request(request, user_id) for request in requests]
 
 
-def _build_counted_plan(request: SchedulingRequest, user_id: UUID) -> CountedPlan:
+def _build_counted_request(request: SchedulingRequest, user_id: UUID) -> CountedRequest:
     viewer = next(item for item in request.participants if item.user_id == user_id)
     attendees = list_attendees(request)
-    return CountedPlan(
+    return CountedRequest(
         id=request.id,
         title=request.title,
         start=request.scheduled_start,

@@ -35,7 +35,7 @@ class GoalMonth(ApiModel):
     is_met: bool
 
 
-class CountedPlan(ApiModel):
+class CountedRequest(ApiModel):
     id: UUID = Field(description="The request's id.")
     title: str
     start: AwareDatetime
@@ -52,6 +52,6 @@ class GoalOverview(ApiModel):
     suggested_goal: GoalTarget | None = Field(
         description="The latest earlier goal in `history`, while the current month has none."
     )
-    plans: list[CountedPlan] = Field(
+    requests: list[CountedRequest] = Field(
         description=f"The current month's first {MAX_COUNT_TARGET}, by start."
     )

@@ -13,7 +13,7 @@ from whenabouts.guest_pages.access import UnknownLinkError, load_linked_particip
 from whenabouts.guest_pages.rendering import PAGE_HEADERS, STATIC_FILES, STATIC_PATH, render_page
 from whenabouts.guest_pages.replies import ReplyForm, apply_reply
 from whenabouts.guest_pages.states import get_page_state
-from whenabouts.guest_pages.views import build_plan_view
+from whenabouts.guest_pages.views import build_request_view
 from whenabouts.runtime.dependencies import RuntimeDependency, UnitOfWorkDependency
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.calendar_file import build_calendar_file
@@ -47,7 +47,7 @@ class PageRoute(APIRoute):
 router = APIRouter(include_in_schema=False, route_class=PageRoute)
 
 
-def _render_plan(
+def _render_request(
     unit_of_work: UnitOfWork,
     token: str,
     *,
@@ -63,7 +63,7 @@ def _render_plan(
         error.status_code if error else status.HTTP_200_OK,
         state=state,
         path=f"/r/{token}",
-        plan=build_plan_view(request, participant, unit_of_work.now),
+        view=build_request_view(request, participant, unit_of_work.now),
         form=form if form and form.options_version else None,
         entered_name=form.name if form else "",
         error=error,
@@ -75,7 +75,7 @@ def _render_plan(
 def show_guest_page(
     token: str, unit_of_work: UnitOfWorkDependency, edit: str | None = None
 ) -> Response:
-    return _render_plan(unit_of_work, token, is_editing=edit is not None)
+    return _render_request(unit_of_work, token, is_editing=edit is not None)
 
 
 @router.post("/r/{token}")
@@ -87,7 +87,7 @@ def submit_guest_reply(
         with UnitOfWork(unit_of_work.runtime) as separate_unit:
             apply_reply(separate_unit, token, form)
     except DomainError as error:
-        return _render_plan(unit_of_work, token, is_editing=True, form=form, error=error)
+        return _render_request(unit_of_work, token, is_editing=True, form=form, error=error)
     return RedirectResponse(f"/r/{token}", status.HTTP_303_SEE_OTHER)
 
 

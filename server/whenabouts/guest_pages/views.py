@@ -47,7 +47,7 @@ class OptionView:
 
 
 @dataclass(frozen=True)
-class PlanView:
+class RequestView:
     title: str
     duration: str
     organizer: PersonView
@@ -67,11 +67,13 @@ class PlanView:
     is_viewer_organizer: bool
 
 
-def build_plan_view(request: SchedulingRequest, viewer: Participant, now: datetime) -> PlanView:
+def build_request_view(
+    request: SchedulingRequest, viewer: Participant, now: datetime
+) -> RequestView:
     time_zone = ZoneInfo(get_time_zone(request, viewer))
     slot = request.chosen_slot
     others = [item for item in request.invitees if item is not viewer and not item.has_declined]
-    return PlanView(
+    return RequestView(
         title=request.title,
         duration=format_duration(request.duration_minutes),
         organizer=_build_person(request.organizer),

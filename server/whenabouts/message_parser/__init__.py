@@ -1,6 +1,6 @@
 """Rule-based parsers for inbound messages. They are pure and accept any text."""
 
-from whenabouts.message_parser.commands import parse_command_text, split_plan_letter
+from whenabouts.message_parser.commands import parse_command_text, split_request_letter
 from whenabouts.message_parser.contact_answers import parse_contact_answer
 from whenabouts.message_parser.presets import (
     DEFAULT_START_TIME_RANGE,
@@ -44,5 +44,5 @@ __all__ = [
     "parse_contact_answer",
     "parse_reply_text",
     "parse_request_text",
-    "split_plan_letter",
+    "split_request_letter",
 ]

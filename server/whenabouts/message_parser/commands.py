@@ -1,4 +1,4 @@
-"""Keywords, commands and plan letters: "STOP", "PICK 2", "SEARCH next week", "B 1 3"."""
+"""Keywords, commands and request letters: "STOP", "PICK 2", "SEARCH next week", "B 1 3"."""
 
 from dataclasses import replace
 
@@ -38,26 +38,26 @@ def parse_command_text(text: str) -> ParsedCommand | None:
             return ParsedCommand(command_type)
     if command := _parse_command(tokens):
         return command
-    plan_letter, remainder = _split_leading_letter(tokens)
-    command = _parse_command(remainder) if plan_letter else None
-    return replace(command, plan_letter=plan_letter) if command else None
+    request_letter, remainder = _split_leading_letter(tokens)
+    command = _parse_command(remainder) if request_letter else None
+    return replace(command, request_letter=request_letter) if command else None
 
 
-def split_plan_letter(text: str) -> tuple[str | None, str]:
-    """Return the uppercase plan letter that starts `text`, if any, and the remaining text.
+def split_request_letter(text: str) -> tuple[str | None, str]:
+    """Return the uppercase request letter that starts `text`, if any, and the remaining text.
 
     A letter counts only by itself or before a reply or command, so "a call with Sam" has none.
     """
-    plan_letter, remainder = _split_leading_letter(tokenize_text(text))
-    if plan_letter is None:
+    request_letter, remainder = _split_leading_letter(tokenize_text(text))
+    if request_letter is None:
         return None, text
     remaining_text = join_tokens(remainder)
     reply = parse_reply_text(remaining_text, option_count=_MAX_SINGLE_DIGIT)
     is_answer = reply.reply_type is ReplyType.SELECTION or _parse_command(remainder) is not None
     if is_answer:
-        return plan_letter, remaining_text
+        return request_letter, remaining_text
     is_only_letter = all(token.is_symbol or token.value in COURTESY_WORDS for token in remainder)
-    return (plan_letter, "") if is_only_letter else (None, text)
+    return (request_letter, "") if is_only_letter else (None, text)
 
 
 def _split_leading_letter(tokens: list[Token]) -> tuple[str | None, list[Token]]:
@@ -67,9 +67,9 @@ def _split_leading_letter(tokens: list[Token]) -> tuple[str | None, list[Token]]
     is_pronoun = cursor.is_at("i") and cursor.peek(1).is_word
     if is_pronoun or not _is_letter(cursor.peek()):
         return None, tokens
-    plan_letter = cursor.advance().text.upper()
+    request_letter = cursor.advance().text.upper()
     _skip_symbols(cursor)
-    return plan_letter, tokens[cursor.index :]
+    return request_letter, tokens[cursor.index :]
 
 
 def _parse_command(tokens: list[Token]) -> ParsedCommand | None:
@@ -97,15 +97,15 @@ def _parse_command(tokens: list[Token]) -> ParsedCommand | None:
     return ParsedCommand(
         command_type,
         option_number=numbers[0] if len(numbers) == 1 else None,
-        plan_letter=letters[0] if len(letters) == 1 else None,
+        request_letter=letters[0] if len(letters) == 1 else None,
     )
 
 
 def _parse_search(cursor: Cursor) -> ParsedCommand | None:
     _skip_symbols(cursor)
-    plan_letter = None
+    request_letter = None
     if not cursor.is_at("a week|a day|a month|a weekend|a weekday"):
-        plan_letter, remainder = _split_leading_letter(cursor.tokens[cursor.index :])
+        request_letter, remainder = _split_leading_letter(cursor.tokens[cursor.index :])
         cursor = Cursor(remainder)
     cursor.accept("again")
     _skip_symbols(cursor)
@@ -116,7 +116,7 @@ def _parse_search(cursor: Cursor) -> ParsedCommand | None:
     if starts_with_noun and any(token.value == "with" for token in tokens):
         return None
     search_text = join_tokens(tokens)
-    return ParsedCommand(CommandType.SEARCH, search_text=search_text, plan_letter=plan_letter)
+    return ParsedCommand(CommandType.SEARCH, search_text=search_text, request_letter=request_letter)
 
 
 def _is_letter(token: Token) -> bool:

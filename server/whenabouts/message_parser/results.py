@@ -91,13 +91,13 @@ class CommandType(StrEnum):
 class ParsedCommand:
     """`option_number` is None for a PICK without exactly one number.
 
-    `search_text` is the text after SEARCH, for `parse_request_text`. `plan_letter` is uppercase.
+    `search_text` is the text after SEARCH, for `parse_request_text`. `request_letter` is uppercase.
     """
 
     command_type: CommandType
     option_number: int | None = None
     search_text: str = ""
-    plan_letter: str | None = None
+    request_letter: str | None = None
 
 
 @dataclass(frozen=True)

@@ -14,7 +14,7 @@ from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingR
 from whenabouts.scheduling.names import build_person_key, get_person_key
 
 
-class _OtherPlan(NamedTuple):
+class _OtherRequest(NamedTuple):
     letter: str
     is_open: bool
 
@@ -27,33 +27,39 @@ def assign_letters(
     A participant keeps a letter that is still unused. Beyond 26 requests, letters repeat.
     """
     acquire_locks(unit_of_work, map(get_person_key, participants))
-    other_plans = _load_other_plans(unit_of_work, request, participants)
+    other_requests = _load_other_requests(unit_of_work, request, participants)
     for participant in participants:
-        use_counts = Counter(plan.letter for plan in other_plans[get_person_key(participant)])
+        use_counts = Counter(
+            other_request.letter for other_request in other_requests[get_person_key(participant)]
+        )
         if not participant.letter or use_counts[participant.letter]:
             participant.letter = min(ascii_uppercase, key=use_counts.__getitem__)
 
 
-def list_participants_with_other_open_plans(
+def list_participants_with_other_open_requests(
     unit_of_work: UnitOfWork, request: SchedulingRequest, participants: Sequence[Participant]
 ) -> list[Participant]:
-    other_plans = _load_other_plans(unit_of_work, request, participants)
+    other_requests = _load_other_requests(unit_of_work, request, participants)
     return [
         participant
         for participant in participants
-        if any(plan.is_open for plan in other_plans[get_person_key(participant)])
+        if any(
+            other_request.is_open for other_request in other_requests[get_person_key(participant)]
+        )
     ]
 
 
 def load_command_prefix(unit_of_work: UnitOfWork, request: SchedulingRequest) -> str:
     """Return the letter that the organizer's commands need, such as "B ", or ""."""
-    is_needed = list_participants_with_other_open_plans(unit_of_work, request, [request.organizer])
+    is_needed = list_participants_with_other_open_requests(
+        unit_of_work, request, [request.organizer]
+    )
     return f"{request.organizer.letter} " if is_needed else ""
 
 
-def _load_other_plans(
+def _load_other_requests(
     unit_of_work: UnitOfWork, request: SchedulingRequest, participants: Sequence[Participant]
-) -> dict[str, list[_OtherPlan]]:
+) -> dict[str, list[_OtherRequest]]:
     user_ids = [item.user_id for item in participants if item.user_id]
     guests = [item for item in participants if item.user_id is None and item.handle]
     rows = unit_of_work.session.execute(
@@ -78,7 +84,9 @@ def _load_other_plans(
             build_active_condition(unit_of_work.now),
         )
     )
-    other_plans = defaultdict(list)
+    other_requests = defaultdict(list)
     for user_id, channel, handle, letter, is_open in rows:
-        other_plans[build_person_key(user_id, channel, handle)].append(_OtherPlan(letter, is_open))
-    return other_plans
+        other_requests[build_person_key(user_id, channel, handle)].append(
+            _OtherRequest(letter, is_open)
+        )
+    return other_requests

@@ -8,7 +8,7 @@ from whenabouts.outbox.service import queue_message
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.letters import (
-    list_participants_with_other_open_plans,
+    list_participants_with_other_open_requests,
     load_command_prefix,
 )
 from whenabouts.scheduling.links import build_personal_url
@@ -49,7 +49,7 @@ def send_options(
 ) -> dict[Participant, UUID]:
     if not invitees:
         return {}
-    ambiguous_invitees = list_participants_with_other_open_plans(unit_of_work, request, invitees)
+    ambiguous_invitees = list_participants_with_other_open_requests(unit_of_work, request, invitees)
     return send_messages(
         unit_of_work,
         request,

@@ -8,7 +8,7 @@ from whenabouts.conversations.name_resolution import is_mention
 from whenabouts.conversations.request_parts import PersonReference, RequestParts
 from whenabouts.conversations.request_problems import Problem
 from whenabouts.conversations.wording.general import HOW_TO_PLAN, build_sign_up_url
-from whenabouts.conversations.wording.plans import quote_title
+from whenabouts.conversations.wording.participations import quote_title
 from whenabouts.conversations.wording.problems import quote_text
 from whenabouts.core.text import join_lines, join_words
 from whenabouts.message_parser import RequestPart
@@ -143,10 +143,13 @@ def _build_setup_text(
 
 def build_invitation_hint(context: MessageContext) -> str | None:
     """Help someone whose answer to an invitation, such as "1 with my wife", read as a request."""
-    plan = next((plan for plan in context.plans if plan.awaits_reply), None)
-    if plan is None:
+    participation = next(
+        (participation for participation in context.participations if participation.awaits_reply),
+        None,
+    )
+    if participation is None:
         return None
     return (
-        f"If that was your answer to {quote_title(plan)}, send only its letter and the numbers "
-        f"that work, like {plan.participant.letter} 1 2."
+        f"If that was your answer to {quote_title(participation)}, send only its letter "
+        f"and the numbers that work, like {participation.participant.letter} 1 2."
     )

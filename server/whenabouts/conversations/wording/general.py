@@ -1,4 +1,4 @@
-"""Replies that concern no particular plan."""
+"""Replies that concern no particular request."""
 
 from whenabouts.conversations.context import MessageContext
 from whenabouts.core.text import join_lines
@@ -46,16 +46,18 @@ def build_repeated_prompt(prompt: str) -> str:
     return join_lines("Nothing has changed yet.", prompt)
 
 
-def build_not_understood_text(context: MessageContext, plans_text: str) -> str:
-    if not context.plans:
-        return plans_text
-    organized_plans = [plan for plan in context.plans if plan.is_organized]
-    is_scheduled = all(plan.is_scheduled for plan in organized_plans)
+def build_not_understood_text(context: MessageContext, participations_text: str) -> str:
+    if not context.participations:
+        return participations_text
+    organized_participations = [
+        participation for participation in context.participations if participation.is_organized
+    ]
+    is_scheduled = all(participation.is_scheduled for participation in organized_participations)
     editable_parts = "the place" if is_scheduled else "the place and the people"
     return join_lines(
         "We didn’t catch that, so nothing has changed.",
-        plans_text,
-        f"You can change {editable_parts} in the app." if organized_plans else None,
+        participations_text,
+        f"You can change {editable_parts} in the app." if organized_participations else None,
         "HELP shows what you can send.",
     )
 

@@ -20,8 +20,8 @@
 <svg viewBox="0 0 24 24" aria-hidden="true"><path d="{{ ICON_PATHS[name] }}"/></svg>
 {%- endmacro %}
 
-{% macro plan_title(plan) -%}
-<h1{% if plan.title | length > LONG_TITLE_LENGTH %} class="long"{% endif %}>{{ plan.title }}</h1>
+{% macro request_title(view) -%}
+<h1{% if view.title | length > LONG_TITLE_LENGTH %} class="long"{% endif %}>{{ view.title }}</h1>
 {%- endmacro %}
 
 {% macro avatar(person) -%}
@@ -45,17 +45,17 @@ data-start="{{ time.start }}" data-end="{{ time.end }}"
 <span data-label="{{ name }}">{{ time.labels[name] }}</span>
 {%- endmacro %}
 
-{% macro time_zone(plan) -%}
-<span class="zone">{{ icon("globe") }}<span data-time-zone>{{ plan.time_zone_label }}</span></span>
+{% macro time_zone(view) -%}
+<span class="zone">{{ icon("globe") }}<span data-time-zone>{{ view.time_zone_label }}</span></span>
 {%- endmacro %}
 
-{% macro option_summary(plan, option) %}
+{% macro option_summary(view, option) %}
 <span class="tile">{{ time_label(option.time, "weekday") }} {{ time_label(option.time, "day") }}</span>
 <span class="text">
   <strong>{{ time_label(option.time, "range") }}</strong>
   <small>{{ time_label(option.time, "shortDate") }} · <span>Option {{ option.number }}</span>
     {%- if option.confirmed_count %}<span class="tally"> {{ option.confirmed_count }} said yes</span>
-    {%- elif not plan.has_replies %}<span class="tally"> no replies yet</span>{% endif %}</small>
+    {%- elif not view.has_replies %}<span class="tally"> no replies yet</span>{% endif %}</small>
 </span>
 {% endmacro %}
 

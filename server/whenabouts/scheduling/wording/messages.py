@@ -22,7 +22,7 @@ SERVICE_NAME = "Whenabouts"
 OPT_OUT_LINE = "Reply STOP to opt out."
 
 
-def describe_plan(request: SchedulingRequest, recipient: Participant) -> str:
+def describe_request(request: SchedulingRequest, recipient: Participant) -> str:
     duration = format_duration(request.duration_minutes)
     return f"“{request.title}” ({duration}, {format_time_zone(get_time_zone(request, recipient))})"
 
@@ -44,12 +44,13 @@ def build_options_sentence(
 
 
 def _build_invitation_header(request: SchedulingRequest, recipient: Participant) -> str:
-    organizer_name, plan = get_name(request.organizer), describe_plan(request, recipient)
+    organizer_name = get_name(request.organizer)
+    description = describe_request(request, recipient)
     if recipient.options_version == 0:
-        return f"{SERVICE_NAME}: {organizer_name} invited you to {plan}."
+        return f"{SERVICE_NAME}: {organizer_name} invited you to {description}."
     if recipient.options_version != request.options_version:
-        return f"{SERVICE_NAME}: {organizer_name} has new times for {plan}."
-    return f"{SERVICE_NAME}: {organizer_name} is waiting for your reply to {plan}."
+        return f"{SERVICE_NAME}: {organizer_name} has new times for {description}."
+    return f"{SERVICE_NAME}: {organizer_name} is waiting for your reply to {description}."
 
 
 def build_invitation(

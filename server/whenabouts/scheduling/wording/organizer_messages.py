@@ -1,6 +1,6 @@
 """Tallies and notices, which only the organizer gets.
 
-A `prefix` is the plan's letter that the suggested commands need, such as "B ", or "".
+A `prefix` is the request's letter that the suggested commands need, such as "B ", or "".
 """
 
 from datetime import datetime
@@ -19,7 +19,7 @@ from whenabouts.scheduling.time_filters import ANY_START_TIME, get_stated_filter
 from whenabouts.scheduling.wording.messages import (
     SERVICE_NAME,
     describe_meeting_time,
-    describe_plan,
+    describe_request,
 )
 from whenabouts.scheduling.wording.times import format_date_range, list_option_labels
 from whenabouts.slot_search import ParticipantState
@@ -32,7 +32,7 @@ DROPPED_FILTER_NOTE = (
 
 def build_options(request: SchedulingRequest, now: datetime, prefix: str) -> str:
     return join_lines(
-        f"Times for {describe_plan(request, request.organizer)}:",
+        f"Times for {describe_request(request, request.organizer)}:",
         DROPPED_FILTER_NOTE if request.is_implied_filter_dropped else None,
         _build_tally(request, now, prefix),
     )
@@ -41,7 +41,7 @@ def build_options(request: SchedulingRequest, now: datetime, prefix: str) -> str
 def build_tally_notice(request: SchedulingRequest, now: datetime, prefix: str) -> str:
     intro = "Replies so far to" if list_silent_invitees(request) else "Everyone has replied to"
     return join_lines(
-        f"{SERVICE_NAME}: {intro} {describe_plan(request, request.organizer)}.",
+        f"{SERVICE_NAME}: {intro} {describe_request(request, request.organizer)}.",
         _build_tally(request, now, prefix),
     )
 

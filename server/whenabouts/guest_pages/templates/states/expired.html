@@ -1,4 +1,4 @@
-{% extends "plan.html" %}
+{% extends "request.html" %}
 {% import "parts.html" as parts %}
 
 {% block state %}

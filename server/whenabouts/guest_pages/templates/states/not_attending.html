@@ -1,4 +1,4 @@
-{% extends "scheduled_plan.html" %}
+{% extends "scheduled_request.html" %}
 {% import "parts.html" as parts %}
 {% import "forms.html" as forms with context %}
 
@@ -6,7 +6,7 @@
 <div class="card">
   {{ parts.row("x", "neutral", "We have you down as not coming", "If you can make it after all, join to get the details.") }}
 </div>
-{% if not plan.is_viewer_organizer %}
+{% if not view.is_viewer_organizer %}
 {{ forms.join_form("I can make it") }}
 {% endif %}
 {% endblock %}

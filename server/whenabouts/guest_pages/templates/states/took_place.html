@@ -1,13 +1,13 @@
-{% extends "scheduled_plan.html" %}
+{% extends "scheduled_request.html" %}
 {% import "parts.html" as parts %}
 
 {% block label %}Took place{% endblock %}
 
 {% block state %}
 <div class="card">
-  {% if plan.location %}
-  {{ parts.row("pin", "primary", plan.location) }}
+  {% if view.location %}
+  {{ parts.row("pin", "primary", view.location) }}
   {% endif %}
-  {{ parts.row("users", "success", "Who was in", plan.attendees | map(attribute="name") | join(", ")) }}
+  {{ parts.row("users", "success", "Who was in", view.attendees | map(attribute="name") | join(", ")) }}
 </div>
 {% endblock %}

@@ -6,8 +6,8 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { GoalOverview } from '@/lib/api/generated';
 import { formatDuration, moment } from '@/lib/format';
 
-export function CountedPlans({ overview }: { overview: GoalOverview }) {
-  const { plans, timeZone, current } = overview;
+export function CountedRequests({ overview }: { overview: GoalOverview }) {
+  const { requests, timeZone, current } = overview;
   const showsDurations = current.goal?.metric === 'hours';
   const isLargeText = useIsLargeText();
   const maxAvatarCount = useIsCompactWidth() ? 2 : 4;
@@ -15,7 +15,7 @@ export function CountedPlans({ overview }: { overview: GoalOverview }) {
     <>
       <SectionLabel label="Counted this month" />
       <RowGroup>
-        {plans.map(({ id, title, start, end, people, attendeeCount }) => (
+        {requests.map(({ id, title, start, end, people, attendeeCount }) => (
           <Row
             key={id}
             leading={<DateTile date={start} timeZone={timeZone} />}
@@ -36,7 +36,7 @@ export function CountedPlans({ overview }: { overview: GoalOverview }) {
             onPress={() => router.push(`/requests/${id}`)}
           />
         ))}
-        {plans.length === 0 && (
+        {requests.length === 0 && (
           <Row
             icon="plus"
             title="Make a plan"

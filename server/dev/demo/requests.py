@@ -1,4 +1,4 @@
-"""The demo plans. Days count from today, so the data looks the same on any date."""
+"""The demo requests. Days count from today, so the data looks the same on any date."""
 
 from dataclasses import dataclass, field
 from datetime import time
@@ -8,7 +8,7 @@ from whenabouts.scheduling.models import RequestStatus
 
 
 @dataclass(frozen=True)
-class DemoPlan:
+class DemoRequest:
     title: str
     invitees: list[Person]
     status: RequestStatus
@@ -23,8 +23,8 @@ class DemoPlan:
     """The option numbers that each invitee picked."""
 
 
-CURRENT_PLANS = [
-    DemoPlan(
+CURRENT_REQUESTS = [
+    DemoRequest(
         "Coffee with Ana",
         [ANA],
         RequestStatus.SCHEDULED,
@@ -33,7 +33,7 @@ CURRENT_PLANS = [
         location="Corner bakery",
         replies={ANA: [1, 2]},
     ),
-    DemoPlan(
+    DemoRequest(
         "Play date",
         [JO, LEE],
         RequestStatus.SCHEDULED,
@@ -41,15 +41,15 @@ CURRENT_PLANS = [
         location="Prospect Park",
         replies={JO: [1, 3], LEE: [1, 2]},
     ),
-    DemoPlan("Movie night", [SAM, RAJ], RequestStatus.CANCELLED, first_day=2),
-    DemoPlan(
+    DemoRequest("Movie night", [SAM, RAJ], RequestStatus.CANCELLED, first_day=2),
+    DemoRequest(
         "Morning hike",
         [ANA, LEE],
         RequestStatus.FAILED,
         first_day=6,
         latest_start_time=time(9),
     ),
-    DemoPlan(
+    DemoRequest(
         "Study group",
         [MAYA, ANA, PRIYA],
         RequestStatus.OPEN,
@@ -58,7 +58,7 @@ CURRENT_PLANS = [
         organizer=SAM,
         replies={ANA: [1, 2], PRIYA: [2, 4]},
     ),
-    DemoPlan(
+    DemoRequest(
         "Dinner",
         [SAM, LEE, ANA, RAJ],
         RequestStatus.OPEN,
@@ -68,7 +68,7 @@ CURRENT_PLANS = [
         note="Booked under Maya",
         replies={SAM: [2, 3], LEE: [1, 3], ANA: [3, 4]},
     ),
-    DemoPlan("Book club", [ANA, PRIYA, JO], RequestStatus.SEARCHING, first_day=14, day_count=14),
+    DemoRequest("Book club", [ANA, PRIYA, JO], RequestStatus.SEARCHING, first_day=14, day_count=14),
 ]
 
 _PAST_OCCASIONS = [
@@ -83,11 +83,13 @@ _PAST_MEETING_DAYS += [-199, -185, -176, -168, -150, -141, -128, -119, -110, -10
 _PAST_MEETING_DAYS += [-66, -58, -51, -44, -36, -28, -20, -7]
 
 
-def list_past_plans() -> list[DemoPlan]:
-    """Return a year of meetings, oldest first, and one plan that expired."""
-    plans = []
+def list_past_requests() -> list[DemoRequest]:
+    """Return a year of meetings, oldest first, and one request that expired."""
+    requests = []
     for index, first_day in enumerate(_PAST_MEETING_DAYS):
         title, invitees = _PAST_OCCASIONS[index % len(_PAST_OCCASIONS)]
         replies = {person: [1] for person in invitees}
-        plans.append(DemoPlan(title, invitees, RequestStatus.SCHEDULED, first_day, replies=replies))
-    return [*plans, DemoPlan("Picnic", [LEE, RAJ], RequestStatus.EXPIRED, first_day=-6)]
+        requests.append(
+            DemoRequest(title, invitees, RequestStatus.SCHEDULED, first_day, replies=replies)
+        )
+    return [*requests, DemoRequest("Picnic", [LEE, RAJ], RequestStatus.EXPIRED, first_day=-6)]

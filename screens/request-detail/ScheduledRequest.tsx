@@ -12,7 +12,7 @@ import { CalendarRow } from './CalendarRow';
 import { ScheduledHero } from './ScheduledHero';
 import type { RequestActions } from './useRequestActions';
 
-interface ScheduledPlanProps {
+interface ScheduledRequestProps {
   request: RequestDetail;
   slot: SlotSummary;
   actions: RequestActions;
@@ -26,7 +26,7 @@ function buildShareText({ title, location }: RequestDetail, { start, end }: Slot
   return [title, `${formatLongDate(start)}, ${time}`, location].filter(Boolean).join('\n');
 }
 
-export function ScheduledPlan(props: ScheduledPlanProps) {
+export function ScheduledRequest(props: ScheduledRequestProps) {
   const { request, slot, actions, isCelebrating, onEditDetails } = props;
   const { share } = useDeviceServices();
   const { showError } = useFeedback();

@@ -1,15 +1,15 @@
 {% extends "base.html" %}
 {% import "parts.html" as parts %}
 
-{% block title %}{{ plan.title }} with {{ plan.organizer.name }}{% endblock %}
+{% block title %}{{ view.title }} with {{ view.organizer.name }}{% endblock %}
 {% block description %}Reply and see the plan. No account or app needed.{% endblock %}
 
 {% block content %}
 {% block hero %}
 <section class="hero">
-  <p class="host">{{ parts.avatar(plan.organizer) }}<span>{{ "You’re planning" if plan.is_viewer_organizer else plan.organizer.name ~ " invited you to" }}</span></p>
-  {{ parts.plan_title(plan) }}
-  <p>{{ plan.duration }}{% if plan.other_names %} · with {{ plan.other_names }}{% endif %}</p>
+  <p class="host">{{ parts.avatar(view.organizer) }}<span>{{ "You’re planning" if view.is_viewer_organizer else view.organizer.name ~ " invited you to" }}</span></p>
+  {{ parts.request_title(view) }}
+  <p>{{ view.duration }}{% if view.other_names %} · with {{ view.other_names }}{% endif %}</p>
 </section>
 {% endblock %}
 {% if error and error.field != "name" %}
@@ -17,7 +17,7 @@
 {% endif %}
 {% block state %}{% endblock %}
 <p class="promotion">
-{% if plan.is_viewer_member %}
+{% if view.is_viewer_member %}
   This plan is in your app too.<a href="whenabouts://">Open Whenabouts</a>
 {% else %}
   Let your calendar answer next time.<a href="/get">Get Whenabouts free</a>

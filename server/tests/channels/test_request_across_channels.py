@@ -1,4 +1,4 @@
-"""One plan through the API, the real adapters and the providers' fakes."""
+"""One request through the API, the real adapters and the providers' fakes."""
 
 from urllib.parse import parse_qsl, urlsplit
 from uuid import uuid4
@@ -100,7 +100,7 @@ def test_organizer_sees_a_landline_that_the_gateway_reports(maya, request_path, 
     assert failures == {"Maya": None, "Sam": "unreachable", "Priya Shah": None, "Lee": None}
 
 
-def test_organizer_starts_a_plan_on_slack_with_a_mention(maya, slack, run_tasks):
+def test_organizer_starts_a_request_on_slack_with_a_mention(maya, slack, run_tasks):
     slack.add_member("U02ABCDEF12", "Priya Shah")
 
     slack.deliver_text("U0MAYA", "dinner with <@U02ABCDEF12> next week 2h")
@@ -109,7 +109,7 @@ def test_organizer_starts_a_plan_on_slack_with_a_mention(maya, slack, run_tasks)
     assert "Maya invited you to “Dinner”" in slack.list_texts("U02ABCDEF12")[0]
 
 
-def test_organizer_starts_a_plan_on_discord_with_a_mention(
+def test_organizer_starts_a_request_on_discord_with_a_mention(
     maya, lee, discord, discord_listener, run_tasks
 ):
     discord.deliver_text(discord.signed_in_user_id, f"dinner with <@{lee}> next week 2h")

@@ -10,7 +10,7 @@ def raj(create_member):
 
 @pytest.fixture
 def squash(dinner, raj, sam):
-    """Sam's plan A is Maya's dinner this week, and plan B is Raj's squash next week."""
+    """Sam's request A is Maya's dinner this week, and request B is Raj's squash next week."""
     raj.send(f"squash with Sam {sam.handle} next week 1h")
 
 
@@ -22,7 +22,7 @@ def test_second_invitation_states_its_letter(squash, sam):
     assert "This is plan B" in sam.texts[1]
 
 
-def test_reply_without_a_letter_asks_which_plan(squash, maya, raj, sam):
+def test_reply_without_a_letter_asks_which_request(squash, maya, raj, sam):
     assert sam.send("1 3").splitlines() == [
         "Which plan is “1 3” for?",
         "A) “Dinner” from Maya, Mon Feb 8 – Sun Feb 14",
@@ -57,11 +57,11 @@ def test_deferred_reply_is_not_applied_to_a_newer_list(squash, raj, sam):
     assert get_sams_status(raj) == "invited"
 
 
-def test_unknown_letter_lists_the_plans(squash, sam):
+def test_unknown_letter_lists_the_requests(squash, sam):
     assert sam.send("D 1").startswith("You have no plan D.\nYour plans:\nA) “Dinner”")
 
 
-def test_letter_of_a_cancelled_plan_does_not_reach_another(squash, maya, raj, sam):
+def test_letter_of_a_cancelled_request_does_not_reach_another(squash, maya, raj, sam):
     maya.send("CALL OFF")
     maya.send("CONFIRM")
 
@@ -69,13 +69,13 @@ def test_letter_of_a_cancelled_plan_does_not_reach_another(squash, maya, raj, sa
     assert get_sams_status(raj) == "invited"
 
 
-def test_declined_plan_causes_no_question(squash, sam):
+def test_declined_request_causes_no_question(squash, sam):
     sam.send("B DECLINE")
 
     assert "for “Dinner”" in sam.send("2")
 
 
-def test_scheduled_plan_causes_no_question(squash, maya, sam):
+def test_scheduled_request_causes_no_question(squash, maya, sam):
     maya.send("PICK 1")
 
     assert "for “Squash”" in sam.send("2")
