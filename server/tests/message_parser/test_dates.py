@@ -119,7 +119,7 @@ def test_numeric_date_follows_the_region(region_code, expected):
     assert parse_dates("7/8", region_code=region_code).range_start == expected
 
 
-def test_recurring_weekday_requests_the_first_occurrence():
+def test_recurring_weekday_selects_the_first_occurrence():
     request = parse_dates("every Monday in July")
     assert (format_range(request), request.is_recurring) == ("Jul 05 to Jul 05", True)
 
