@@ -1,6 +1,5 @@
 """Fills an empty database by running the demo requests through the real services."""
 
-from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date, timedelta
 from uuid import UUID
@@ -13,10 +12,9 @@ from dev.demo.people import MAYA, TIME_ZONE, Person, connect_calendars, create_t
 from dev.demo.requests import CURRENT_REQUESTS, DemoRequest, list_past_requests
 from dev.providers import create_development_providers
 from dev.settings import DevelopmentSettings
+from dev.task_queue import ManualTaskQueue
 from whenabouts.accounts.models import User
-from whenabouts.application.worker import TASKS
 from whenabouts.runtime.runtime import Runtime, create_runtime
-from whenabouts.runtime.task_queue import TaskName
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.creation import create_request
 from whenabouts.scheduling.inputs import RequestFields
@@ -28,22 +26,6 @@ from whenabouts.scheduling.validation import get_local_date
 
 SEARCH_DELAY = timedelta(minutes=2)
 """How long the request that shows "Finding times…" waits for its search."""
-
-
-class ManualTaskQueue:
-    """Holds tasks until `run_tasks`, since no worker runs yet."""
-
-    def __init__(self) -> None:
-        self._tasks: list[tuple[TaskName, Sequence[str]]] = []
-
-    def enqueue(self, name: TaskName, arguments: Sequence[str], delay_seconds: float) -> None:
-        self._tasks.append((name, arguments))
-
-    def run_tasks(self, runtime: Runtime) -> None:
-        definitions = {task.name: task for task in TASKS}
-        while self._tasks:
-            name, arguments = self._tasks.pop(0)
-            definitions[name].run(runtime, *arguments)
 
 
 def _create_request(
@@ -83,7 +65,7 @@ def _apply_replies_and_status(
 def _add_request(
     runtime: Runtime, demo_request: DemoRequest, user_ids: dict[Person, UUID], today: date
 ) -> None:
-    task_queue = ManualTaskQueue()
+    task_queue = ManualTaskQueue(runtime.providers.clock)
     manual_runtime = replace(runtime, task_queue=task_queue)
     request_id = _create_request(
         manual_runtime, demo_request, user_ids[demo_request.organizer], today
@@ -93,9 +75,9 @@ def _add_request(
         with UnitOfWork(runtime) as unit_of_work:
             lock_request(unit_of_work, request_id).search_enqueued_at += SEARCH_DELAY
         return
-    task_queue.run_tasks(manual_runtime)
+    task_queue.run_due_tasks(manual_runtime)
     _apply_replies_and_status(manual_runtime, demo_request, request_id)
-    task_queue.run_tasks(manual_runtime)
+    task_queue.run_due_tasks(manual_runtime)
 
 
 def _add_past_requests(

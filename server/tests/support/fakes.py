@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import uuid4
 
-from whenabouts.application.worker import TASKS
+from dev.task_queue import ManualTaskQueue
 from whenabouts.providers.channels.protocol import ChannelPerson
 
 
@@ -71,19 +71,4 @@ class FakeMailer:
         self.texts_by_address[address].append(text)
 
 
-@dataclass
-class FakeTaskQueue:
-    clock: FakeClock
-    pending_tasks: list = field(default_factory=list)
-
-    def enqueue(self, name, arguments, delay_seconds):
-        due_time = self.clock.now + timedelta(seconds=delay_seconds)
-        self.pending_tasks.append((due_time, name, arguments))
-
-    def run_due_tasks(self, runtime):
-        """Run every due task in order, those that the tasks enqueue included."""
-        definitions = {task.name: task for task in TASKS}
-        while due_tasks := [task for task in self.pending_tasks if task[0] <= self.clock.now]:
-            self.pending_tasks.remove(due_tasks[0])
-            _, name, arguments = due_tasks[0]
-            definitions[name].run(runtime, *arguments)
+FakeTaskQueue = ManualTaskQueue
