@@ -15,17 +15,20 @@ from tests.support.production import (
     WAIT_TIMEOUT_SECONDS,
     ProductionServer,
     build_environment,
+    load_documented_commands,
     wait_until,
 )
 from tests.support.sms_gateway import FakeSmsGateway
 from whenabouts.outbox.models import OutboundMessage
 from whenabouts.outbox.service import queue_message
 from whenabouts.providers.channels.protocol import ChannelType
+from whenabouts.providers.channels.transport import REQUEST_TIMEOUT_SECONDS
 from whenabouts.runtime.task_queue import CeleryTaskQueue, create_celery
 from whenabouts.runtime.unit_of_work import UnitOfWork
 
 PHONE = "+12125550161"
 SERVICE_RESTART_CLOSE_CODE = 1012
+DOCUMENTED_STOP_SECONDS = 30
 
 
 class BlockingGateway(FakeSmsGateway):
@@ -49,9 +52,7 @@ def gateway():
 
 @pytest.fixture
 def server(runtime, settings, gateway, tmp_path):
-    environment = build_environment(
-        settings.database_url, settings.redis_url, settings.redis_key_prefix
-    )
+    environment = build_environment(settings)
     return ProductionServer(tmp_path, environment | gateway.build_environment(gateway.url))
 
 
@@ -66,6 +67,14 @@ def test_api_completes_a_request_in_flight(server, gateway):
         gateway.may_respond.set()
 
         assert response.result().status_code == 200
+
+
+def test_api_waits_longer_than_a_provider_call_can_take():
+    command = load_documented_commands()["api"]
+
+    timeout_seconds = int(command[command.index("--timeout-graceful-shutdown") + 1])
+
+    assert REQUEST_TIMEOUT_SECONDS < timeout_seconds < DOCUMENTED_STOP_SECONDS
 
 
 def test_api_tells_sockets_to_reconnect(server):

@@ -6,12 +6,13 @@ import httpx
 import pytest
 from sqlalchemy import select
 
-from tests.support.discord_gateway import run_listener
-from tests.support.discord_service import BOT_TOKEN, FakeDiscordService
+from tests.support.discord_listener import run_listener
+from tests.support.discord_service import FakeDiscordService
 from tests.support.loopback import serve_on_loopback
 from tests.support.slack_workspace import FakeSlackWorkspace
 from tests.support.sms_gateway import FakeSmsGateway
 from whenabouts.application.production_providers import create_production_providers
+from whenabouts.conversations import discord_listener as listener_module
 from whenabouts.conversations.models import InboundMessage
 from whenabouts.providers.channels.protocol import ChannelType
 
@@ -59,16 +60,25 @@ def installed_slack(slack, authorize_channel):
 
 
 @pytest.fixture
-def discord(runtime, install_adapter):
-    service = FakeDiscordService()
+def discord(runtime, clock, install_adapter):
+    service = FakeDiscordService(clock)
     with serve_on_loopback(service.app) as service.url:
         install_adapter(ChannelType.DISCORD, service.build_environment(service.url))
         yield service
 
 
 @pytest.fixture
-def discord_listener(runtime, discord):
-    with run_listener(runtime, discord.gateway, discord.url, BOT_TOKEN) as listener:
+def start_listener(runtime, discord, monkeypatch):
+    """Return a context manager that runs a listener which does not pause in its catch-up."""
+    monkeypatch.setattr(listener_module, "CATCH_UP_INTERVAL_SECONDS", 0)
+    monkeypatch.setattr(listener_module, "CATCH_UP_PASS_DELAYS_SECONDS", (0, 0))
+    return lambda: run_listener(runtime, discord)
+
+
+@pytest.fixture
+def discord_listener(start_listener):
+    with start_listener() as listener:
+        listener.wait_for_catch_up()
         yield listener
 
 

@@ -37,8 +37,7 @@ def test_messages_are_stored_in_order(discord, discord_listener, list_inbound_me
 def test_replayed_message_is_stored_once(discord, discord_listener, list_inbound_messages):
     maya = discord.add_user("maya")
 
-    discord.deliver_text(maya, "1 2", id="5")
-    discord.deliver_text(maya, "1 2", id="5")
+    discord.gateway.dispatch_message(discord.deliver_text(maya, "1 2"))
     discord_listener.wait_for_messages(2)
 
     assert list_inbound_messages() == [(maya, "1 2")]
@@ -66,9 +65,9 @@ def test_message_is_stored_after_a_database_outage(
 ):
     maya = discord.add_user("maya")
     outage = OperationalError("INSERT", None, ConnectionError())
-    receive_message = Mock(wraps=listener_module.receive_message, side_effect=[outage, DEFAULT])
-    monkeypatch.setattr(listener_module, "receive_message", receive_message)
-    monkeypatch.setattr(listener_module, "STORE_RETRY_DELAY_SECONDS", 0)
+    receive = Mock(wraps=listener_module.receive_dated_messages, side_effect=[outage, DEFAULT])
+    monkeypatch.setattr(listener_module, "receive_dated_messages", receive)
+    monkeypatch.setattr(listener_module, "DATABASE_RETRY_DELAY_SECONDS", 0)
 
     discord.deliver_text(maya, "1")
     discord_listener.wait_for_messages()

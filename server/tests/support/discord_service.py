@@ -2,6 +2,7 @@
 
 import base64
 import hashlib
+import itertools
 from collections import defaultdict
 from uuid import uuid4
 
@@ -11,10 +12,12 @@ from starlette.responses import JSONResponse, RedirectResponse
 from starlette.routing import Route, WebSocketRoute
 
 from tests.support.discord_gateway import BOT_USER, FakeDiscordGateway, build_user, generate_id
+from whenabouts.providers.clock import SystemClock
 
 CLIENT_ID = BOT_USER["id"]
 CLIENT_SECRET = "discord-client-secret"
 BOT_TOKEN = "discord-bot-token"
+DISCORD_EPOCH_MILLISECONDS = 1_420_070_400_000
 APPLICATION = {
     "id": CLIENT_ID,
     "name": "Whenabouts",
@@ -28,7 +31,7 @@ APPLICATION = {
 
 
 class FakeDiscordService:
-    def __init__(self):
+    def __init__(self, clock=None):
         self.gateway = FakeDiscordGateway(BOT_TOKEN)
         self.users = {}
         self.members_by_guild_id = defaultdict(dict)
@@ -38,8 +41,12 @@ class FakeDiscordService:
         self.messages_by_user_id = defaultdict(list)
         self.requested_paths = []
         self.queued_responses = []
-        """Each answers one bot request in place of the normal response."""
+        """Each answers one bot request or code exchange in place of the normal response."""
+        self._clock = clock or SystemClock()
+        self._message_numbers = itertools.count()
+        self._channel_ids_by_user_id = {}
         self._user_ids_by_channel_id = {}
+        self._histories_by_channel_id = defaultdict(list)
         self._grants_by_code = {}
         self.app = Starlette(
             routes=[
@@ -49,10 +56,11 @@ class FakeDiscordService:
                 Route("/api/v10/users/@me", self._get_current_user),
                 self._route_bot("POST", "/users/@me/channels", self._open_channel),
                 self._route_bot("POST", "/channels/{channel}/messages", self._create_message),
+                self._route_bot("GET", "/channels/{channel}/messages", self._list_messages),
                 self._route_bot("GET", "/users/@me/guilds", self._list_guilds),
                 self._route_bot("GET", "/guilds/{guild}/members/search", self._search_members),
                 self._route_bot("GET", "/guilds/{guild}/members/{user}", self._get_member),
-                WebSocketRoute("/gateway", self.gateway.serve_connection),
+                WebSocketRoute("/", self.gateway.serve_connection),
             ]
         )
 
@@ -69,6 +77,8 @@ class FakeDiscordService:
         """Return the user's id. The bot is in every guild."""
         user = build_user(username, **fields)
         self.users[user["id"]] = user
+        channel_id = self._channel_ids_by_user_id[user["id"]] = generate_id()
+        self._user_ids_by_channel_id[channel_id] = user["id"]
         for guild_id in guild_ids:
             self.members_by_guild_id[guild_id][user["id"]] = {"user": user, "nick": nick}
         return user["id"]
@@ -77,7 +87,34 @@ class FakeDiscordService:
         return [message["content"] for message in self.messages_by_user_id[user_id]]
 
     def deliver_text(self, user_id, text, **fields):
-        self.gateway.dispatch_message(self.users[user_id], text, **fields)
+        """Add the user's message to their channel's history, and return it."""
+        return self._post_message(self.get_channel_id(user_id), self.users[user_id], text, **fields)
+
+    def get_channel_id(self, user_id):
+        return self._channel_ids_by_user_id[user_id]
+
+    def _post_message(self, channel_id, author, text, **fields):
+        now = self._clock.get_current_time()
+        milliseconds = int(now.timestamp() * 1000) - DISCORD_EPOCH_MILLISECONDS
+        message = {
+            # An id holds its time of creation above the lowest 22 bits.
+            "id": str(milliseconds << 22 | next(self._message_numbers)),
+            "channel_id": channel_id,
+            "author": author,
+            "content": text,
+            "type": 0,
+            "timestamp": now.isoformat(),
+            "edited_timestamp": None,
+            "tts": False,
+            "pinned": False,
+            "mention_everyone": False,
+            "mentions": [],
+            "attachments": [],
+            "embeds": [],
+        } | fields
+        self._histories_by_channel_id[channel_id].append(message)
+        self.gateway.dispatch_message(message)
+        return message
 
     def _route_bot(self, method, path, handler):
         async def handle_request(request):
@@ -101,6 +138,8 @@ class FakeDiscordService:
 
     async def _exchange_code(self, request):
         form = await request.form()
+        if self.queued_responses:
+            return self.queued_responses.pop(0)
         credentials = base64.b64encode(f"{CLIENT_ID}:{CLIENT_SECRET}".encode()).decode()
         if request.headers.get("Authorization") != f"Basic {credentials}":
             return JSONResponse({"error": "invalid_client"}, 401)
@@ -116,12 +155,11 @@ class FakeDiscordService:
         return JSONResponse(user) if user else build_discord_error(0, 401)
 
     async def _open_channel(self, request):
-        user_id = (await request.json())["recipient_id"]
+        user_id = str((await request.json())["recipient_id"])
         if user_id not in self.users:
             return build_discord_error(10013, 404)
-        channel_id = generate_id()
-        self._user_ids_by_channel_id[channel_id] = user_id
-        return JSONResponse({"id": channel_id, "type": 1})
+        channel = {"id": self.get_channel_id(user_id), "type": 1}
+        return JSONResponse(channel | {"recipients": [self.users[user_id]]})
 
     async def _create_message(self, request):
         body = await request.json()
@@ -131,8 +169,17 @@ class FakeDiscordService:
         if len(body["content"]) > 2000:
             return build_discord_error(50035, 400)
         self.messages_by_user_id[user_id].append(body)
-        self.gateway.dispatch_message(BOT_USER, body["content"])
-        return JSONResponse({"id": generate_id()})
+        return JSONResponse(
+            self._post_message(request.path_params["channel"], BOT_USER, body["content"])
+        )
+
+    async def _list_messages(self, request):
+        """Return the latest messages, newest first. The listener sends no `before` or `after`."""
+        limit = int(request.query_params.get("limit", 50))
+        if limit > 100 or set(request.query_params) - {"limit"}:
+            return build_discord_error(50035, 400)
+        history = self._histories_by_channel_id[request.path_params["channel"]]
+        return JSONResponse(history[::-1][:limit])
 
     async def _list_guilds(self, request):
         query = request.query_params
@@ -157,4 +204,6 @@ class FakeDiscordService:
 
 
 def build_discord_error(code, status_code, **fields):
-    return JSONResponse({"code": code, "message": "The request was refused."} | fields, status_code)
+    body = {"code": code, "message": "The request was refused."} | fields
+    # discord.py takes a 429 without this header for a ban by Discord's CDN.
+    return JSONResponse(body, status_code, {"Via": "1.1 google"})

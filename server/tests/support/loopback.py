@@ -1,10 +1,11 @@
-"""Serves an ASGI app on a loopback port for the duration of a `with` block."""
+"""Runs a server on a loopback port for the duration of a `with` block."""
 
 import socket
 import threading
 from contextlib import contextmanager
 
 import uvicorn
+from anyio.from_thread import start_blocking_portal
 
 
 @contextmanager
@@ -22,3 +23,14 @@ def serve_on_loopback(app, port=0):
         finally:
             server.should_exit = True
             thread.join()
+
+
+@contextmanager
+def run_tcp_server(start_server):
+    """Yield the port of the `asyncio.Server` that `start_server(host, port)` returns."""
+    with start_blocking_portal() as portal:
+        server = portal.call(start_server, "127.0.0.1", 0)
+        try:
+            yield server.sockets[0].getsockname()[1]
+        finally:
+            portal.call(server.close)

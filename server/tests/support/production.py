@@ -13,10 +13,13 @@ from contextlib import ExitStack, contextmanager
 
 import httpx
 from cryptography.fernet import Fernet
+from sqlalchemy import text
 
 from dev.settings import SERVER_DIRECTORY
+from whenabouts.core.database import create_session_factory
 
 PUBLIC_URL = "https://whenabouts.example"
+LOOPBACK_ONLY_DIRECTORY = SERVER_DIRECTORY / "tests" / "support" / "loopback_only"
 WAIT_TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.05
 
@@ -37,15 +40,28 @@ def load_documented_commands():
     return {name: shlex.split(command) for name, command in matches}
 
 
-def build_environment(database_url, redis_url, redis_key_prefix):
+def build_environment(storage_settings):
     return {
-        "DATABASE_URL": database_url,
-        "REDIS_URL": redis_url,
-        "REDIS_KEY_PREFIX": redis_key_prefix,
+        "DATABASE_URL": storage_settings.database_url,
+        "REDIS_URL": storage_settings.redis_url,
+        "REDIS_KEY_PREFIX": storage_settings.redis_key_prefix,
         "PUBLIC_URL": PUBLIC_URL,
         "SECRET_KEY": secrets.token_hex(32),
         "ENCRYPTION_KEYS": json.dumps([Fernet.generate_key().decode()]),
     }
+
+
+@contextmanager
+def refuse_outbound_messages(storage_settings):
+    """Make every write of one fail with an IntegrityError, whose detail quotes the whole row."""
+    session_factory = create_session_factory(storage_settings)
+    with session_factory.begin() as session:
+        session.execute(text("ALTER TABLE outbound_messages ADD CHECK (false) NOT VALID"))
+    yield
+    with session_factory.begin() as session:
+        session.execute(
+            text("ALTER TABLE outbound_messages DROP CONSTRAINT outbound_messages_check")
+        )
 
 
 class ProductionServer:
@@ -85,14 +101,29 @@ class ProductionServer:
     def read_log(self):
         return self._log_path.read_text(encoding="utf-8")
 
+    def read_log_entries(self):
+        """Skip libraries' plain-text notices, and a last line that is still being written."""
+        *lines, _ = self.read_log().split("\n")
+        return [json.loads(line) for line in lines if line.startswith("{")]
+
+    def wait_for_log_entry(self, **fields):
+        """Return the first entry that has `fields`."""
+        return wait_until(
+            lambda: next(
+                (entry for entry in self.read_log_entries() if fields.items() <= entry.items()),
+                None,
+            )
+        )
+
     def _start_process(self, name, log_file):
         program, *arguments = load_documented_commands()[name]
         if name == "api":
             arguments += ["--port", str(self._port)]
+        module_arguments = [] if program == "python" else ["-m", program]
         return subprocess.Popen(
-            [sys.executable, "-m", program, *arguments],
+            [sys.executable, *module_arguments, *arguments],
             cwd=self._directory,
-            env=self.environment,
+            env=self.environment | {"PYTHONPATH": str(LOOPBACK_ONLY_DIRECTORY)},
             stdout=log_file,
             stderr=log_file,
         )

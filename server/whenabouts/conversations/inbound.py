@@ -1,5 +1,7 @@
 """Stores inbound messages. A channel acknowledges one only after this has committed."""
 
+from datetime import datetime
+
 from sqlalchemy.dialects.postgresql import insert
 
 from whenabouts.conversations.models import InboundMessage, MessageError
@@ -16,11 +18,13 @@ def receive_message(
     handle: str,
     text: str,
     provider_message_id: str,
+    received_at: datetime | None = None,
 ) -> None:
     """Store the message and enqueue its handling, unless `provider_message_id` is known.
 
     This refuses nothing and needs no Redis, since some providers never retry. The worker applies
-    the limits and tells the sender.
+    the limits and tells the sender. `received_at` defaults to now, and decides which list of
+    options the message's numbers refer to.
     """
     is_too_long = len(text) > unit_of_work.settings.max_inbound_message_length
     message_id = unit_of_work.session.scalar(
@@ -31,7 +35,7 @@ def receive_message(
             provider_message_id=normalize_line(provider_message_id),
             text="" if is_too_long else _normalize_lines(text),
             error=MessageError.TOO_LONG if is_too_long else None,
-            received_at=unit_of_work.now,
+            received_at=received_at or unit_of_work.now,
         )
         .on_conflict_do_nothing(index_elements=["channel", "provider_message_id"])
         .returning(InboundMessage.id)

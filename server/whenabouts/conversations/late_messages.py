@@ -1,0 +1,145 @@
+"""Stores messages that can arrive long after they were sent, and skips those that are stale.
+
+A stale message is not acted on: its sender may have done the same in the app or changed their mind
+since, and "tomorrow" may mean another day. They are asked to send it again instead.
+"""
+
+from collections.abc import Iterable, Sequence
+from datetime import datetime, timedelta
+from typing import NamedTuple
+
+from sqlalchemy import select
+
+from whenabouts.accounts.handles import ChannelHandle, find_user_by_handle
+from whenabouts.conversations.inbound import receive_message
+from whenabouts.conversations.models import InboundMessage
+from whenabouts.conversations.wording.late_messages import MESSAGES_MISSED
+from whenabouts.message_parser import CommandType, parse_command_text
+from whenabouts.outbox.recipients import is_opted_out
+from whenabouts.outbox.service import queue_message
+from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.locks import acquire_locks
+
+MAX_MESSAGE_AGE = timedelta(minutes=10)
+STALE_ERROR_CODE = "stale"
+REPEATED_ERROR_CODE = "repeated"
+OPT_COMMAND_TYPES = (CommandType.OPT_OUT, CommandType.OPT_IN)
+
+
+class DatedMessage(NamedTuple):
+    provider_message_id: str
+    sent_at: datetime
+    text: str
+
+
+def receive_dated_messages(
+    unit_of_work: UnitOfWork, sender: ChannelHandle, messages: Sequence[DatedMessage]
+) -> None:
+    """Store those of `messages` that are new. They must be in the order in which they were sent."""
+    channel, handle = sender
+    # Two listeners can read the same history at once.
+    acquire_locks(unit_of_work, [f"dated-messages:{channel}:{handle}"])
+    new_messages = _list_new_messages(unit_of_work, sender, messages)
+    has_stale_message = has_opt_out = False
+    for index, message in enumerate(new_messages):
+        error_code = _find_skip_reason(unit_of_work, sender, message, new_messages[index + 1 :])
+        if error_code:
+            _record_skipped_message(unit_of_work, sender, message, error_code)
+            has_stale_message |= error_code == STALE_ERROR_CODE
+        else:
+            receive_message(
+                unit_of_work,
+                channel=channel,
+                handle=handle,
+                text=message.text,
+                provider_message_id=message.provider_message_id,
+                received_at=message.sent_at,
+            )
+            has_opt_out |= _parse_command_type(message.text) is CommandType.OPT_OUT
+    if has_stale_message and not has_opt_out:
+        _ask_to_resend(unit_of_work, sender)
+
+
+def _list_new_messages(
+    unit_of_work: UnitOfWork, sender: ChannelHandle, messages: Sequence[DatedMessage]
+) -> list[DatedMessage]:
+    query = select(InboundMessage.provider_message_id).where(
+        InboundMessage.channel == sender[0],
+        InboundMessage.provider_message_id.in_([item.provider_message_id for item in messages]),
+    )
+    stored_ids = set(unit_of_work.session.scalars(query))
+    return [message for message in messages if message.provider_message_id not in stored_ids]
+
+
+def _find_skip_reason(
+    unit_of_work: UnitOfWork,
+    sender: ChannelHandle,
+    message: DatedMessage,
+    later_messages: Sequence[DatedMessage],
+) -> str | None:
+    """Return the error code with which `message` is skipped, or None if it is to be handled."""
+    # A sender who gets no answer tries again, and one request must not become two.
+    if later_messages and later_messages[0].text == message.text:
+        return REPEATED_ERROR_CODE
+    later_stored_texts = _load_texts_after(unit_of_work, sender, message.sent_at)
+    if unit_of_work.now - message.sent_at <= MAX_MESSAGE_AGE and not later_stored_texts:
+        return None
+    later_texts = [*later_stored_texts, *(item.text for item in later_messages)]
+    is_honored = _changes_opt_out(unit_of_work, sender, message.text) and not _has_opt_command(
+        later_texts
+    )
+    return None if is_honored else STALE_ERROR_CODE
+
+
+def _load_texts_after(
+    unit_of_work: UnitOfWork, sender: ChannelHandle, time: datetime
+) -> Sequence[str]:
+    channel, handle = sender
+    return unit_of_work.session.scalars(
+        select(InboundMessage.text).where(
+            InboundMessage.channel == channel,
+            InboundMessage.from_handle == handle,
+            InboundMessage.received_at > time,
+        )
+    ).all()
+
+
+def _changes_opt_out(unit_of_work: UnitOfWork, sender: ChannelHandle, text: str) -> bool:
+    """YES is an opt-in only after an opt-out. Otherwise it could confirm a command."""
+    command_type = _parse_command_type(text)
+    return command_type is CommandType.OPT_OUT or (
+        command_type is CommandType.OPT_IN and is_opted_out(unit_of_work, *sender)
+    )
+
+
+def _has_opt_command(texts: Iterable[str]) -> bool:
+    return any(_parse_command_type(text) in OPT_COMMAND_TYPES for text in texts)
+
+
+def _parse_command_type(text: str) -> CommandType | None:
+    command = parse_command_text(text)
+    return command.command_type if command else None
+
+
+def _record_skipped_message(
+    unit_of_work: UnitOfWork, sender: ChannelHandle, message: DatedMessage, error_code: str
+) -> None:
+    """Store the id without the text, so that the message is not considered again."""
+    channel, handle = sender
+    unit_of_work.session.add(
+        InboundMessage(
+            channel=channel,
+            from_handle=handle,
+            provider_message_id=message.provider_message_id,
+            text="",
+            received_at=message.sent_at,
+            handled_at=unit_of_work.now,
+            error=error_code,
+        )
+    )
+
+
+def _ask_to_resend(unit_of_work: UnitOfWork, sender: ChannelHandle) -> None:
+    user = find_user_by_handle(unit_of_work, *sender)
+    if user is None or user.deletion_requested_at is None:
+        queue_message(unit_of_work, *sender, MESSAGES_MISSED)
