@@ -14,6 +14,17 @@ MAX_CAUSE_COUNT = 5
 
 # uvicorn gives these its own plain-text handlers before it imports the application.
 _UVICORN_LOGGER_NAMES = ("uvicorn", "uvicorn.error", "uvicorn.access")
+# Other libraries quote data: slack_sdk a response's body, and discord.py a request's URL.
+_LOGGERS_WITH_SAFE_TEXT = ("celery", "kombu", "uvicorn", "py.warnings")
+
+
+def _redact_library_text(_: WrappedLogger, __: str, event_dict: EventDict) -> EventDict:
+    """Replace a library's message with the line that logged it."""
+    record: logging.LogRecord = event_dict["_record"]
+    if not record.name.startswith(_LOGGERS_WITH_SAFE_TEXT):
+        event_dict["event"] = "library_message"
+        event_dict["source"] = f"{record.pathname}:{record.lineno}"
+    return event_dict
 
 
 def _describe_exception(error: BaseException) -> dict[str, Any]:
@@ -75,7 +86,7 @@ def configure_logging(
     handler = logging.StreamHandler()
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
-            foreign_pre_chain=context_processors,
+            foreign_pre_chain=[*context_processors, _redact_library_text],
             processors=[
                 exception_processor,
                 structlog.stdlib.ProcessorFormatter.remove_processors_meta,
