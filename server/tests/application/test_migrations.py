@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
-from sqlalchemy import NullPool, create_engine
+from sqlalchemy import NullPool, create_engine, text
 
 from dev.database import (
     create_database_if_missing,
@@ -13,6 +13,14 @@ from dev.database import (
 )
 from dev.settings import DevelopmentSettings
 from whenabouts.core.database import Base, build_engine_url
+
+# Alembic's comparison leaves out an index's WHERE and INCLUDE clauses, and check constraints.
+DEFINITIONS_QUERY = text(
+    "SELECT indexdef FROM pg_indexes"
+    " WHERE schemaname = 'public' AND tablename <> 'alembic_version'"
+    " UNION SELECT pg_get_constraintdef(oid) FROM pg_constraint"
+    " WHERE connamespace = 'public'::regnamespace AND contype = 'c'"
+)
 
 
 @pytest.fixture
@@ -25,10 +33,22 @@ def empty_database_url():
     drop_database(url)
 
 
+def connect_database(url):
+    return create_engine(build_engine_url(url), poolclass=NullPool).connect()
+
+
 def test_migrations_build_the_schema_of_the_models_from_empty(empty_database_url):
     migrate_database(empty_database_url)
 
-    engine = create_engine(build_engine_url(empty_database_url), poolclass=NullPool)
-    with engine.connect() as connection:
+    with connect_database(empty_database_url) as connection:
         context = MigrationContext.configure(connection, opts={"compare_server_default": True})
         assert compare_metadata(context, Base.metadata) == []
+
+
+def test_migrations_define_indexes_and_checks_as_the_models_do(database_url, empty_database_url):
+    with connect_database(empty_database_url) as connection:
+        Base.metadata.create_all(connection)
+        expected_definitions = set(connection.scalars(DEFINITIONS_QUERY))
+
+    with connect_database(database_url) as connection:
+        assert set(connection.scalars(DEFINITIONS_QUERY)) == expected_definitions

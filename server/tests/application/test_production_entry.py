@@ -9,6 +9,10 @@ import pytest
 from packaging.utils import canonicalize_name
 
 from dev.settings import SERVER_DIRECTORY, DevelopmentSettings
+from tests.support.calendar_apis.google import FakeGoogleApi
+from tests.support.calendar_apis.microsoft import FakeMicrosoftApi
+from tests.support.discord_service import FakeDiscordService
+from tests.support.slack_workspace import FakeSlackWorkspace
 from tests.support.sms_gateway import FakeSmsGateway
 from whenabouts.application.production_providers import create_production_providers
 from whenabouts.application.production_settings import (
@@ -16,8 +20,30 @@ from whenabouts.application.production_settings import (
     ProductionSettings,
     load_settings,
 )
+from whenabouts.providers.calendars.google import GoogleCalendarSettings
+from whenabouts.providers.calendars.oauth import CalendarProviderSettings
+from whenabouts.providers.calendars.outlook import OutlookCalendarSettings
+from whenabouts.providers.channels.discord.api import DiscordSettings
 from whenabouts.providers.channels.protocol import ChannelType
+from whenabouts.providers.channels.slack.api import SlackSettings
+from whenabouts.providers.channels.sms.channel import SmsSettings
+from whenabouts.providers.mail import SmtpSettings
 
+PROVIDER_SETTINGS_CLASSES = [
+    SmsSettings,
+    SlackSettings,
+    DiscordSettings,
+    SmtpSettings,
+    GoogleCalendarSettings,
+    OutlookCalendarSettings,
+]
+PROVIDER_FAKES = [
+    FakeSmsGateway,
+    FakeSlackWorkspace,
+    FakeDiscordService,
+    FakeGoogleApi(),
+    FakeMicrosoftApi(),
+]
 DEVELOPMENT = DevelopmentSettings()
 VALID_ENVIRONMENT = {
     "DATABASE_URL": DEVELOPMENT.database_url,
@@ -91,11 +117,20 @@ def test_placeholder_provider_secret_is_refused(create_providers):
         create_providers(GOOGLE_CLIENT_ID="a1", GOOGLE_CLIENT_SECRET="<client secret>")
 
 
-def test_provider_url_without_tls_is_refused(create_providers):
-    credentials = {"GOOGLE_CLIENT_ID": "a1", "GOOGLE_CLIENT_SECRET": "a1"}
+@pytest.mark.parametrize(
+    ("fake", "name"),
+    [
+        (fake, name)
+        for fake in PROVIDER_FAKES
+        for name in fake.build_environment("")
+        if name.endswith("_URL")
+    ],
+)
+def test_provider_url_without_tls_is_refused(create_providers, fake, name):
+    variables = fake.build_environment("https://provider.example")
 
-    with pytest.raises(ConfigurationError, match="GOOGLE_TOKEN_URL"):
-        create_providers(**credentials, GOOGLE_TOKEN_URL="http://oauth.example/token")
+    with pytest.raises(ConfigurationError, match=name):
+        create_providers(**variables | {name: "http://provider.example"})
 
 
 def test_production_code_imports_only_packages_of_the_main_group():
@@ -129,8 +164,15 @@ def test_entry_loads_no_development_module():
     assert "dev" not in result.stdout.split()
 
 
-def test_every_setting_is_documented():
+@pytest.mark.parametrize("settings_class", [ProductionSettings, *PROVIDER_SETTINGS_CLASSES])
+def test_every_setting_is_documented(settings_class):
     pages = (SERVER_DIRECTORY.parent / "docs").glob("*.md")
     text = "".join(page.read_text(encoding="utf-8") for page in pages)
+    prefix = settings_class.model_config["env_prefix"]
+    # docs/calendars.md writes `*_` for the prefix of either provider.
+    if issubclass(settings_class, CalendarProviderSettings):
+        text = text.replace("`*_", f"`{prefix}")
 
-    assert [name for name in ProductionSettings.model_fields if name.upper() not in text] == []
+    names = [f"{prefix}{name}".upper() for name in settings_class.model_fields]
+
+    assert [name for name in names if f"`{name}`" not in text] == []

@@ -37,6 +37,10 @@ class AccessRule:
     build_options: Callable = lambda scenario: {}
     """Returns further arguments of `httpx.Client.build_request`."""
 
+    @property
+    def permitted_caller(self):
+        return "participant" if self.outcomes is INVITEE_ONLY else "owner"
+
     def build_json(self, scenario):
         return self.json(scenario) if callable(self.json) else self.json
 

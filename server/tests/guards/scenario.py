@@ -10,6 +10,9 @@ from tests.support.codes import build_code_body
 from tests.support.requests import GUEST
 
 RETURN_URL = "whenabouts://oauth"
+GOAL_TARGET = 47
+PRIVATE_TITLE = "Surprise party"
+SLACK_HANDLE = "T1:U0MAYA"
 PROFILE = {
     "name": "Work",
     "timeZone": "America/New_York",
@@ -32,6 +35,7 @@ class Scenario:
 
     def __init__(self, client, codes, create_user, create_request, connect_calendar):
         self._codes = codes
+        self._create_request = create_request
         self.owner = create_user("Maya")
         self.participant = create_user("Sam")
         self.stranger = create_user("Lee")
@@ -50,7 +54,9 @@ class Scenario:
 
         blocked_user = create_user("Blocked Bo")
         self._send("PUT", f"/blocks/{blocked_user.id}")
-        self._send("PUT", "/goals/2027-02", json={"metric": "count", "target": 4})
+        self._send("PUT", "/goals/2027-02", json={"metric": "count", "target": GOAL_TARGET})
+        state = self.start_authorization("/channels/slack/authorization")
+        self._send("POST", "/channels/slack/link", json={"code": SLACK_HANDLE, "state": state})
         profile = self._send("PUT", f"/profiles/{uuid4()}", json=PROFILE).json()
         account = self._send("PUT", "/account/photo", files={"photo": build_photo()}).json()
         self.path_parameters = {
@@ -66,6 +72,11 @@ class Scenario:
             "token": self.scheduled_request.get_token(),
             "user_id": str(blocked_user.id),
         }
+
+    def add_private_requests(self):
+        """Give the owner an active and an ended request that no other user is in."""
+        self._create_request(self.owner, GUEST, title=PRIVATE_TITLE)
+        self._create_request(self.owner, GUEST, title=PRIVATE_TITLE).cancel().raise_for_status()
 
     def start_authorization(self, path):
         """Start an OAuth attempt as the owner, and return its state."""
@@ -84,7 +95,8 @@ class Scenario:
     def list_private_values(self):
         """Return what only the owner may see."""
         ids = [self.path_parameters[name] for name in ("connection_id", "contact_id", "profile_id")]
-        return [self.owner.phone, GUEST["handle"], self.calendar_label, "Blocked Bo", *ids]
+        handles = [self.owner.phone, SLACK_HANDLE, GUEST["handle"], self.calendar_label]
+        return [*ids, *handles, "Blocked Bo", PRIVATE_TITLE, f'"target":{GOAL_TARGET}']
 
     def _send(self, method, path, **options):
         return self.owner.client.request(method, path, **options).raise_for_status()

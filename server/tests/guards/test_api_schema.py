@@ -18,7 +18,7 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from dev.settings import SERVER_DIRECTORY
-from tests.guards.access_rules import INVITEE_ONLY, RULES_BY_ROUTE_NAME
+from tests.guards.access_rules import RULES_BY_ROUTE_NAME
 from tests.support.loopback import serve_on_loopback
 
 SEED = int(os.environ.get("FUZZ_SEED", "1"))
@@ -39,11 +39,7 @@ OPERATIONS = {
 }
 
 
-@pytest.fixture(autouse=True)
-def raise_rate_limits(settings):
-    for name in type(settings).model_fields:
-        if name.endswith("_limit"):
-            setattr(settings, name, "100000/minute")
+pytestmark = pytest.mark.usefixtures("raise_rate_limits")
 
 
 @pytest.fixture
@@ -73,8 +69,7 @@ def draw_case(draw, operation_id, scenario):
 def test_response_is_in_the_schema_and_is_no_server_error(
     api_url, scenario, run_tasks, operation_id
 ):
-    is_for_invitees = RULES_BY_ROUTE_NAME[operation_id].outcomes is INVITEE_ONLY
-    caller = scenario.participant if is_for_invitees else scenario.owner
+    caller = getattr(scenario, RULES_BY_ROUTE_NAME[operation_id].permitted_caller)
     if operation_id == "reopen_request":
         scenario.path_parameters["request_id"] = str(scenario.scheduled_request.id)
 

@@ -1,12 +1,16 @@
 """The limits against abuse, at their default values."""
 
+import re
+
 import pytest
 
+from dev.settings import SERVER_DIRECTORY
 from tests.guards.scenario import PROFILE
 from tests.support.chats import Chat
 from tests.support.codes import build_code_body
 from tests.support.requests import GUEST, build_request_body
 from whenabouts.conversations.models import MessageError
+from whenabouts.core.settings import Settings
 
 
 def post_request(user, invitees, **fields):
@@ -15,6 +19,20 @@ def post_request(user, invitees, **fields):
 
 def build_guests(first_index, count):
     return [{"handle": f"+1646555{1000 + first_index + index}"} for index in range(count)]
+
+
+def test_defaults_are_the_documented_ones():
+    """The other tests count uses, and cannot tell a limit per hour from one per day."""
+    page = (SERVER_DIRECTORY.parent / "docs" / "deployment.md").read_text(encoding="utf-8")
+    section = page.partition("### Limits against abuse")[2].partition("\n#")[0]
+    documented_defaults = dict(re.findall(r"^\| `(\w+)` \| `(.+?)` \|", section, re.MULTILINE))
+
+    assert documented_defaults == {
+        name.upper(): str(field.default)
+        for name, field in Settings.model_fields.items()
+        if name.endswith("_limit") or name.startswith("max_")
+        if name != "max_concurrent_transactions"
+    }
 
 
 def test_31st_code_from_one_ip_address_is_refused(client, mailer):
@@ -46,6 +64,32 @@ def test_21st_search_with_one_person_is_refused(maya):
     status_codes = [post_request(maya, [GUEST]).status_code for _ in range(21)]
 
     assert status_codes == [200] * 20 + [429]
+
+
+def choose_and_reopen(request):
+    request.choose(1).raise_for_status()
+    return request.reopen()
+
+
+@pytest.mark.parametrize(
+    "search_again",
+    [
+        lambda request: request.rerun(),
+        lambda request: request.edit(durationMin=90),
+        choose_and_reopen,
+    ],
+    ids=["rerun", "edit", "reopening"],
+)
+def test_every_way_to_search_again_is_limited(create_request, settings, maya, search_again):
+    settings.searches_per_pair_limit = "1/day"
+
+    assert search_again(create_request(maya, GUEST)).status_code == 429
+
+
+def test_invitation_by_an_edit_is_limited(create_request, settings, maya):
+    settings.invitations_per_organizer_limit = "1/day"
+
+    assert create_request(maya, GUEST).edit(build_guests(0, 1)).status_code == 429
 
 
 @pytest.mark.parametrize(
@@ -104,8 +148,9 @@ def test_link_in_a_title_is_refused(maya):
 
 
 def test_link_in_the_title_of_a_message_reaches_nobody(runtime, sms, maya):
-    Chat(runtime, maya.phone).send(f"@prize example.com with {GUEST['handle']} this week 1h")
+    reply = Chat(runtime, maya.phone).send(f"@win example.com with {GUEST['handle']} this week 1h")
 
+    assert "link" in reply.casefold()
     assert sms.texts_by_handle[GUEST["handle"]] == []
 
 

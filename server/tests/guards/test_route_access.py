@@ -98,6 +98,7 @@ def test_refused_call_changes_nothing(build_call, load_state, route_name):
     list_route_names(lambda outcomes: (outcomes["participant"], outcomes["no_token"]) == (OK, 401)),
 )
 def test_other_users_call_does_not_reach_the_owners_data(scenario, build_call, route_name):
+    scenario.add_private_requests()
     owner_data = scenario.load_owner_data()
 
     callers = ("no_token", "stranger", "participant")

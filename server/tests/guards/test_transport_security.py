@@ -19,7 +19,9 @@ def test_guest_page_loads_nothing_foreign_and_sends_no_referrer(client, scenario
     headers = client.get(path.format_map(scenario.path_parameters)).headers
 
     policy = dict(item.split(maxsplit=1) for item in headers["Content-Security-Policy"].split(";"))
-    assert policy["default-src"] == policy["frame-ancestors"] == "'none'"
+    # `frame-ancestors`, `base-uri` and `form-action` do not fall back to `default-src`.
+    assert policy["default-src"] == policy["frame-ancestors"] == policy["base-uri"] == "'none'"
+    assert policy["form-action"] == "'self'"
     assert set(policy.values()) == {"'none'", "'self'"}
     assert headers["Referrer-Policy"] == "no-referrer"
 
