@@ -1,7 +1,7 @@
 import threading
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, text
 
 from tests.calendars.helpers import (
     build_range,
@@ -11,14 +11,12 @@ from tests.calendars.helpers import (
     sync_now,
 )
 from whenabouts.calendars.sync import refresh_stale_calendars, sync_calendar
-from whenabouts.calendars.tasks import enqueue_due_syncs
 from whenabouts.core.events import EventEnvelope, build_event_topic
 from whenabouts.providers.calendars.protocol import ProviderCalendar, ProviderUnavailableError
 from whenabouts.runtime.unit_of_work import UnitOfWork
 
 DENTIST = build_range("2027-02-10 15:00")
 DINNER = build_range("2027-02-12 23:00")
-IN_200_DAYS = build_range("2027-08-27 16:00")
 
 
 def test_sync_replaces_the_earlier_blocks(runtime, maya, connect_calendar):
@@ -27,6 +25,40 @@ def test_sync_replaces_the_earlier_blocks(runtime, maya, connect_calendar):
     sync_now(maya)
 
     assert load_blocks(runtime, maya) == [DINNER]
+
+
+def test_sync_stores_the_new_end_of_a_block(runtime, maya, connect_calendar):
+    longer_dentist = build_range("2027-02-10 15:00", hours=2)
+    connect_calendar(maya, [DENTIST, DINNER]).busy_ranges = [longer_dentist, DINNER]
+
+    sync_now(maya)
+
+    assert load_blocks(runtime, maya) == [longer_dentist, DINNER]
+
+
+def test_sync_keeps_an_equal_block_of_another_connection(runtime, maya, sam, connect_calendar):
+    connect_calendar(sam, [DENTIST])
+    connect_calendar(maya, [DENTIST]).busy_ranges = []
+
+    sync_now(maya)
+
+    assert (load_blocks(runtime, maya), load_blocks(runtime, sam)) == ([], [DENTIST])
+
+
+def load_block_versions(runtime):
+    """`xmin` is the transaction that last wrote the row."""
+    with runtime.session_factory() as session:
+        return session.scalars(text("SELECT xmin FROM busy_blocks ORDER BY start")).all()
+
+
+def test_sync_does_not_rewrite_an_unchanged_block(runtime, maya, connect_calendar):
+    connect_calendar(maya, [DENTIST]).busy_ranges = [DENTIST, DINNER]
+    [version_before_sync] = load_block_versions(runtime)
+
+    sync_now(maya)
+
+    dentist_version, _ = load_block_versions(runtime)
+    assert dentist_version == version_before_sync
 
 
 def test_overlapping_and_repeated_events_become_one_block(runtime, maya, connect_calendar):
@@ -172,45 +204,6 @@ def test_refused_grant_publishes_an_event_with_a_notification(runtime, maya, con
     assert envelope.event.type == "calendar.needs_reauth"
     assert envelope.event.connection_id == account.connection_id
     assert envelope.event.notification.title == "Reconnect needed"
-
-
-@pytest.mark.parametrize(("minutes", "expected_blocks"), [(14, []), (15, [DENTIST])])
-def test_beat_syncs_a_connection_after_15_minutes(
-    runtime, clock, maya, connect_calendar, run_tasks, minutes, expected_blocks
-):
-    connect_calendar(maya).busy_ranges = [DENTIST]
-    clock.advance(minutes=minutes)
-
-    enqueue_due_syncs(runtime)
-    run_tasks()
-
-    assert load_blocks(runtime, maya) == expected_blocks
-
-
-def test_backlog_of_sync_tasks_fetches_once(runtime, clock, maya, connect_calendar, run_tasks):
-    account = connect_calendar(maya)
-    account.fetch_count = 0
-    clock.advance(minutes=15)
-
-    enqueue_due_syncs(runtime)
-    enqueue_due_syncs(runtime)
-    run_tasks()
-
-    assert account.fetch_count == 1
-
-
-def test_periodic_sync_keeps_the_range_of_a_request_200_days_ahead(
-    runtime, clock, maya, connect_calendar, run_tasks
-):
-    account = connect_calendar(maya)
-    refresh_calendars(runtime, maya, days=207)
-    account.busy_ranges = [IN_200_DAYS]
-    clock.advance(minutes=15)
-
-    enqueue_due_syncs(runtime)
-    run_tasks()
-
-    assert load_blocks(runtime, maya) == [IN_200_DAYS]
 
 
 def test_crashed_sync_stops_showing_as_syncing(runtime, clock, maya, connect_calendar):

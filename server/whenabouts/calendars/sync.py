@@ -170,13 +170,24 @@ def _store_result(unit_of_work: UnitOfWork, attempt: _SyncAttempt, result: _Sync
     connection.account_label = result.account_label
     connection.calendars = result.calendars
     unit_of_work.enqueue(TaskName.RANK_USER_REQUESTS, connection.user_id)
+    _replace_blocks(unit_of_work, connection, set(result.busy_ranges))
 
-    session.execute(delete(BusyBlock).where(BusyBlock.calendar_connection_id == connection.id))
-    owner = {"calendar_connection_id": connection.id, "user_id": connection.user_id}
-    if result.busy_ranges:
+
+def _replace_blocks(
+    unit_of_work: UnitOfWork,
+    connection: CalendarConnection,
+    busy_ranges: set[tuple[datetime, datetime]],
+) -> None:
+    """Write only the differences, since most syncs change few blocks or none."""
+    session, is_owned = unit_of_work.session, BusyBlock.calendar_connection_id == connection.id
+    rows = session.execute(select(BusyBlock.start, BusyBlock.end).where(is_owned))
+    stored_ranges = {(start, end) for start, end in rows}
+    if outdated_starts := [start for start, _ in stored_ranges - busy_ranges]:
+        session.execute(delete(BusyBlock).where(is_owned, BusyBlock.start.in_(outdated_starts)))
+    if new_ranges := busy_ranges - stored_ranges:
+        owner = {"calendar_connection_id": connection.id, "user_id": connection.user_id}
         session.execute(
-            insert(BusyBlock),
-            [owner | {"start": start, "end": end} for start, end in result.busy_ranges],
+            insert(BusyBlock), [owner | {"start": start, "end": end} for start, end in new_ranges]
         )
 
 
