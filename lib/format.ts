@@ -1,7 +1,8 @@
-import { getCalendars } from 'expo-localization';
 import moment, { type Moment } from 'moment';
 // Adds `moment.tz` with ten years of zone data, a sixteenth of the full set.
 import 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+
+import { getDeviceCalendar } from './deviceLocale';
 
 /** The API's format of a calendar date. */
 export const DATE_FORMAT = 'YYYY-MM-DD';
@@ -11,11 +12,11 @@ export const TIME_FORMAT = 'HH:mm';
 export { moment };
 
 export function getDeviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
+  return getDeviceCalendar().timeZone ?? 'UTC';
 }
 
 export function uses24HourClock(): boolean {
-  return getCalendars()[0].uses24hourClock ?? false;
+  return getDeviceCalendar().uses24hourClock ?? false;
 }
 
 /** Parses an ISO 8601 instant, or a calendar date as its midnight, in `timeZone`. */

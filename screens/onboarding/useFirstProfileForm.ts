@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -14,6 +13,7 @@ import { useSaveProfile } from '@/hooks/useProfiles';
 import { applyApiError } from '@/lib/api/errors';
 import { getAccountQueryKey } from '@/lib/api/generated/@tanstack/react-query.gen';
 import { zAccountUpdate } from '@/lib/api/generated/zod.gen';
+import { getDeviceLocale } from '@/lib/deviceLocale';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { findHolidayRegion } from '@/lib/holidayRegions';
 
@@ -37,7 +37,7 @@ export function useFirstProfileForm() {
     resolver: zodResolver(firstProfileSchema),
     defaultValues: { ...createProfileInput('Social'), displayName },
   });
-  const { country: holidayRegion } = findHolidayRegion(countries, getLocales()[0].regionCode);
+  const { country: holidayRegion } = findHolidayRegion(countries, getDeviceLocale().regionCode);
 
   const submitForm = form.handleSubmit(async ({ displayName: enteredName, ...input }) => {
     try {

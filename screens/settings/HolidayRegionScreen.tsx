@@ -1,4 +1,3 @@
-import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 
 import { AppBar, Button, RowGroup, Screen, ScreenTitle, Sheet } from '@/components/design-system';
@@ -11,6 +10,7 @@ import { useUpdateAccount } from '@/hooks/useAccountChanges';
 import { useRequireConnection } from '@/hooks/useConnection';
 import { useHolidayRegions } from '@/hooks/useHolidayRegions';
 import type { HolidayRegion } from '@/lib/api/generated';
+import { getDeviceLocale } from '@/lib/deviceLocale';
 import { findHolidayRegion } from '@/lib/holidayRegions';
 import { getCountryKeywords } from '@/lib/search';
 
@@ -51,7 +51,7 @@ function HolidayRegionFields({ countries }: { countries: HolidayRegion[] }) {
 
   const code = updateAccount.isPending ? updateAccount.variables.holidayRegion : savedCode;
   const { country, subdivision } = findHolidayRegion(countries, code);
-  const { country: deviceCountry } = findHolidayRegion(countries, getLocales()[0].regionCode);
+  const { country: deviceCountry } = findHolidayRegion(countries, getDeviceLocale().regionCode);
   const closeSheet = () => setOpenSheet(null);
 
   function saveRegion(holidayRegion: string | null = null) {
