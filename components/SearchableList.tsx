@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Divider, Text } from '@/components/design-system';
+import { Divider, LIST_WINDOW_SIZE, Text } from '@/components/design-system';
 import { OptionRow, TextField } from '@/components/form';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -70,6 +70,7 @@ export function SearchableList<Value>(props: SearchableListProps<Value>) {
           )}
           ItemSeparatorComponent={Divider}
           initialNumToRender={14}
+          windowSize={LIST_WINDOW_SIZE}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           ListEmptyComponent={

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { useFeedback } from '@/contexts/FeedbackContext';
 
@@ -16,9 +16,13 @@ export function useIsOnline(): boolean {
  */
 export function useRequireConnection(): (purpose: string) => boolean {
   const { showToast } = useFeedback();
-  return (purpose) => {
-    const isOnline = onlineManager.isOnline();
-    if (!isOnline) showToast({ message: `You need a connection to ${purpose}.`, tone: 'warning' });
-    return isOnline;
-  };
+  return useCallback(
+    (purpose) => {
+      const isOnline = onlineManager.isOnline();
+      if (!isOnline)
+        showToast({ message: `You need a connection to ${purpose}.`, tone: 'warning' });
+      return isOnline;
+    },
+    [showToast],
+  );
 }

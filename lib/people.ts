@@ -1,4 +1,3 @@
-import { getLocales } from 'expo-localization';
 import {
   type CountryCode,
   isSupportedCountry,
@@ -7,8 +6,8 @@ import {
 
 import type { ChannelType, ParticipantInput } from './api/generated';
 import { CHANNEL_DETAILS } from './channels';
+import { getDeviceLocale } from './deviceLocale';
 import { formatPhoneNumber } from './phone';
-import { matchesQuery } from './search';
 
 /** A person to invite. One who was taken from a request may have no `handle`. */
 export interface Person extends ParticipantInput {
@@ -23,14 +22,22 @@ export const CHANNEL_LABELS: Record<ChannelType, string> = {
 };
 
 export function getRegionCode(): CountryCode | undefined {
-  const { regionCode } = getLocales()[0];
+  const { regionCode } = getDeviceLocale();
   return regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
 }
 
+/** By region and text. Parsing is slow, and a form parses each person several times per render. */
+const normalizedNumbers = new Map<string, string | undefined>();
+
 /** Returns `text` in E.164, or undefined if it is not a complete phone number. */
 export function normalizePhoneNumber(text: string): string | undefined {
-  const phoneNumber = parsePhoneNumberFromString(text, getRegionCode());
-  return phoneNumber?.isValid() ? phoneNumber.number : undefined;
+  const regionCode = getRegionCode();
+  const cacheKey = `${regionCode}:${text}`;
+  if (!normalizedNumbers.has(cacheKey)) {
+    const phoneNumber = parsePhoneNumberFromString(text, regionCode);
+    normalizedNumbers.set(cacheKey, phoneNumber?.isValid() ? phoneNumber.number : undefined);
+  }
+  return normalizedNumbers.get(cacheKey);
 }
 
 /** Equal for two entries with the same handle, however each was typed. */
@@ -62,11 +69,4 @@ export function formatDestination({ channel, handle }: Person): string {
 export function getPersonName(person: Person): string {
   if (person.name) return person.name;
   return person.channel === 'sms' ? formatDestination(person) : (person.handle ?? '');
-}
-
-/** Matches the name by its words, and the phone number by its digits. */
-export function matchesSearch(person: Person, searchText: string): boolean {
-  if (matchesQuery(person.name, searchText)) return true;
-  const digits = searchText.replace(/[\s().+-]/g, '');
-  return person.channel === 'sms' && Boolean(person.handle?.replace(/\D/g, '').includes(digits));
 }

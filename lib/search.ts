@@ -1,12 +1,17 @@
-function splitWords(text: string): string[] {
+/** The words of `text`, in lower case and without accents. */
+export function splitWords(text: string): string[] {
   const unaccentedText = text.normalize('NFD').replace(/\p{M}/gu, '');
   return unaccentedText.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** Whether each of `prefixes` starts one of `words`. */
+export function matchesPrefixes(words: string[], prefixes: string[]): boolean {
+  return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
+}
+
 /** Whether each word of `query` starts a word of `text`, ignoring case and accents. */
 export function matchesQuery(text: string, query: string): boolean {
-  const words = splitWords(text);
-  return splitWords(query).every((prefix) => words.some((word) => word.startsWith(prefix)));
+  return matchesPrefixes(splitWords(text), splitWords(query));
 }
 
 /** Orders names alphabetically. On Hermes, `localeCompare` builds a native collator on every call. */

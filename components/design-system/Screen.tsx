@@ -17,6 +17,8 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { checkReachability } from '@/lib/api/reachability';
 
 const FLOATING_ACTION_CLEARANCE = 72;
+/** The number of screen heights that a list keeps rendered. The default of 21 slows every update. */
+export const LIST_WINDOW_SIZE = 5;
 
 interface ScaffoldProps {
   /** Pinned above the content, usually an AppBar. */
@@ -121,16 +123,28 @@ export function Screen({ children, keyboardClearance = spacing.xxl, ...props }: 
   );
 }
 
+export type ListScreenProps<Item> = ScaffoldProps & Omit<FlatListProps<Item>, 'onRefresh'>;
+
+function ItemSpacer() {
+  return <View style={styles.itemSpacer} />;
+}
+
 /** A page whose content is a virtualized list. */
-export function ListScreen<Item>(props: ScaffoldProps & Omit<FlatListProps<Item>, 'onRefresh'>) {
+export function ListScreen<Item>(props: ListScreenProps<Item>) {
   const { header, footer, floatingAction, onRefresh, contentStyle, ...listProps } = props;
-  const scaffoldProps = { header, footer, floatingAction, onRefresh, contentStyle };
-  const scrollProps = useScrollProps(scaffoldProps);
+  const scaffoldProps = { header, footer, floatingAction, onRefresh };
+  const scrollProps = useScrollProps({
+    ...scaffoldProps,
+    contentStyle: [styles.list, contentStyle],
+  });
   return (
     <Frame {...scaffoldProps}>
       <FlatList
+        windowSize={LIST_WINDOW_SIZE}
         automaticallyAdjustKeyboardInsets
+        ItemSeparatorComponent={ItemSpacer}
         ListHeaderComponentStyle={styles.listHeader}
+        ListFooterComponentStyle={props.data?.length ? styles.listFooter : undefined}
         {...scrollProps}
         {...listProps}
       />
@@ -141,6 +155,10 @@ export function ListScreen<Item>(props: ScaffoldProps & Omit<FlatListProps<Item>
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
-  listHeader: { gap: spacing.md },
+  // A gap belongs to no item, and FlatList renders to the end of its data if its window ends in one.
+  list: { gap: 0 },
+  itemSpacer: { height: spacing.md },
+  listHeader: { gap: spacing.md, marginBottom: spacing.md },
+  listFooter: { marginTop: spacing.md },
   floatingAction: { position: 'absolute', bottom: spacing.lg, alignSelf: 'center' },
 });

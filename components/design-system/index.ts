@@ -15,7 +15,7 @@ export { Logo } from './Logo';
 export { type MenuItem, MenuSheet } from './MenuSheet';
 export { ProgressBar, ProgressRing } from './Progress';
 export { Row, type RowProps } from './Row';
-export { ListScreen, Screen } from './Screen';
+export { LIST_WINDOW_SIZE, ListScreen, type ListScreenProps, Screen } from './Screen';
 export { SectionLabel } from './SectionLabel';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonCards } from './Skeleton';

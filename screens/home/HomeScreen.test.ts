@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { RequestSummary } from '@/lib/api/generated';
@@ -32,6 +33,17 @@ test('greets the user by first name', async () => {
   await renderHome([]);
 
   expect(await screen.findByRole('heading', { name: 'Hi, Maya' })).toBeOnTheScreen();
+});
+
+test('shows the new day on its return to the foreground', async () => {
+  await renderHome([createScheduledSummary()]);
+  await screen.findByText('Next up · Saturday');
+  await act(async () => focusManager.setFocused(false));
+
+  jest.setSystemTime(new Date('2027-03-12T14:00:00Z'));
+  await act(async () => focusManager.setFocused(true));
+
+  expect(await screen.findByText('Next up · Tomorrow')).toBeVisible();
 });
 
 test('the empty state opens a text to the service number', async () => {

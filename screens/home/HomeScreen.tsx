@@ -15,6 +15,7 @@ import { HomeGoalRing } from '@/components/HomeGoalRing';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryPlaceholder } from '@/components/QueryContent';
 import { useAccount } from '@/hooks/useAccount';
+import { useFormattingKey } from '@/hooks/useFormattingKey';
 import { useQueuedChanges, useQueuedRequests } from '@/hooks/useQueuedRequests';
 import { useActiveRequests, useEndedRequests } from '@/hooks/useSchedulingRequests';
 import { formatLongDate, getToday } from '@/lib/format';
@@ -68,6 +69,7 @@ export function HomeScreen() {
   const endedQuery = useEndedRequests();
   const queuedRequests = useQueuedRequests();
   const queuedChanges = useQueuedChanges();
+  const formattingKey = useFormattingKey();
   const [expandedGroups, setExpandedGroups] = useState<EndedGroup[]>([]);
 
   const isLoaded = activeQuery.data !== undefined;
@@ -95,7 +97,13 @@ export function HomeScreen() {
       case 'label':
         return <SectionLabel label={item.label} count={item.count} />;
       case 'request':
-        return <RequestCard request={item.request} hasQueuedChange={hasQueuedChange(item.key)} />;
+        return (
+          <RequestCard
+            key={formattingKey}
+            request={item.request}
+            hasQueuedChange={hasQueuedChange(item.key)}
+          />
+        );
       case 'expand':
         return <Button variant="link" label={item.label} onPress={() => expandGroup(item.group)} />;
     }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import {
@@ -62,7 +62,10 @@ interface RequestCardProps {
   hasQueuedChange: boolean;
 }
 
-export function RequestCard({ request, hasQueuedChange }: RequestCardProps) {
+export const RequestCard = memo(function RequestCard({
+  request,
+  hasQueuedChange,
+}: RequestCardProps) {
   const isLeavingQueue = useIsLeavingQueue(request.status === 'queued');
   const content = isLeavingQueue ? describeSearchingCard(request) : describeCard(request);
   const badge = hasQueuedChange ? WAITING_BADGE : content.badge;
@@ -93,7 +96,7 @@ export function RequestCard({ request, hasQueuedChange }: RequestCardProps) {
       {content.availability && <AvailabilityBar {...getAvailabilityCounts(content.availability)} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },

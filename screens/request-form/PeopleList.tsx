@@ -1,8 +1,10 @@
+import { memo, useMemo } from 'react';
 import { Linking, SectionList, StyleSheet, View } from 'react-native';
 
 import {
   Avatar,
   Banner,
+  LIST_WINDOW_SIZE,
   Row,
   RowGroup,
   SectionLabel,
@@ -15,10 +17,10 @@ import {
   formatDestination,
   getPersonKey,
   getPersonName,
-  matchesSearch,
   normalizePhoneNumber,
   type Person,
 } from '@/lib/people';
+import { findPeopleByKeys, searchPeople } from '@/lib/peopleSearch';
 
 import { useDeviceContacts } from './useDeviceContacts';
 
@@ -41,17 +43,22 @@ export function PeopleList(props: PeopleListProps) {
   const { searchText, candidates = [], selectedPeople, isSelected, onPress, onTypePerson } = props;
   const { data: savedContacts } = useContacts();
   const contacts = useDeviceContacts();
+  const savedPeople = useMemo(
+    () => (savedContacts ?? []).map(({ name, channel, handle }) => ({ name, channel, handle })),
+    [savedContacts],
+  );
 
-  const candidateKeys = candidates.map(getPersonKey);
-  const recentPeople = (savedContacts ?? [])
-    .map(({ name, channel, handle }): Person => ({ name, channel, handle }))
-    .filter((person) => matchesSearch(person, searchText))
-    .filter((person) => !candidateKeys.includes(getPersonKey(person)));
-  const matchingContacts = contacts.people.filter((person) => matchesSearch(person, searchText));
-  const listedKeys = [...candidates, ...recentPeople, ...matchingContacts].map(getPersonKey);
-  const addedPeople = selectedPeople
-    .filter((person) => matchesSearch(person, searchText))
-    .filter((person) => !listedKeys.includes(getPersonKey(person)));
+  const savedMatches = searchPeople(savedPeople, searchText);
+  const savedCandidates = findPeopleByKeys(savedMatches, candidates.map(getPersonKey));
+  const recentPeople = savedMatches.filter((person) => !savedCandidates.includes(person));
+  const matchingContacts = searchPeople(contacts.people, searchText);
+  const listedKeys = findPeopleByKeys(
+    [...candidates, ...recentPeople, ...matchingContacts],
+    selectedPeople.map(getPersonKey),
+  ).map(getPersonKey);
+  const addedPeople = searchPeople(selectedPeople, searchText).filter(
+    (person) => !listedKeys.includes(getPersonKey(person)),
+  );
   const typedNumber = normalizePhoneNumber(searchText);
   const isNewNumber =
     typedNumber && addedPeople.length + recentPeople.length + matchingContacts.length === 0;
@@ -75,6 +82,7 @@ export function PeopleList(props: PeopleListProps) {
   return (
     <SectionList
       sections={sections}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       stickySectionHeadersEnabled={false}
@@ -147,22 +155,31 @@ interface PersonOptionProps {
 }
 
 function PersonOption({ person, ...cardProps }: PersonOptionProps) {
-  const name = getPersonName(person);
-  const destination = formatDestination(person);
   return (
     <View style={styles.option}>
       <SelectableCard {...cardProps}>
-        <Avatar id={getPersonKey(person)} name={name} />
-        <View style={styles.optionText}>
-          <Text variant="bodyStrong">{name}</Text>
-          <Text variant="caption" color="muted">
-            {destination === name ? 'Text message' : destination}
-          </Text>
-        </View>
+        <PersonLabel person={person} />
       </SelectableCard>
     </View>
   );
 }
+
+/** Memoized because it parses the phone number, which is slow. */
+const PersonLabel = memo(function PersonLabel({ person }: { person: Person }) {
+  const name = getPersonName(person);
+  const destination = formatDestination(person);
+  return (
+    <>
+      <Avatar id={getPersonKey(person)} name={name} />
+      <View style={styles.optionText}>
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="caption" color="muted">
+          {destination === name ? 'Text message' : destination}
+        </Text>
+      </View>
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   // The list spans the sheet's gutters, so that it does not clip a selected card's outline.

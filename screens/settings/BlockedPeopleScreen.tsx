@@ -1,23 +1,13 @@
-import {
-  AppBar,
-  Avatar,
-  Button,
-  EmptyState,
-  ListScreen,
-  Row,
-  ScreenTitle,
-} from '@/components/design-system';
+import { AppBar, Avatar, Button, EmptyState, Row, ScreenTitle } from '@/components/design-system';
+import { GroupedListScreen } from '@/components/GroupedListScreen';
 import { QueryContent } from '@/components/QueryContent';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useBlockedUsers, useUnblockUser } from '@/hooks/useBlockedUsers';
 import { useRequireConnection } from '@/hooks/useConnection';
 import type { BlockedUser } from '@/lib/api/generated';
 
-import { GroupedListItem } from './GroupedListItem';
-
 export function BlockedPeopleScreen() {
   const usersQuery = useBlockedUsers();
-  const users = usersQuery.data ?? [];
   const unblockUser = useUnblockUser();
   const requireConnection = useRequireConnection();
   const { confirm, showToast, showError } = useFeedback();
@@ -40,9 +30,9 @@ export function BlockedPeopleScreen() {
   }
 
   return (
-    <ListScreen
+    <GroupedListScreen
       header={<AppBar />}
-      data={users}
+      data={usersQuery.data ?? []}
       keyExtractor={(user) => user.id}
       onRefresh={usersQuery.refetch}
       ListHeaderComponent={
@@ -62,22 +52,20 @@ export function BlockedPeopleScreen() {
           )}
         </QueryContent>
       }
-      renderItem={({ item: user, index }) => (
-        <GroupedListItem index={index} itemCount={users.length}>
-          <Row
-            leading={<Avatar id={user.id} name={user.displayName} photoPath={user.photoPath} />}
-            title={user.displayName}
-            trailing={
-              <Button
-                variant="tinted"
-                size="small"
-                label="Unblock"
-                aria-label={`Unblock ${user.displayName}`}
-                onPress={() => confirmUnblock(user)}
-              />
-            }
-          />
-        </GroupedListItem>
+      renderRow={(user) => (
+        <Row
+          leading={<Avatar id={user.id} name={user.displayName} photoPath={user.photoPath} />}
+          title={user.displayName}
+          trailing={
+            <Button
+              variant="tinted"
+              size="small"
+              label="Unblock"
+              aria-label={`Unblock ${user.displayName}`}
+              onPress={() => confirmUnblock(user)}
+            />
+          }
+        />
       )}
     />
   );

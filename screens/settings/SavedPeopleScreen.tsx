@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -6,13 +6,13 @@ import {
   Avatar,
   EmptyState,
   IconButton,
-  ListScreen,
   Row,
   ScreenTitle,
   SwipeRow,
   Text,
 } from '@/components/design-system';
 import { TextField } from '@/components/form';
+import { GroupedListScreen } from '@/components/GroupedListScreen';
 import { QueryContent } from '@/components/QueryContent';
 import { spacing } from '@/constants/theme';
 import { useFeedback } from '@/contexts/FeedbackContext';
@@ -20,23 +20,24 @@ import { useRequireConnection } from '@/hooks/useConnection';
 import { useContacts, useDeleteContact, useRenameContact } from '@/hooks/useContacts';
 import type { Contact } from '@/lib/api/generated';
 import { zContactUpdate } from '@/lib/api/generated/zod.gen';
-import { formatDestination, getPersonKey, getPersonName, matchesSearch } from '@/lib/people';
+import { formatDestination, getPersonKey, getPersonName } from '@/lib/people';
+import { searchPeople } from '@/lib/peopleSearch';
 
-import { GroupedListItem } from './GroupedListItem';
 import { NameSheet } from './NameSheet';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
 interface ContactRowProps {
   contact: Contact;
-  onRename: () => void;
-  onRemove: () => void;
+  onRename: (contact: Contact) => void;
+  onRemove: (contact: Contact) => void;
 }
 
-function ContactRow({ contact, onRename, onRemove }: ContactRowProps) {
+const ContactRow = memo(function ContactRow({ contact, onRename, onRemove }: ContactRowProps) {
   const name = getPersonName(contact);
+  const removeContact = () => onRemove(contact);
   return (
-    <SwipeRow action={{ label: 'Remove', icon: 'trash-2', onPress: onRemove }}>
+    <SwipeRow action={{ label: 'Remove', icon: 'trash-2', onPress: removeContact }}>
       <View style={styles.contact}>
         <View style={styles.row}>
           <Row
@@ -45,43 +46,52 @@ function ContactRow({ contact, onRename, onRemove }: ContactRowProps) {
             subtitle={contact.name ? formatDestination(contact) : 'Tap to add a name'}
             aria-label={`Rename ${name}`}
             hasChevron={false}
-            onPress={onRename}
+            onPress={() => onRename(contact)}
           />
         </View>
-        <IconButton icon="x" color="muted" label={`Remove ${name}`} onPress={onRemove} />
+        <IconButton icon="x" color="muted" label={`Remove ${name}`} onPress={removeContact} />
       </View>
     </SwipeRow>
   );
-}
+});
 
 export function SavedPeopleScreen() {
   const contactsQuery = useContacts();
   const renameContact = useRenameContact();
-  const deleteContact = useDeleteContact();
+  const { mutate: deleteContact } = useDeleteContact();
   const requireConnection = useRequireConnection();
   const { confirm, showToast, showError } = useFeedback();
   const [searchText, setSearchText] = useState('');
   const [renamedContact, setRenamedContact] = useState<Contact | null>(null);
 
   const contacts = contactsQuery.data ?? [];
-  const visibleContacts = contacts.filter((contact) => matchesSearch(contact, searchText));
   const hasSearch = contacts.length >= MIN_SEARCHABLE_COUNT || searchText !== '';
 
-  async function confirmRemoval(contact: Contact) {
-    if (!requireConnection('remove someone')) return;
-    const name = getPersonName(contact);
-    const isConfirmed = await confirm({
-      title: `Remove ${name}?`,
-      message: 'They stay in the plans you already made, and we don’t tell them.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteContact.mutate(
-      { path: { contact_id: contact.id } },
-      { onSuccess: () => showToast({ message: `${name} removed` }), onError: showError },
-    );
-  }
+  const startRenaming = useCallback(
+    (contact: Contact) => {
+      if (requireConnection('rename someone')) setRenamedContact(contact);
+    },
+    [requireConnection],
+  );
+
+  const confirmRemoval = useCallback(
+    async (contact: Contact) => {
+      if (!requireConnection('remove someone')) return;
+      const name = getPersonName(contact);
+      const isConfirmed = await confirm({
+        title: `Remove ${name}?`,
+        message: 'They stay in the plans you already made, and we don’t tell them.',
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      deleteContact(
+        { path: { contact_id: contact.id } },
+        { onSuccess: () => showToast({ message: `${name} removed` }), onError: showError },
+      );
+    },
+    [requireConnection, confirm, deleteContact, showToast, showError],
+  );
 
   function renderEmptyState() {
     return searchText ? (
@@ -100,9 +110,9 @@ export function SavedPeopleScreen() {
 
   return (
     <>
-      <ListScreen
+      <GroupedListScreen
         header={<AppBar />}
-        data={visibleContacts}
+        data={searchPeople(contacts, searchText)}
         keyExtractor={(contact) => contact.id}
         onRefresh={contactsQuery.refetch}
         ListHeaderComponent={
@@ -125,14 +135,8 @@ export function SavedPeopleScreen() {
           </>
         }
         ListEmptyComponent={<QueryContent query={contactsQuery}>{renderEmptyState}</QueryContent>}
-        renderItem={({ item: contact, index }) => (
-          <GroupedListItem index={index} itemCount={visibleContacts.length}>
-            <ContactRow
-              contact={contact}
-              onRename={() => requireConnection('rename someone') && setRenamedContact(contact)}
-              onRemove={() => confirmRemoval(contact)}
-            />
-          </GroupedListItem>
+        renderRow={(contact) => (
+          <ContactRow contact={contact} onRename={startRenaming} onRemove={confirmRemoval} />
         )}
       />
       {renamedContact && (
