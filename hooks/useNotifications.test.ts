@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { useNotificationSettings } from '@/contexts/NotificationSettingsContext';
 import type { RequestSummary } from '@/lib/api/generated';
 import type { PermissionStatus } from '@/services/types';
+import { createId } from '@/test/factories/account';
 import {
   createRequestSummary,
   createScheduledSummary,
@@ -119,6 +120,43 @@ describe('a reminder', () => {
     await act(() => app.result.current.updatePreferences({ reminderLeadMinutes: 15 }));
 
     expect(app.getReminders()).toMatchObject([{ date: new Date('2027-03-13T23:15:00Z') }]);
+  });
+
+  test('is not scheduled again when another request changes', async () => {
+    const app = await renderNotifications('granted', [meeting]);
+    const scheduleNotification = jest.spyOn(app.notifications, 'scheduleNotification');
+    app.api.setRoutes({ 'GET /requests': [meeting, createRequestSummary({ id: createId(202) })] });
+
+    await app.socket.replay({ type: 'slots.ready', requestId: createId(202) });
+    await advanceTime(10);
+
+    expect(scheduleNotification).not.toHaveBeenCalled();
+  });
+
+  test('is scheduled again if the system has dropped it', async () => {
+    const app = await renderNotifications('granted', [meeting]);
+    app.notifications.scheduled.clear();
+    app.api.setRoutes({ 'GET /requests': [meeting, createRequestSummary({ id: createId(202) })] });
+
+    await app.socket.replay({ type: 'slots.ready', requestId: createId(202) });
+    await advanceTime(10);
+
+    expect(app.getReminders()).toMatchObject([{ id: meeting.id }]);
+  });
+
+  test('is left out for a meeting after the 64 soonest', async () => {
+    const meetings = Array.from({ length: 65 }, (_, index) => {
+      const start = new Date(Date.UTC(2027, 3, 1, index)).toISOString();
+      return createScheduledSummary({
+        id: createId(index),
+        chosenSlot: createSlotSummary({ start }),
+      });
+    });
+
+    const app = await renderNotifications('granted', [...meetings].reverse());
+
+    const expectedIds = meetings.slice(0, 64).map(({ id }) => id);
+    expect(app.getReminders().map(({ id }) => id)).toEqual(expectedIds);
   });
 
   test('is cancelled with its meeting', async () => {

@@ -89,10 +89,10 @@ export async function writeEvent(context: CalendarContext, request: RequestDetai
 
 function listOutdatedRequestIds(input: SyncInput, writtenEvents: WrittenEvents): string[] {
   const attendedRequests = input.activeRequests.filter(getAttendedSlot);
-  const changedIds = Object.keys(writtenEvents).filter((id) => {
-    const request = attendedRequests.find((candidate) => candidate.id === id);
-    return request?.eventSequence !== writtenEvents[id]?.eventSequence;
-  });
+  const eventSequences = new Map(attendedRequests.map((item) => [item.id, item.eventSequence]));
+  const changedIds = Object.keys(writtenEvents).filter(
+    (id) => eventSequences.get(id) !== writtenEvents[id]?.eventSequence,
+  );
   if (!input.hasCalendarConnection) return changedIds;
 
   const unwrittenIds = attendedRequests
