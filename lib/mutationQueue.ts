@@ -39,8 +39,12 @@ export function createQueueFilters(status: 'pending' | 'error', name?: string): 
   return { mutationKey: name ? [QUEUE_KEY, name] : [QUEUE_KEY], status };
 }
 
-export function shouldPersistMutation({ options, state }: Mutation): boolean {
-  return options.mutationKey?.[0] === QUEUE_KEY && ['pending', 'error'].includes(state.status);
+export function isQueuedMutation({ options }: Mutation): boolean {
+  return options.mutationKey?.[0] === QUEUE_KEY;
+}
+
+export function shouldPersistMutation(mutation: Mutation): boolean {
+  return isQueuedMutation(mutation) && ['pending', 'error'].includes(mutation.state.status);
 }
 
 /** Must run before the persisted queue is restored. */

@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { DehydrateOptions, QueryClient } from '@tanstack/react-query';
-import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
 import { serializeCache } from './cacheLimit';
-import { shouldPersistMutation } from './mutationQueue';
+import { isQueuedMutation, shouldPersistMutation } from './mutationQueue';
 
 // Two entries, so that an unreadable or outdated cache never takes the queue with it.
 const CACHE_KEY = 'whenabouts.cache';
@@ -18,6 +22,8 @@ interface StoreOptions {
   throttleTime: number;
   dehydrateOptions: DehydrateOptions;
   serialize?: (client: PersistedClient) => string;
+  /** Reports each change that must be stored. Returns the unsubscribe function. */
+  subscribe(queryClient: QueryClient, listener: () => void): () => void;
 }
 
 export interface Persistence {
@@ -26,9 +32,29 @@ export interface Persistence {
   stop(): void;
 }
 
+/** Ignores the start of a fetch, and a refetch that returns equal data. */
+function subscribeToQueryData(queryClient: QueryClient, listener: () => void): () => void {
+  const cache = queryClient.getQueryCache();
+  const dataByQuery = new WeakMap<object, unknown>(
+    cache.getAll().map((query) => [query, query.state.data]),
+  );
+  return cache.subscribe(({ type, query }) => {
+    if (type !== 'removed' && dataByQuery.get(query) === query.state.data) return;
+    dataByQuery.set(query, query.state.data);
+    listener();
+  });
+}
+
+function subscribeToQueue(queryClient: QueryClient, listener: () => void): () => void {
+  return queryClient.getMutationCache().subscribe(({ mutation }) => {
+    if (mutation && isQueuedMutation(mutation)) listener();
+  });
+}
+
 function persistStore(queryClient: QueryClient, options: StoreOptions): Persistence {
-  const { key, throttleTime, serialize, ...persistOptions } = options;
+  const { key, throttleTime, serialize, subscribe, buster, dehydrateOptions } = options;
   let isStopped = false;
+  let unsubscribe = () => {};
   const storage = {
     getItem: (name: string) => AsyncStorage.getItem(name),
     removeItem: (name: string) => AsyncStorage.removeItem(name),
@@ -37,11 +63,16 @@ function persistStore(queryClient: QueryClient, options: StoreOptions): Persiste
       if (!isStopped) await AsyncStorage.setItem(name, value);
     },
   };
-  const [unsubscribe, restored] = persistQueryClient({
+  const persister = createAsyncStoragePersister({ storage, key, throttleTime, serialize });
+  const saveStore = () =>
+    void persistQueryClientSave({ queryClient, persister, buster, dehydrateOptions });
+  const restored = persistQueryClientRestore({
     queryClient,
-    persister: createAsyncStoragePersister({ storage, key, throttleTime, serialize }),
+    persister,
+    buster,
     maxAge: Infinity,
-    ...persistOptions,
+  }).finally(() => {
+    if (!isStopped) unsubscribe = subscribe(queryClient, saveStore);
   });
   return {
     restored,
@@ -61,6 +92,7 @@ export function persistAccountData(queryClient: QueryClient, userId: string): Pe
       buster: `${userId}:${Constants.expoConfig?.version}`,
       throttleTime: 250,
       serialize: serializeCache,
+      subscribe: subscribeToQueryData,
       dehydrateOptions: {
         // The default would drop cached data after one failed refetch.
         shouldDehydrateQuery: (query) => query.state.data !== undefined,
@@ -71,6 +103,7 @@ export function persistAccountData(queryClient: QueryClient, userId: string): Pe
       key: QUEUE_KEY,
       buster: userId,
       throttleTime: 0,
+      subscribe: subscribeToQueue,
       dehydrateOptions: {
         shouldDehydrateQuery: () => false,
         shouldDehydrateMutation: shouldPersistMutation,
@@ -78,7 +111,7 @@ export function persistAccountData(queryClient: QueryClient, userId: string): Pe
     }),
   ];
   return {
-    // persistQueryClient discards an unreadable entry, and then rejects.
+    // persistQueryClientRestore discards an unreadable entry, and then rejects.
     restored: Promise.allSettled(stores.map((store) => store.restored)),
     stop: () => stores.forEach((store) => store.stop()),
   };
