@@ -1,6 +1,7 @@
 import { setAirplaneMode, test } from '../support/fixtures';
 import { createUser } from '../support/users';
-import { captureState } from './support/capture';
+import { captureState, pressButton } from './support/capture';
+import { createSearchedRequest } from './support/requests';
 import { failResponses, holdResponses } from './support/responses';
 
 const REQUEST_PATH = '/requests/00000000-0000-4000-8000-000000000000';
@@ -41,4 +42,21 @@ test('missing pages', async ({ openApp }) => {
   await captureState(page, 'unknown-request', 'We couldn’t find that plan');
   await page.goto('/profiles/missing');
   await captureState(page, 'unknown-profile', 'This profile is gone');
+});
+
+test('a rendering error', async ({ openApp }) => {
+  const maya = await createUser('Maya Chen');
+  await createSearchedRequest(maya);
+  const page = await openApp(maya);
+  await page.waitForFunction(() => localStorage.getItem('whenabouts.cache')?.includes('"Dinner"'));
+  await page.addInitScript(() => {
+    const storedCache = localStorage.getItem('whenabouts.cache')!;
+    localStorage.setItem('whenabouts.cache', storedCache.replaceAll('"Dinner"', 'null'));
+    // React logs the error that its boundary catches.
+    console.error = () => {};
+  });
+  await page.reload();
+  await captureState(page, 'crash', 'Something went wrong');
+  await pressButton(page, 'Try again');
+  await page.getByRole('button', { name: /Dinner/ }).waitFor();
 });

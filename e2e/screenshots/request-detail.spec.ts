@@ -3,7 +3,7 @@ import { declineRequest } from '@/lib/api/generated';
 import { setAirplaneMode, test } from '../support/fixtures';
 import { createUser } from '../support/users';
 import { captureOverlay, captureState, pressButton } from './support/capture';
-import { denyPermission } from './support/permissions';
+import { denyNextPrompt, denyPermission } from './support/permissions';
 import {
   createLargeRequest,
   createSearchedRequest,
@@ -76,6 +76,16 @@ test('a new conflict and a queued choice', async ({ openApp }) => {
   await pressButton(page, 'Choose this time');
   await pressButton(page, /^Schedule and tell/);
   await captureState(page, 'queued-choice', 'Waiting to send.');
+});
+
+test('a calendar write that fails', async ({ openApp }) => {
+  const maya = await createUser('Maya Chen');
+  const request = await createSearchedRequest(maya);
+  await scheduleBestSlot(maya, request);
+  const page = await openApp(maya, `/requests/${request.id}`);
+  await page.getByText('We’ll keep it up to date').waitFor();
+  await denyNextPrompt(page, 'calendar');
+  await captureOverlay(page, 'calendar-failure-dialog', /^Add to calendar/);
 });
 
 test('every invitee declines', async ({ openApp }) => {

@@ -65,6 +65,13 @@ test('calendars', async ({ openApp }) => {
   await captureState(page, 'home-revoked', 'Open Calendars');
 });
 
+test('a calendar connection that fails', async ({ openApp }) => {
+  const page = await openApp(await createUser('Maya Chen'), '/settings/calendars');
+  await pressButton(page, 'Add calendar');
+  await answerConsentPage(page.getByRole('button', { name: 'Connect Google' }), 'Cancel');
+  await captureState(page, 'oauth-failure-dialog', 'We couldn’t connect Google');
+});
+
 test('preferences and privacy', async ({ openApp }) => {
   const page = await openApp(await createUser('Maya Chen'), '/settings/notifications');
   await page.getByRole('switch', { name: 'Notify me' }).click();

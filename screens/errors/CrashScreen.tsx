@@ -1,16 +1,34 @@
+import { onlineManager } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar } from 'expo-status-bar';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ErrorState } from '@/components/design-system';
 import { spacing } from '@/constants/theme';
 import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
+import { eraseStoredCache } from '@/lib/persistence';
 
 function CrashMessage({ retry }: ErrorBoundaryProps) {
   const { colors } = useTheme();
+
+  async function restartApp() {
+    try {
+      // Stored data that caused the error would cause it again. Offline, it cannot be replaced.
+      if (onlineManager.isOnline()) await eraseStoredCache();
+    } finally {
+      await retry();
+    }
+  }
+
   return (
-    <View style={[styles.page, { backgroundColor: colors.page }]}>
-      <ErrorState title="Something went wrong" message="Your plans are safe." onRetry={retry} />
-    </View>
+    <ScrollView style={{ backgroundColor: colors.page }} contentContainerStyle={styles.content}>
+      <StatusBar style="auto" />
+      <ErrorState
+        title="Something went wrong"
+        message="That’s on us. Your plans are safe."
+        onRetry={restartApp}
+      />
+    </ScrollView>
   );
 }
 
@@ -24,5 +42,5 @@ export function CrashScreen(props: ErrorBoundaryProps) {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, justifyContent: 'center', padding: spacing.gutter },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.gutter },
 });
