@@ -5,8 +5,8 @@ from uuid import UUID
 
 from dev.main import runtime
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.loading import lock_request
-from whenabouts.scheduling.models import RequestStatus
 
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from datetime import time
 
 from dev.demo.people import ANA, JO, LEE, MAYA, PRIYA, RAJ, SAM, Person
-from whenabouts.scheduling.models import RequestStatus
+from whenabouts.scheduling.enums import RequestStatus
 
 
 @dataclass(frozen=True)

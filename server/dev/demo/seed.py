@@ -17,9 +17,9 @@ from whenabouts.accounts.models import User
 from whenabouts.runtime.runtime import Runtime, create_runtime
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.creation import create_request
+from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.inputs import RequestFields
 from whenabouts.scheduling.loading import lock_request
-from whenabouts.scheduling.models import RequestStatus
 from whenabouts.scheduling.outcomes import cancel_request, choose_slot
 from whenabouts.scheduling.responses import record_response
 from whenabouts.scheduling.validation import get_local_date

@@ -11,8 +11,8 @@ from whenabouts.providers.channels.protocol import (
 )
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling import creation
+from whenabouts.scheduling.enums import SourceChannel
 from whenabouts.scheduling.inputs import Invitee, RequestFields
-from whenabouts.scheduling.models import SourceChannel
 from whenabouts.scheduling.wording.times import format_duration
 
 LANDLINE_ERROR = PermanentChannelError("landline", failure=DeliveryFailure.UNREACHABLE)

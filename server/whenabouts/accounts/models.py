@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -11,7 +12,22 @@ from whenabouts.providers.channels.protocol import ChannelType
 ERASURE_DELAY = timedelta(days=28)
 
 
-class User(Entity):
+@dataclass(eq=False, repr=False)
+class UserView:
+    """The columns of `User` that decide how they appear to other people."""
+
+    id: UUID
+    display_name: str
+    photo_id: UUID | None
+    default_profile_id: UUID | None
+    deletion_requested_at: datetime | None
+
+    @property
+    def photo_path(self) -> str | None:
+        return f"/photos/{self.photo_id}" if self.photo_id else None
+
+
+class User(Entity, UserView):
     __tablename__ = "users"
 
     display_name: Mapped[str] = mapped_column(default="")
@@ -25,10 +41,6 @@ class User(Entity):
     """An ISO 3166 country code, optionally with a subdivision: "US" or "GB-SCT"."""
     created_at: Mapped[datetime]
     deletion_requested_at: Mapped[datetime | None]
-
-    @property
-    def photo_path(self) -> str | None:
-        return f"/photos/{self.photo_id}" if self.photo_id else None
 
     @property
     def is_onboarded(self) -> bool:

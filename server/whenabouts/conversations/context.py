@@ -8,12 +8,8 @@ from uuid import UUID
 from whenabouts.accounts.models import User
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
-from whenabouts.scheduling.models import (
-    Participant,
-    ParticipantStatus,
-    RequestStatus,
-    SchedulingRequest,
-)
+from whenabouts.scheduling.enums import ParticipantStatus, RequestStatus
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 
 
 class Participation(NamedTuple):

@@ -20,8 +20,8 @@ from whenabouts.message_parser import (
     parse_reply_text,
     split_request_letter,
 )
+from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.errors import OptionsChangedError, SlotStartedError
-from whenabouts.scheduling.models import RequestStatus
 from whenabouts.scheduling.responses import decline_request, join_request, record_response
 from whenabouts.slot_search import MAX_OPTION_COUNT
 

@@ -17,9 +17,9 @@ from whenabouts.core.text import join_lines
 from whenabouts.message_parser import ParsedRequest, RequestErrorCode, RequestPart
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.scheduling.creation import create_request
+from whenabouts.scheduling.enums import SourceChannel
 from whenabouts.scheduling.errors import InvalidParticipantError, ProfileRequiredError
 from whenabouts.scheduling.inputs import RequestFields
-from whenabouts.scheduling.models import SourceChannel
 
 MAX_CANDIDATE_COUNT = 9
 

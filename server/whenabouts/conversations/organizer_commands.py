@@ -15,6 +15,7 @@ from whenabouts.conversations.wording.participations import (
     describe_status,
 )
 from whenabouts.message_parser import ParsedCommand
+from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.errors import (
     InvalidStatusError,
     NotOrganizerError,
@@ -22,7 +23,6 @@ from whenabouts.scheduling.errors import (
     SlotConflictError,
     SlotStartedError,
 )
-from whenabouts.scheduling.models import RequestStatus
 from whenabouts.scheduling.outcomes import cancel_request, choose_slot
 from whenabouts.scheduling.search_input import refresh_request_calendars
 

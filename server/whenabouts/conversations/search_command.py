@@ -19,8 +19,9 @@ from whenabouts.conversations.wording import organizers as wording
 from whenabouts.conversations.wording.summaries import build_search_summary
 from whenabouts.message_parser import ParsedCommand, ParsedRequest, RequestPart
 from whenabouts.scheduling.editing import rerun_search
+from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.inputs import RequestFields
-from whenabouts.scheduling.models import RequestStatus, SchedulingRequest
+from whenabouts.scheduling.models import SchedulingRequest
 from whenabouts.scheduling.outcomes import reopen_request
 
 

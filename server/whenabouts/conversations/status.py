@@ -8,7 +8,7 @@ from whenabouts.conversations.participation_selection import (
 from whenabouts.conversations.sent_options import has_current_options
 from whenabouts.conversations.wording.participations import describe_status
 from whenabouts.message_parser import ParsedCommand
-from whenabouts.scheduling.models import RequestStatus
+from whenabouts.scheduling.enums import RequestStatus
 
 
 def handle_status(context: MessageContext, _: ParsedCommand) -> Reply:

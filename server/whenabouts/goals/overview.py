@@ -20,9 +20,15 @@ from whenabouts.goals.schemas import (
 from whenabouts.profiles.models import Profile
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.counts import list_attendees
-from whenabouts.scheduling.listing import SUMMARY_PARTICIPANTS
-from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
+from whenabouts.scheduling.enums import RequestStatus
+from whenabouts.scheduling.models import Participant, SchedulingRequest
+from whenabouts.scheduling.read_models import (
+    AnyRequestView,
+    ParticipantView,
+    SlotView,
+)
 from whenabouts.scheduling.summaries import MAX_AVATAR_COUNT, build_person
+from whenabouts.scheduling.view_loading import build_view_query, load_views
 
 HISTORY_MONTH_COUNT = 12
 
@@ -49,13 +55,13 @@ def _load_time_zone(unit_of_work: UnitOfWork, user: User) -> ZoneInfo:
     return ZoneInfo(unit_of_work.session.scalar(query) or "UTC")
 
 
-def _select_attended_requests(
+def _select_attended_request_ids(
     user_id: UUID, first_month: date, last_month: date, time_zone: ZoneInfo
-) -> Select[SchedulingRequest]:
+) -> Select[UUID]:
     start = get_month_start(first_month, time_zone)
     end = get_month_start(add_months(last_month, 1), time_zone)
     return (
-        select(SchedulingRequest)
+        select(SchedulingRequest.id)
         .join(SchedulingRequest.participants)
         .where(
             Participant.user_id == user_id,
@@ -80,7 +86,7 @@ def _load_history(
         "number"
     )
     rows = session.execute(
-        _select_attended_requests(user_id, months[0], months[-1], time_zone)
+        _select_attended_request_ids(user_id, months[0], months[-1], time_zone)
         .with_only_columns(month_number, func.count(), func.sum(SchedulingRequest.duration_minutes))
         .group_by(month_number)
     )
@@ -108,23 +114,29 @@ def _build_month(
 def _load_counted_requests(
     unit_of_work: UnitOfWork, user_id: UUID, month: date, time_zone: ZoneInfo
 ) -> list[CountedRequest]:
-    requests = unit_of_work.session.scalars(
-        _select_attended_requests(user_id, month, month, time_zone)
-        .options(SUMMARY_PARTICIPANTS)
-        .order_by(SchedulingRequest.scheduled_start, SchedulingRequest.id)
+    order = (SchedulingRequest.scheduled_start, SchedulingRequest.id)
+    request_ids = (
+        _select_attended_request_ids(user_id, month, month, time_zone)
+        .order_by(*order)
         .limit(MAX_COUNT_TARGET)
     )
-    return [_build_counted_request(request, user_id) for request in requests]
+    query = build_view_query(request_ids, SchedulingRequest.chosen_slot_id).order_by(*order)
+    return [
+        _build_counted_request(request, viewer, request.chosen_slot)
+        for request, viewer in load_views(unit_of_work, query, user_id)
+        if request.chosen_slot
+    ]
 
 
-def _build_counted_request(request: SchedulingRequest, user_id: UUID) -> CountedRequest:
-    viewer = next(item for item in request.participants if item.user_id == user_id)
+def _build_counted_request(
+    request: AnyRequestView, viewer: ParticipantView, slot: SlotView
+) -> CountedRequest:
     attendees = list_attendees(request)
     return CountedRequest(
         id=request.id,
         title=request.title,
-        start=request.scheduled_start,
-        end=request.scheduled_end,
+        start=slot.start,
+        end=slot.end,
         attendee_count=len(attendees),
         people=[build_person(attendee, viewer) for attendee in attendees[:MAX_AVATAR_COUNT]],
     )

@@ -3,12 +3,8 @@
 from datetime import datetime
 from enum import StrEnum
 
-from whenabouts.scheduling.models import (
-    Participant,
-    ParticipantStatus,
-    RequestStatus,
-    SchedulingRequest,
-)
+from whenabouts.scheduling.enums import ParticipantStatus, RequestStatus
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 
 
 class PageState(StrEnum):

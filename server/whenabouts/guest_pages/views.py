@@ -8,12 +8,8 @@ from zoneinfo import ZoneInfo
 from whenabouts.core.text import join_words
 from whenabouts.guest_pages.states import has_new_options
 from whenabouts.scheduling.counts import count_states, list_attendees
-from whenabouts.scheduling.models import (
-    CandidateSlot,
-    Participant,
-    ParticipantStatus,
-    SchedulingRequest,
-)
+from whenabouts.scheduling.enums import ParticipantStatus
+from whenabouts.scheduling.models import CandidateSlot, Participant, SchedulingRequest
 from whenabouts.scheduling.names import UNNAMED_GUEST, get_name, get_time_zone
 from whenabouts.scheduling.wording.times import format_duration, format_time_zone
 

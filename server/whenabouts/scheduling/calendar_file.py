@@ -5,8 +5,9 @@ from datetime import UTC
 from icalendar import Calendar, Event
 
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.links import build_personal_url
-from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 
 
 def build_calendar_file(

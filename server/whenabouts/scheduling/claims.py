@@ -8,15 +8,11 @@ from whenabouts.accounts.handles import ChannelHandle, find_users_by_handles
 from whenabouts.accounts.models import ChannelLink, User
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import ParticipantStatus
 from whenabouts.scheduling.events import publish_change
 from whenabouts.scheduling.letters import assign_letters
 from whenabouts.scheduling.loading import load_request
-from whenabouts.scheduling.models import (
-    Participant,
-    ParticipantStatus,
-    SchedulingRequest,
-    SlotResponse,
-)
+from whenabouts.scheduling.models import Participant, SchedulingRequest, SlotResponse
 from whenabouts.scheduling.options import update_ranking
 
 _IS_GUEST = and_(Participant.user_id.is_(None), Participant.handle.is_not(None))

@@ -3,11 +3,13 @@
 from collections import Counter
 from typing import NamedTuple
 
-from whenabouts.scheduling.models import (
-    CandidateSlot,
-    Participant,
-    ParticipantStatus,
-    SchedulingRequest,
+from whenabouts.scheduling.enums import ParticipantStatus
+from whenabouts.scheduling.read_models import (
+    AnyRequestView,
+    ParticipantT,
+    ParticipantView,
+    RequestView,
+    SlotView,
 )
 from whenabouts.slot_search import ParticipantState
 
@@ -25,7 +27,7 @@ class StateCounts(NamedTuple):
         return self.free_count + self.pending_count + self.unavailable_count
 
 
-def count_states(request: SchedulingRequest, slot: CandidateSlot) -> StateCounts:
+def count_states(request: AnyRequestView, slot: SlotView) -> StateCounts:
     counts = Counter(slot.list_states(request.participants))
     return StateCounts(
         free_count=counts[ParticipantState.FREE] + counts[ParticipantState.CONFIRMED],
@@ -35,16 +37,16 @@ def count_states(request: SchedulingRequest, slot: CandidateSlot) -> StateCounts
     )
 
 
-def list_silent_invitees(request: SchedulingRequest) -> list[Participant]:
+def list_silent_invitees(request: RequestView[ParticipantT, SlotView]) -> list[ParticipantT]:
     return [item for item in request.invitees if item.visible_status is ParticipantStatus.INVITED]
 
 
-def is_shown_as_attending(request: SchedulingRequest, participant: Participant) -> bool:
+def is_shown_as_attending(request: AnyRequestView, participant: ParticipantView) -> bool:
     """A member who blocked the organizer looks like a silent guest, and those attend."""
     if participant.has_blocked_organizer:
         return request.chosen_slot_id is not None and request.organizer.attends
     return participant.attends
 
 
-def list_attendees(request: SchedulingRequest) -> list[Participant]:
+def list_attendees(request: RequestView[ParticipantT, SlotView]) -> list[ParticipantT]:
     return [item for item in request.participants if is_shown_as_attending(request, item)]

@@ -11,18 +11,14 @@ from whenabouts.accounts.models import User
 from whenabouts.profiles.models import Profile
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import ParticipantStatus, SourceChannel
 from whenabouts.scheduling.errors import ProfileRequiredError, RequestIdTakenError
 from whenabouts.scheduling.events import publish_change
 from whenabouts.scheduling.inputs import Invitee, RequestFields
 from whenabouts.scheduling.limits import consume_search
 from whenabouts.scheduling.loading import find_request, load_request
 from whenabouts.scheduling.locks import acquire_locks
-from whenabouts.scheduling.models import (
-    Participant,
-    ParticipantStatus,
-    SchedulingRequest,
-    SourceChannel,
-)
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 from whenabouts.scheduling.participants import build_participants, set_invitees
 from whenabouts.scheduling.search import start_search
 from whenabouts.scheduling.validation import get_local_date, get_local_midnight, validate_fields

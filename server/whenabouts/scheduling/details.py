@@ -9,14 +9,9 @@ from whenabouts.message_parser.presets import (
 from whenabouts.outbox.service import load_delivery_failures
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.counts import count_states, is_shown_as_attending
+from whenabouts.scheduling.enums import UNDECIDED_STATUSES, RequestStatus
 from whenabouts.scheduling.links import build_calendar_file_url, build_personal_url
-from whenabouts.scheduling.models import (
-    UNDECIDED_STATUSES,
-    CandidateSlot,
-    Participant,
-    RequestStatus,
-    SchedulingRequest,
-)
+from whenabouts.scheduling.models import CandidateSlot, Participant, SchedulingRequest
 from whenabouts.scheduling.request_schemas import TimeOfDayChoice
 from whenabouts.scheduling.response_schemas import (
     AppliedTimeFilter,

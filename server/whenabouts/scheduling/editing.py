@@ -6,17 +6,13 @@ from dataclasses import replace
 from whenabouts.core.events import Event, EventType
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.creation import apply_fields, load_organizer_profile
+from whenabouts.scheduling.enums import UNDECIDED_STATUSES, RequestStatus
 from whenabouts.scheduling.events import publish_change
 from whenabouts.scheduling.inputs import Invitee, RequestFields
 from whenabouts.scheduling.limits import consume_search
 from whenabouts.scheduling.loading import load_request, require_status
 from whenabouts.scheduling.messaging import send_messages
-from whenabouts.scheduling.models import (
-    UNDECIDED_STATUSES,
-    Participant,
-    RequestStatus,
-    SchedulingRequest,
-)
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 from whenabouts.scheduling.options import clear_options
 from whenabouts.scheduling.outcomes import announce_outcome, require_upcoming_meeting
 from whenabouts.scheduling.participants import build_participants, set_invitees

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 
 from whenabouts.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from whenabouts.core.text import join_words
-from whenabouts.scheduling.models import RequestStatus
+from whenabouts.scheduling.enums import RequestStatus
 
 
 class RequestNotFoundError(NotFoundError):

@@ -8,9 +8,10 @@ from typing import NamedTuple
 from sqlalchemy import and_, or_, select
 
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.loading import HAS_ACCESS, build_active_condition
 from whenabouts.scheduling.locks import acquire_locks
-from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 from whenabouts.scheduling.names import build_person_key, get_person_key
 
 

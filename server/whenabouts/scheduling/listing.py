@@ -6,7 +6,6 @@ from uuid import UUID
 
 from sqlalchemy import (
     BindParameter,
-    ColumnExpressionArgument,
     Select,
     bindparam,
     func,
@@ -14,39 +13,17 @@ from sqlalchemy import (
     select,
     tuple_,
 )
-from sqlalchemy.orm import aliased, contains_eager, defer, joinedload, load_only, selectinload
+from sqlalchemy.orm import aliased
 
-from whenabouts.accounts.models import User
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.loading import HAS_ACCESS, build_active_condition
-from whenabouts.scheduling.models import (
-    CandidateSlot,
-    Participant,
-    RequestStatus,
-    SchedulingRequest,
-)
+from whenabouts.scheduling.models import CandidateSlot, Participant, SchedulingRequest
 from whenabouts.scheduling.response_schemas import EndedRequestPage, RequestSummary
 from whenabouts.scheduling.summaries import build_summary
+from whenabouts.scheduling.view_loading import ViewQuery, build_view_query, load_views
 
 PAGE_SIZE = 20
-
-SUMMARY_PARTICIPANTS = selectinload(SchedulingRequest.participants).options(
-    load_only(
-        Participant.user_id,
-        Participant.position,
-        Participant.name,
-        Participant.channel,
-        Participant.handle,
-        Participant.status,
-        Participant.attends,
-        Participant.has_blocked_organizer,
-        raiseload=True,
-    ),
-    joinedload(Participant.user).load_only(
-        User.display_name, User.photo_id, User.deletion_requested_at, raiseload=True
-    ),
-)
-"""Loads only the columns that a summary reads; reading any other raises."""
 
 
 def load_active_summaries(unit_of_work: UnitOfWork, user_id: UUID) -> list[RequestSummary]:
@@ -74,7 +51,7 @@ def load_ended_page(
         page_ids = page_ids.where(
             tuple_(SchedulingRequest.ends_at, SchedulingRequest.id) < last_key
         )
-    query = _build_query(page_ids, SchedulingRequest.chosen_slot_id).order_by(*order)
+    query = build_view_query(page_ids, SchedulingRequest.chosen_slot_id).order_by(*order)
     summaries = _load_summaries(unit_of_work, query, user_id)
     items = summaries[:PAGE_SIZE]
     return EndedRequestPage(
@@ -83,7 +60,7 @@ def load_ended_page(
 
 
 @cache
-def _build_active_query() -> Select[SchedulingRequest]:
+def _build_active_query() -> ViewQuery:
     now: BindParameter[datetime] = bindparam("now")
     slot = aliased(CandidateSlot)
     best_slot_id = (
@@ -98,7 +75,7 @@ def _build_active_query() -> Select[SchedulingRequest]:
         or_(SchedulingRequest.status != RequestStatus.FAILED, Participant.position == 0),
     )
     shown_slot_id = func.coalesce(SchedulingRequest.chosen_slot_id, best_slot_id)
-    return _build_query(active_ids, shown_slot_id).order_by(
+    return build_view_query(active_ids, shown_slot_id).order_by(
         SchedulingRequest.created_at.desc(), SchedulingRequest.id
     )
 
@@ -112,31 +89,10 @@ def _select_viewer_request_ids() -> Select[UUID]:
     )
 
 
-def _build_query(
-    request_ids: Select[UUID], slot_id: ColumnExpressionArgument[UUID | None]
-) -> Select[SchedulingRequest]:
-    """A summary shows one slot, so each request's `slots` holds only the one with `slot_id`."""
-    return (
-        select(SchedulingRequest)
-        .outerjoin(CandidateSlot, CandidateSlot.id == slot_id)
-        .where(SchedulingRequest.id.in_(request_ids))
-        .options(
-            SUMMARY_PARTICIPANTS,
-            contains_eager(SchedulingRequest.slots).options(
-                defer(CandidateSlot.unavailable_ids_at_search, raiseload=True),
-                defer(CandidateSlot.busy_ids_at_search, raiseload=True),
-            ),
-        )
-    )
-
-
 def _load_summaries(
-    unit_of_work: UnitOfWork, query: Select[SchedulingRequest], user_id: UUID
+    unit_of_work: UnitOfWork, query: ViewQuery, user_id: UUID
 ) -> list[RequestSummary]:
-    parameters = {"user_id": user_id, "now": unit_of_work.now}
     return [
-        build_summary(request, participant, unit_of_work.now)
-        for request in unit_of_work.session.scalars(query, parameters).unique()
-        for participant in request.participants
-        if participant.user_id == user_id
+        build_summary(request, viewer, unit_of_work.now)
+        for request, viewer in load_views(unit_of_work, query, user_id)
     ]

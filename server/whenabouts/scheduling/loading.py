@@ -9,12 +9,13 @@ from sqlalchemy.orm import joinedload, selectinload
 
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.errors import (
     InvalidStatusError,
     NotOrganizerError,
     RequestNotFoundError,
 )
-from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 
 Participation = tuple[SchedulingRequest, Participant]
 

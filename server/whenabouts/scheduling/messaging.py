@@ -7,12 +7,13 @@ from whenabouts.accounts.handles import ChannelHandle, load_message_links
 from whenabouts.outbox.service import queue_message
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.letters import (
     list_participants_with_other_open_requests,
     load_command_prefix,
 )
 from whenabouts.scheduling.links import build_personal_url
-from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 from whenabouts.scheduling.wording import messages, organizer_messages
 
 

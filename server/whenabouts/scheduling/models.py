@@ -1,7 +1,5 @@
 import secrets
-from collections.abc import Sequence
 from datetime import date, datetime, time
-from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import (
@@ -21,7 +19,13 @@ from whenabouts.accounts.models import Block, User
 from whenabouts.calendars.busy_blocks import CalendarState
 from whenabouts.core.database import Base, Entity
 from whenabouts.providers.channels.protocol import ChannelType
-from whenabouts.slot_search import ParticipantState
+from whenabouts.scheduling.enums import (
+    FailureReason,
+    ParticipantStatus,
+    RequestStatus,
+    SourceChannel,
+)
+from whenabouts.scheduling.read_models import ParticipantView, RequestView, SlotView
 
 TOKEN_BYTE_COUNT = 16
 
@@ -30,37 +34,7 @@ def generate_token() -> str:
     return secrets.token_urlsafe(TOKEN_BYTE_COUNT)
 
 
-class RequestStatus(StrEnum):
-    SEARCHING = "searching"
-    OPEN = "open"
-    SCHEDULED = "scheduled"
-    EXPIRED = "expired"
-    CANCELLED = "cancelled"
-    FAILED = "failed"
-
-
-UNDECIDED_STATUSES = (RequestStatus.SEARCHING, RequestStatus.OPEN, RequestStatus.FAILED)
-
-
-class SourceChannel(StrEnum):
-    APP = "app"
-    SMS = "sms"
-    SLACK = "slack"
-    DISCORD = "discord"
-
-
-class FailureReason(StrEnum):
-    NO_FREE_TIME = "no_free_time"
-    TIMED_OUT = "timed_out"
-
-
-class ParticipantStatus(StrEnum):
-    INVITED = "invited"
-    RESPONDED = "responded"
-    DECLINED = "declined"
-
-
-class SchedulingRequest(Entity):
+class SchedulingRequest(Entity, RequestView["Participant", "CandidateSlot"]):
     """Every writer locks this row first, also to change only a participant or a slot."""
 
     __tablename__ = "scheduling_requests"
@@ -135,35 +109,8 @@ class SchedulingRequest(Entity):
         passive_deletes=True,
     )
 
-    @property
-    def organizer(self) -> "Participant":
-        return self.participants[0]
 
-    @property
-    def invitees(self) -> list["Participant"]:
-        return self.participants[1:]
-
-    @property
-    def chosen_slot(self) -> "CandidateSlot | None":
-        return next((slot for slot in self.slots if slot.id == self.chosen_slot_id), None)
-
-    def get_status(self, now: datetime) -> RequestStatus:
-        if self.status in UNDECIDED_STATUSES and self.expires_at <= now:
-            return RequestStatus.EXPIRED
-        return self.status
-
-    def list_offered_slots(self, now: datetime) -> list["CandidateSlot"]:
-        """Return the options that have not started, by option number."""
-        return sorted(
-            (slot for slot in self.slots if slot.start >= now), key=lambda slot: slot.option_number
-        )
-
-    def list_ranked_slots(self, now: datetime) -> list["CandidateSlot"]:
-        """Return the options that have not started, best first."""
-        return sorted(self.list_offered_slots(now), key=lambda slot: slot.rank)
-
-
-class Participant(Entity):
+class Participant(Entity, ParticipantView):
     __tablename__ = "participants"
     __table_args__ = (
         UniqueConstraint("request_id", "user_id"),
@@ -228,36 +175,13 @@ class Participant(Entity):
     )
 
     @property
-    def is_organizer(self) -> bool:
-        return self.position == 0
-
-    @property
-    def is_muted(self) -> bool:
-        """Whether the participant must get no message and no event."""
-        is_being_deleted = self.user is not None and self.user.deletion_requested_at is not None
-        return is_being_deleted or self.has_blocked_organizer
-
-    @property
     def has_access(self) -> bool:
         return (self.is_organizer or self.invited_at is not None) and not self.has_blocked_organizer
-
-    @property
-    def visible_user(self) -> User | None:
-        """The account that other people may see, or None if they must see a guest."""
-        return None if self.is_muted else self.user
 
     @property
     def is_member(self) -> bool:
         user = self.visible_user
         return user is not None and user.default_profile_id is not None
-
-    @property
-    def visible_status(self) -> ParticipantStatus:
-        return ParticipantStatus.INVITED if self.has_blocked_organizer else self.status
-
-    @property
-    def has_declined(self) -> bool:
-        return self.visible_status is ParticipantStatus.DECLINED
 
     def get_response(self, slot: "CandidateSlot") -> "SlotResponse | None":
         interval = (slot.start, slot.end)
@@ -268,7 +192,7 @@ class Participant(Entity):
         return response is not None and response.is_available
 
 
-class CandidateSlot(Entity):
+class CandidateSlot(Entity, SlotView):
     __tablename__ = "candidate_slots"
 
     request_id: Mapped[UUID] = mapped_column(
@@ -284,15 +208,6 @@ class CandidateSlot(Entity):
     # The baseline at the last search, against which choosing detects new conflicts.
     unavailable_ids_at_search: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     busy_ids_at_search: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
-
-    def get_state(self, participant: Participant) -> ParticipantState:
-        if participant.has_blocked_organizer:
-            return ParticipantState.PENDING
-        return ParticipantState(self.states.get(str(participant.id), ParticipantState.PENDING))
-
-    def list_states(self, participants: Sequence[Participant]) -> list[ParticipantState]:
-        """Return the states of those `participants` who have not declined."""
-        return [self.get_state(item) for item in participants if not item.has_declined]
 
 
 class SlotResponse(Base):

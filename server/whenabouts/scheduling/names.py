@@ -7,6 +7,9 @@ from whenabouts.core.phone_numbers import format_phone_number
 from whenabouts.core.text import join_words
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.scheduling.models import Participant, SchedulingRequest
+from whenabouts.scheduling.read_models import (
+    ParticipantView,
+)
 
 UNNAMED_GUEST = "Guest"
 
@@ -20,13 +23,13 @@ def get_person_key(participant: Participant) -> str:
     return build_person_key(participant.user_id, participant.channel, participant.handle)
 
 
-def get_name(participant: Participant) -> str:
+def get_name(participant: ParticipantView) -> str:
     """Return the name that everyone in the request may see. It is never a handle."""
     user = participant.visible_user
     return (user.display_name if user else "") or participant.name or UNNAMED_GUEST
 
 
-def get_name_for_organizer(participant: Participant) -> str:
+def get_name_for_organizer(participant: ParticipantView) -> str:
     """Like `get_name`, but an unnamed guest is the phone number that the organizer entered."""
     name = get_name(participant)
     if name == UNNAMED_GUEST and participant.channel is ChannelType.SMS and participant.handle:

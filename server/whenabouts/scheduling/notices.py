@@ -7,17 +7,12 @@ from sqlalchemy import ColumnElement, and_, or_
 
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.counts import list_silent_invitees
+from whenabouts.scheduling.enums import ParticipantStatus, RequestStatus
 from whenabouts.scheduling.events import publish_change
 from whenabouts.scheduling.letters import load_command_prefix
 from whenabouts.scheduling.links import build_personal_url
 from whenabouts.scheduling.messaging import send_options, send_to_organizer
-from whenabouts.scheduling.models import (
-    CandidateSlot,
-    Participant,
-    ParticipantStatus,
-    RequestStatus,
-    SchedulingRequest,
-)
+from whenabouts.scheduling.models import CandidateSlot, Participant, SchedulingRequest
 from whenabouts.scheduling.names import get_time_zone
 from whenabouts.scheduling.wording import notifications, organizer_messages
 

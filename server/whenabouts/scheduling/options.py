@@ -4,12 +4,8 @@ from collections.abc import Sequence
 from uuid import uuid4
 
 from whenabouts.runtime.unit_of_work import UnitOfWork
-from whenabouts.scheduling.models import (
-    CandidateSlot,
-    ParticipantStatus,
-    RequestStatus,
-    SchedulingRequest,
-)
+from whenabouts.scheduling.enums import ParticipantStatus, RequestStatus
+from whenabouts.scheduling.models import CandidateSlot, SchedulingRequest
 from whenabouts.scheduling.search_input import (
     SearchContext,
     load_search_context,

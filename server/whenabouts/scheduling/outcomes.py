@@ -7,6 +7,7 @@ from uuid import UUID
 
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.creation import apply_fields
+from whenabouts.scheduling.enums import UNDECIDED_STATUSES, ParticipantStatus, RequestStatus
 from whenabouts.scheduling.errors import (
     MeetingEndedError,
     NewDatesRequiredError,
@@ -22,15 +23,7 @@ from whenabouts.scheduling.links import build_calendar_file_url
 from whenabouts.scheduling.loading import require_status
 from whenabouts.scheduling.locks import acquire_locks
 from whenabouts.scheduling.messaging import send_messages
-from whenabouts.scheduling.models import (
-    UNDECIDED_STATUSES,
-    CandidateSlot,
-    Participant,
-    ParticipantStatus,
-    RequestStatus,
-    SchedulingRequest,
-    SlotResponse,
-)
+from whenabouts.scheduling.models import CandidateSlot, Participant, SchedulingRequest, SlotResponse
 from whenabouts.scheduling.names import get_name, get_person_key
 from whenabouts.scheduling.options import clear_options, rank_options
 from whenabouts.scheduling.reranking import enqueue_reranking

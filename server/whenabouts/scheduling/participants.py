@@ -12,11 +12,12 @@ from whenabouts.message_parser.results import MAX_PARTICIPANT_COUNT
 from whenabouts.outbox.recipients import is_sms_country_supported
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import ParticipantStatus
 from whenabouts.scheduling.errors import InvalidParticipantError
 from whenabouts.scheduling.inputs import MAX_NAME_LENGTH, Invitee
 from whenabouts.scheduling.letters import assign_letters
 from whenabouts.scheduling.limits import consume_invitations
-from whenabouts.scheduling.models import Participant, ParticipantStatus, SchedulingRequest
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 from whenabouts.scheduling.names import build_person_key, get_person_key
 
 

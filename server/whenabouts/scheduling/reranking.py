@@ -9,9 +9,10 @@ from sqlalchemy import ColumnElement, or_, select
 from whenabouts.calendars.busy_blocks import CalendarState
 from whenabouts.runtime.task_queue import TaskName
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.events import publish_change
 from whenabouts.scheduling.loading import build_active_condition
-from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 from whenabouts.scheduling.options import update_ranking
 from whenabouts.scheduling.search_input import store_calendar_states
 

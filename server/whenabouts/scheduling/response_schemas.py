@@ -9,7 +9,7 @@ from pydantic import AwareDatetime, Field
 from whenabouts.calendars.busy_blocks import CalendarState
 from whenabouts.core.schemas import ApiModel
 from whenabouts.providers.channels.protocol import ChannelType, DeliveryFailure
-from whenabouts.scheduling.models import (
+from whenabouts.scheduling.enums import (
     FailureReason,
     ParticipantStatus,
     RequestStatus,

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from whenabouts.core.events import EventType
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import UNDECIDED_STATUSES, ParticipantStatus, RequestStatus
 from whenabouts.scheduling.errors import (
     InvalidStatusError,
     NotInviteeError,
@@ -14,15 +15,7 @@ from whenabouts.scheduling.errors import (
 from whenabouts.scheduling.events import publish_change
 from whenabouts.scheduling.loading import require_status
 from whenabouts.scheduling.messaging import send_invitations, send_to_organizer
-from whenabouts.scheduling.models import (
-    UNDECIDED_STATUSES,
-    CandidateSlot,
-    Participant,
-    ParticipantStatus,
-    RequestStatus,
-    SchedulingRequest,
-    SlotResponse,
-)
+from whenabouts.scheduling.models import CandidateSlot, Participant, SchedulingRequest, SlotResponse
 from whenabouts.scheduling.notices import send_tally_if_complete
 from whenabouts.scheduling.options import update_ranking
 from whenabouts.scheduling.outcomes import require_upcoming_meeting

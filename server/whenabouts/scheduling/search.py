@@ -14,10 +14,11 @@ from whenabouts.core.events import EventType
 from whenabouts.runtime.runtime import Runtime
 from whenabouts.runtime.task_queue import TaskName
 from whenabouts.runtime.unit_of_work import UnitOfWork
+from whenabouts.scheduling.enums import FailureReason, RequestStatus
 from whenabouts.scheduling.events import publish_change
 from whenabouts.scheduling.loading import find_request
 from whenabouts.scheduling.messaging import send_invitations, send_search_result
-from whenabouts.scheduling.models import FailureReason, RequestStatus, SchedulingRequest
+from whenabouts.scheduling.models import SchedulingRequest
 from whenabouts.scheduling.options import replace_options, reset_reply_statuses
 from whenabouts.scheduling.search_input import (
     SearchContext,

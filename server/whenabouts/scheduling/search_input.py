@@ -15,7 +15,8 @@ from whenabouts.profiles.holidays import list_skipped_holidays
 from whenabouts.profiles.models import Profile
 from whenabouts.runtime.runtime import Runtime
 from whenabouts.runtime.unit_of_work import UnitOfWork
-from whenabouts.scheduling.models import Participant, RequestStatus, SchedulingRequest
+from whenabouts.scheduling.enums import RequestStatus
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 from whenabouts.scheduling.time_filters import get_requested_filter
 from whenabouts.scheduling.validation import get_local_midnight
 from whenabouts.slot_search import (

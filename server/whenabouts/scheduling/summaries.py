@@ -3,15 +3,13 @@
 from datetime import datetime
 
 from whenabouts.scheduling.counts import count_states, list_attendees, list_silent_invitees
-from whenabouts.scheduling.models import (
-    UNDECIDED_STATUSES,
-    CandidateSlot,
-    Participant,
-    ParticipantStatus,
-    RequestStatus,
-    SchedulingRequest,
-)
+from whenabouts.scheduling.enums import UNDECIDED_STATUSES, ParticipantStatus, RequestStatus
 from whenabouts.scheduling.names import get_name, get_name_for_organizer
+from whenabouts.scheduling.read_models import (
+    AnyRequestView,
+    ParticipantView,
+    SlotView,
+)
 from whenabouts.scheduling.response_schemas import (
     HomeGroup,
     PersonSummary,
@@ -23,7 +21,9 @@ from whenabouts.scheduling.response_schemas import (
 MAX_AVATAR_COUNT = 5
 
 
-def build_summary(request: SchedulingRequest, viewer: Participant, now: datetime) -> RequestSummary:
+def build_summary(
+    request: AnyRequestView, viewer: ParticipantView, now: datetime
+) -> RequestSummary:
     status = request.get_status(now)
     attendees = list_attendees(request)
     invitee_count = len(request.invitees)
@@ -61,7 +61,7 @@ def build_summary(request: SchedulingRequest, viewer: Participant, now: datetime
     )
 
 
-def build_person(participant: Participant, viewer: Participant) -> PersonSummary:
+def build_person(participant: ParticipantView, viewer: ParticipantView) -> PersonSummary:
     user = participant.visible_user
     return PersonSummary(
         id=participant.id,
@@ -71,7 +71,7 @@ def build_person(participant: Participant, viewer: Participant) -> PersonSummary
     )
 
 
-def build_slot_summary(request: SchedulingRequest, slot: CandidateSlot) -> SlotSummary:
+def build_slot_summary(request: AnyRequestView, slot: SlotView) -> SlotSummary:
     return SlotSummary(
         id=slot.id,
         start=slot.start,
@@ -91,8 +91,8 @@ def _get_home_group(status: RequestStatus, *, has_ended: bool) -> HomeGroup:
 
 
 def _is_viewers_turn(
-    request: SchedulingRequest,
-    viewer: Participant,
+    request: AnyRequestView,
+    viewer: ParticipantView,
     status: RequestStatus,
     *,
     has_offer: bool,

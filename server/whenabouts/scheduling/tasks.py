@@ -16,16 +16,12 @@ from whenabouts.scheduling.claims import (
     build_unclaimed_condition,
     claim_guests,
 )
+from whenabouts.scheduling.enums import UNDECIDED_STATUSES, RequestStatus
 from whenabouts.scheduling.erasure import erase_guest_handles
 from whenabouts.scheduling.events import publish_change
 from whenabouts.scheduling.loading import find_request, load_request
 from whenabouts.scheduling.locks import try_acquire_lock
-from whenabouts.scheduling.models import (
-    UNDECIDED_STATUSES,
-    Participant,
-    RequestStatus,
-    SchedulingRequest,
-)
+from whenabouts.scheduling.models import Participant, SchedulingRequest
 from whenabouts.scheduling.notices import (
     build_notice_condition,
     send_delivery_failure_notice,

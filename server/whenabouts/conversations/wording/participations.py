@@ -7,7 +7,8 @@ from whenabouts.conversations.context import MessageContext, Participation
 from whenabouts.conversations.wording.general import build_planning_hint
 from whenabouts.conversations.wording.problems import quote_text
 from whenabouts.core.text import join_lines, join_words
-from whenabouts.scheduling.models import CandidateSlot, ParticipantStatus, RequestStatus
+from whenabouts.scheduling.enums import ParticipantStatus, RequestStatus
+from whenabouts.scheduling.models import CandidateSlot
 from whenabouts.scheduling.names import (
     get_name,
     get_name_for_organizer,

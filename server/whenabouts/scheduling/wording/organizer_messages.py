@@ -7,13 +7,8 @@ from datetime import datetime
 
 from whenabouts.core.text import join_lines
 from whenabouts.scheduling.counts import count_states, list_silent_invitees
-from whenabouts.scheduling.models import (
-    CandidateSlot,
-    FailureReason,
-    Participant,
-    RequestStatus,
-    SchedulingRequest,
-)
+from whenabouts.scheduling.enums import FailureReason, RequestStatus
+from whenabouts.scheduling.models import CandidateSlot, Participant, SchedulingRequest
 from whenabouts.scheduling.names import get_name_for_organizer, get_time_zone, join_names
 from whenabouts.scheduling.time_filters import ANY_START_TIME, get_stated_filter
 from whenabouts.scheduling.wording.messages import (
