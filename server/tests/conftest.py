@@ -165,8 +165,8 @@ def create_request(runtime, run_tasks):
 
 
 @pytest.fixture
-def count_queries(session_factory):
-    def count_queries_of_get(user, path):
+def count_call_queries(session_factory):
+    def count_queries_of_call(function):
         statements = []
 
         def record_statement(**arguments):
@@ -174,8 +174,13 @@ def count_queries(session_factory):
 
         engine = session_factory.kw["bind"]
         event.listen(engine, "before_cursor_execute", record_statement, named=True)
-        user.client.get(path).raise_for_status()
+        function()
         event.remove(engine, "before_cursor_execute", record_statement)
         return len(statements)
 
-    return count_queries_of_get
+    return count_queries_of_call
+
+
+@pytest.fixture
+def count_queries(count_call_queries):
+    return lambda user, path: count_call_queries(lambda: user.client.get(path).raise_for_status())

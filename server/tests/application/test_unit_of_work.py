@@ -36,3 +36,11 @@ def test_a_task_is_enqueued_only_after_the_commit(runtime, task_queue):
         assert task_queue.pending_tasks == []
 
     assert len(task_queue.pending_tasks) == 1
+
+
+def test_a_repeated_task_is_enqueued_once(runtime, task_queue):
+    with UnitOfWork(runtime) as unit_of_work:
+        unit_of_work.enqueue(TaskName.CLAIM_PARTICIPATIONS, "user-id")
+        unit_of_work.enqueue(TaskName.CLAIM_PARTICIPATIONS, "user-id")
+
+    assert len(task_queue.pending_tasks) == 1

@@ -14,6 +14,17 @@ def squash(dinner, raj, sam):
     raj.send(f"squash with Sam {sam.handle} next week 1h")
 
 
+@pytest.fixture
+def invite_sam(create_request, settings, maya, sam):
+    settings.searches_per_pair_limit = "100/day"
+
+    def invite(request_count):
+        for _ in range(request_count):
+            create_request(maya.user, {"name": "Sam", "handle": sam.handle})
+
+    return invite
+
+
 def get_sams_status(organizer):
     return get_participant(organizer.get_request(), "Sam")["status"]
 
@@ -119,3 +130,18 @@ def test_text_that_names_people_is_a_request_despite_an_invitation(maya, raj):
 
 def test_answer_that_reads_as_a_request_is_told_how_to_reply(dinner, sam):
     assert sam.send("I can do 1 with my wife").startswith("If that was your answer to “Dinner”")
+
+
+def test_overview_names_a_repeated_letter_once(invite_sam, sam):
+    invite_sam(32)
+
+    assert "Also E, F, G, H," in sam.send("STATUS")
+
+
+def test_query_count_of_a_reply_does_not_grow_with_requests(invite_sam, count_call_queries, sam):
+    invite_sam(2)
+    expected = count_call_queries(lambda: sam.send("B STATUS"))
+
+    invite_sam(3)
+
+    assert count_call_queries(lambda: sam.send("B STATUS")) == expected

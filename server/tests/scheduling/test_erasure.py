@@ -53,6 +53,17 @@ def test_deletion_cancels_the_users_requests_with_notice(
     assert sms.texts_by_handle[sam.phone][-1] == "Whenabouts: Maya cancelled “Coffee”."
 
 
+def test_deletion_cancels_more_requests_than_one_batch_holds(
+    create_request, request_deletion, monkeypatch, maya, sam
+):
+    monkeypatch.setattr("whenabouts.scheduling.loading.LOCK_BATCH_SIZE", 2)
+    requests = [create_request(maya, sam) for _ in range(3)]
+
+    request_deletion(maya)
+
+    assert [request.get_detail(sam)["status"] for request in requests] == ["cancelled"] * 3
+
+
 def test_deletion_declines_the_users_invitations(create_request, request_deletion, maya, sam):
     request = create_request(maya, sam, GUEST)
 

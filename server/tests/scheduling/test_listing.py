@@ -76,6 +76,16 @@ def test_summary_counts_replies_among_invitees(create_request, maya, sam):
     assert counts == (1, 2, 3)
 
 
+def test_summary_has_the_same_values_as_the_detail(create_request, maya, sam):
+    request = create_request(maya, sam, GUEST, location="Café Luna")
+    request.respond(sam, 1)
+    detail = request.get_detail(sam)
+
+    [summary] = sam.client.get("/requests").json()
+
+    assert summary == {key: detail[key] for key in summary}
+
+
 def test_list_query_count_does_not_grow_with_requests(create_request, count_queries, maya, sam):
     create_request(maya, GUEST)
     expected = count_queries(maya, "/requests")

@@ -103,6 +103,17 @@ def test_blocker_looks_like_a_silent_guest_in_an_earlier_request(create_request,
     assert describe_invitee(detail, 1) == describe_invitee(detail, 2)
 
 
+def test_list_shows_a_blocker_as_the_detail_does(create_request, block, maya, sam):
+    request = create_request(maya, {"name": "Raj", "handle": sam.phone}, GUEST)
+    request.respond(sam, 2)
+    block(sam, maya)
+    detail = request.choose(1).json()
+
+    [summary] = maya.client.get("/requests").json()
+
+    assert summary == {key: detail[key] for key in summary}
+
+
 def test_blocker_gets_no_message_or_event(create_request, block, read_events, sms, maya, sam):
     block(sam, maya)
 

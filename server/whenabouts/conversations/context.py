@@ -2,43 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime
-from typing import NamedTuple
 from uuid import UUID
 
 from whenabouts.accounts.models import User
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
-from whenabouts.scheduling.enums import ParticipantStatus, RequestStatus
-from whenabouts.scheduling.models import Participant, SchedulingRequest
-
-
-class Participation(NamedTuple):
-    """A request, with the participant who is the message's sender."""
-
-    request: SchedulingRequest
-    participant: Participant
-
-    @property
-    def is_organized(self) -> bool:
-        return self.participant.is_organizer
-
-    @property
-    def is_scheduled(self) -> bool:
-        return self.request.status is RequestStatus.SCHEDULED
-
-    @property
-    def has_options(self) -> bool:
-        """The current options stay valid during a rerun."""
-        statuses = (RequestStatus.OPEN, RequestStatus.SEARCHING)
-        return self.request.status in statuses and bool(self.request.slots)
-
-    @property
-    def is_open_invitation(self) -> bool:
-        return self.has_options and not self.is_organized
-
-    @property
-    def awaits_reply(self) -> bool:
-        return self.is_open_invitation and self.participant.status is ParticipantStatus.INVITED
+from whenabouts.scheduling.participation import Participation
 
 
 @dataclass(frozen=True)

@@ -1,7 +1,7 @@
 """Tells a new request from other free text, and answers the latter with what to send instead."""
 
 from whenabouts.conversations.answer_words import is_only_thanks
-from whenabouts.conversations.context import MessageContext, Participation, Reply
+from whenabouts.conversations.context import MessageContext, Reply
 from whenabouts.conversations.invitee_actions import correct_reply
 from whenabouts.conversations.models import MessageError
 from whenabouts.conversations.participation_selection import (
@@ -14,6 +14,7 @@ from whenabouts.conversations.wording.organizers import build_change_hint
 from whenabouts.conversations.wording.participations import describe_status
 from whenabouts.message_parser import ParsedRequest, RequestPart
 from whenabouts.message_parser.vocabulary import ACTIVITY_WORDS, create_word_set
+from whenabouts.scheduling.participation import Participation
 
 _CHANGE_WORDS = create_word_set("cancel move reschedule postpone change")
 

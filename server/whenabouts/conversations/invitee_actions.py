@@ -1,6 +1,6 @@
 """What an invited person can send: option numbers, DECLINE and JOIN."""
 
-from whenabouts.conversations.context import MessageContext, Participation, Reply
+from whenabouts.conversations.context import MessageContext, Reply
 from whenabouts.conversations.models import MessageError
 from whenabouts.conversations.participation_selection import (
     lock_participation,
@@ -22,6 +22,7 @@ from whenabouts.message_parser import (
 )
 from whenabouts.scheduling.enums import RequestStatus
 from whenabouts.scheduling.errors import OptionsChangedError, SlotStartedError
+from whenabouts.scheduling.participation import Participation
 from whenabouts.scheduling.responses import decline_request, join_request, record_response
 from whenabouts.slot_search import MAX_OPTION_COUNT
 

@@ -1,6 +1,6 @@
 """PICK and CALL OFF."""
 
-from whenabouts.conversations.context import MessageContext, Participation, Reply
+from whenabouts.conversations.context import MessageContext, Reply
 from whenabouts.conversations.models import MessageError
 from whenabouts.conversations.participation_selection import (
     ParticipationFilter,
@@ -24,6 +24,7 @@ from whenabouts.scheduling.errors import (
     SlotStartedError,
 )
 from whenabouts.scheduling.outcomes import cancel_request, choose_slot
+from whenabouts.scheduling.participation import Participation
 from whenabouts.scheduling.search_input import refresh_request_calendars
 
 

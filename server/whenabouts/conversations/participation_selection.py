@@ -5,7 +5,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from whenabouts.conversations.context import MessageContext, Participation, Reply
+from whenabouts.conversations.context import MessageContext, Reply
 from whenabouts.conversations.models import MessageError
 from whenabouts.conversations.questions import ask_question
 from whenabouts.conversations.wording import participations as wording
@@ -17,6 +17,7 @@ from whenabouts.scheduling.loading import (
     load_request,
 )
 from whenabouts.scheduling.models import Participant, SchedulingRequest
+from whenabouts.scheduling.participation import Participation
 
 ENDED_PARTICIPATION_RELEVANCE = timedelta(days=7)
 

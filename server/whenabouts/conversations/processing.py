@@ -7,7 +7,7 @@ import structlog
 from sqlalchemy import select
 
 from whenabouts.accounts.handles import ChannelHandle, find_user_by_handle
-from whenabouts.conversations.context import MessageContext, Participation, Reply
+from whenabouts.conversations.context import MessageContext, Reply
 from whenabouts.conversations.dispatch import build_reply
 from whenabouts.conversations.limits import check_limits
 from whenabouts.conversations.models import InboundMessage, MessageError
@@ -88,7 +88,7 @@ def _handle_message(unit_of_work: UnitOfWork, message: InboundMessage) -> Reply:
     gets_no_messages = user is not None and user.deletion_requested_at is not None
     if not gets_no_messages and (refusal := check_limits(unit_of_work, message)):
         return refusal
-    pairs = list_active_participations(
+    participations = list_active_participations(
         unit_of_work, user_id=user.id if user else None, channel=channel, handle=handle
     )
     context = MessageContext(
@@ -96,7 +96,7 @@ def _handle_message(unit_of_work: UnitOfWork, message: InboundMessage) -> Reply:
         channel=channel,
         handle=handle,
         user=user,
-        participations=[Participation(*pair) for pair in pairs],
+        participations=participations,
         text=message.text,
         received_at=message.received_at,
     )

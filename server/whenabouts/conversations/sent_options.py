@@ -1,7 +1,8 @@
 """Ensures that numbers in a message refer to a list that its sender has received."""
 
-from whenabouts.conversations.context import MessageContext, Participation
+from whenabouts.conversations.context import MessageContext
 from whenabouts.outbox.models import DeliveryStatus, OutboundMessage
+from whenabouts.scheduling.participation import Participation
 
 
 def has_current_options(context: MessageContext, participation: Participation) -> bool:

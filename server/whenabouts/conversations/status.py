@@ -1,6 +1,6 @@
 """STATUS, which organizers and invited people can send."""
 
-from whenabouts.conversations.context import MessageContext, Participation, Reply
+from whenabouts.conversations.context import MessageContext, Reply
 from whenabouts.conversations.participation_selection import (
     lock_participation,
     select_participation,
@@ -9,6 +9,7 @@ from whenabouts.conversations.sent_options import has_current_options
 from whenabouts.conversations.wording.participations import describe_status
 from whenabouts.message_parser import ParsedCommand
 from whenabouts.scheduling.enums import RequestStatus
+from whenabouts.scheduling.participation import Participation
 
 
 def handle_status(context: MessageContext, _: ParsedCommand) -> Reply:

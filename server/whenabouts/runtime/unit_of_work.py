@@ -39,10 +39,8 @@ class UnitOfWork:
         self._envelopes: list[EventEnvelope] = []
 
     def enqueue(self, name: TaskName, *arguments: str | UUID, delay_seconds: float = 0) -> None:
-        """Enqueue a task after the commit. `arguments` are ids, never handles or text."""
-        task = _PendingTask(name, tuple(map(str, arguments)), delay_seconds)
-        if task not in self._tasks:
-            self._tasks.append(task)
+        """Enqueue a task once, after the commit. `arguments` are ids, never handles or text."""
+        self._tasks.append(_PendingTask(name, tuple(map(str, arguments)), delay_seconds))
 
     def publish(self, user_ids: Iterable[UUID], event: Event) -> None:
         """Send `event` to the sockets of `user_ids` after the commit."""
@@ -65,11 +63,11 @@ class UnitOfWork:
 
     def _dispatch_side_effects(self) -> None:
         try:
+            pipeline = self.runtime.redis.pipeline(transaction=False)
             for envelope in self._envelopes:
-                self.runtime.redis.publish(
-                    build_event_topic(self.settings), envelope.model_dump_json()
-                )
-            for task in self._tasks:
+                pipeline.publish(build_event_topic(self.settings), envelope.model_dump_json())
+            pipeline.execute()
+            for task in dict.fromkeys(self._tasks):
                 self.runtime.task_queue.enqueue(*task)
         except (RedisError, BrokerError):
             # The write is committed, so the caller must see success. Beat re-enqueues the

@@ -10,9 +10,10 @@ from whenabouts.accounts.models import User
 from whenabouts.runtime.runtime import Runtime
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.inputs import DEFAULT_TITLE
-from whenabouts.scheduling.loading import Participation, build_active_condition, lock_request
+from whenabouts.scheduling.loading import build_active_condition, lock_requests
 from whenabouts.scheduling.models import Participant, SchedulingRequest, generate_token
 from whenabouts.scheduling.outcomes import cancel_request
+from whenabouts.scheduling.participation import Participation
 from whenabouts.scheduling.responses import decline_request
 
 HANDLE_RETENTION = timedelta(days=30)
@@ -86,11 +87,11 @@ def _lock_participations(
         select(Participant.request_id)
         .join(SchedulingRequest)
         .where(Participant.user_id == user.id, *conditions)
-        .order_by(Participant.request_id)
     ).all()
-    for request_id in request_ids:
-        request = lock_request(unit_of_work, request_id)
-        yield from ((request, item) for item in request.participants if item.user_id == user.id)
+    for request in lock_requests(unit_of_work, request_ids):
+        for participant in request.participants:
+            if participant.user_id == user.id:
+                yield Participation(request, participant)
 
 
 def _split_words(text: str | None) -> set[str]:

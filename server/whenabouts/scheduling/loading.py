@@ -1,11 +1,12 @@
 """Loads requests with their participants and slots, in a constant number of queries."""
 
+from collections.abc import Iterator, Sequence
 from datetime import datetime
 from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, bindparam, or_, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload, lazyload, selectinload
 
 from whenabouts.providers.channels.protocol import ChannelType
 from whenabouts.runtime.unit_of_work import UnitOfWork
@@ -16,8 +17,9 @@ from whenabouts.scheduling.errors import (
     RequestNotFoundError,
 )
 from whenabouts.scheduling.models import Participant, SchedulingRequest
+from whenabouts.scheduling.participation import Participation
 
-Participation = tuple[SchedulingRequest, Participant]
+LOCK_BATCH_SIZE = 100
 
 HAS_ACCESS = and_(
     or_(Participant.position == 0, Participant.invited_at.is_not(None)),
@@ -82,6 +84,21 @@ def lock_request(unit_of_work: UnitOfWork, request_id: UUID) -> SchedulingReques
     return load_request(unit_of_work, request_id, lock=True)
 
 
+def lock_requests(
+    unit_of_work: UnitOfWork, request_ids: Sequence[UUID]
+) -> Iterator[SchedulingRequest]:
+    """Like `lock_request`, in batches. The order of ids keeps two callers from deadlocking."""
+    sorted_ids = sorted(request_ids)
+    for start in range(0, len(sorted_ids), LOCK_BATCH_SIZE):
+        query = (
+            build_request_query()
+            .where(SchedulingRequest.id.in_(sorted_ids[start : start + LOCK_BATCH_SIZE]))
+            .order_by(SchedulingRequest.id)
+            .with_for_update(key_share=True)
+        )
+        yield from unit_of_work.session.scalars(query).all()
+
+
 def load_participation(
     unit_of_work: UnitOfWork, request_id: UUID, user_id: UUID, *, lock: bool = False
 ) -> Participation:
@@ -89,7 +106,7 @@ def load_participation(
     request = load_request(unit_of_work, request_id, lock=lock)
     for participant in request.participants:
         if participant.user_id == user_id and participant.has_access:
-            return request, participant
+            return Participation(request, participant)
     raise RequestNotFoundError(f"user_id={user_id} has no access to request_id={request_id}")
 
 
@@ -111,27 +128,33 @@ def find_participation_by_token(
     request = find_request(unit_of_work, request_id, lock=lock) if request_id else None
     if request is None:
         return None
-    return next(((request, item) for item in request.participants if item.token == token), None)
+    participant = next((item for item in request.participants if item.token == token), None)
+    return Participation(request, participant) if participant else None
 
 
 def list_active_participations(
     unit_of_work: UnitOfWork, *, user_id: UUID | None, channel: ChannelType, handle: str
 ) -> list[Participation]:
-    """Return the undecided and upcoming requests of a message's sender, oldest first."""
+    """Return the undecided and upcoming requests of a message's sender, oldest first.
+
+    Their relationships load on first use, since a reply describes only a few of the requests.
+    """
     is_sender = build_sender_condition(user_id, channel, handle)
     query = (
-        build_request_query()
-        .add_columns(Participant.id)
+        select(SchedulingRequest, Participant)
         .join(SchedulingRequest.participants)
         .where(is_sender, HAS_ACCESS, build_active_condition(unit_of_work.now))
         .order_by(SchedulingRequest.created_at, Participant.letter)
+        .options(
+            lazyload(SchedulingRequest.slots),
+            lazyload(SchedulingRequest.participants).options(
+                joinedload(Participant.user), lazyload(Participant.responses)
+            ),
+            lazyload(Participant.user),
+            lazyload(Participant.responses),
+        )
     )
-    return [
-        (request, participant)
-        for request, participant_id in unit_of_work.session.execute(query)
-        for participant in request.participants
-        if participant.id == participant_id
-    ]
+    return [Participation(*row) for row in unit_of_work.session.execute(query)]
 
 
 def require_status(request: SchedulingRequest, now: datetime, *allowed: RequestStatus) -> None:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from whenabouts.conversations.answer_words import has_digits
-from whenabouts.conversations.context import MessageContext, Participation
+from whenabouts.conversations.context import MessageContext
 from whenabouts.conversations.wording.participations import (
     describe_current_answer,
     describe_starts,
@@ -15,6 +15,7 @@ from whenabouts.core.text import join_lines, join_words
 from whenabouts.scheduling.links import build_calendar_file_url
 from whenabouts.scheduling.models import CandidateSlot
 from whenabouts.scheduling.names import get_name
+from whenabouts.scheduling.participation import Participation
 from whenabouts.scheduling.wording.messages import (
     SERVICE_NAME,
     build_options_sentence,

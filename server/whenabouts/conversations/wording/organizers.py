@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from whenabouts.conversations.context import MessageContext, Participation
+from whenabouts.conversations.context import MessageContext
 from whenabouts.conversations.wording.general import HOW_TO_PLAN
 from whenabouts.conversations.wording.participations import (
     describe_participants,
@@ -13,6 +13,7 @@ from whenabouts.conversations.wording.participations import (
 from whenabouts.core.text import join_lines, join_words
 from whenabouts.scheduling.models import CandidateSlot
 from whenabouts.scheduling.names import get_name
+from whenabouts.scheduling.participation import Participation
 from whenabouts.scheduling.wording.messages import describe_meeting_time
 
 SEARCH_WITH_PEOPLE_REASON = "SEARCH can’t change who is invited. You can do that in the app."

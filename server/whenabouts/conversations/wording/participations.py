@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from whenabouts.conversations.context import MessageContext, Participation
+from whenabouts.conversations.context import MessageContext
 from whenabouts.conversations.wording.general import build_planning_hint
 from whenabouts.conversations.wording.problems import quote_text
 from whenabouts.core.text import join_lines, join_words
@@ -14,6 +14,7 @@ from whenabouts.scheduling.names import (
     get_name_for_organizer,
     get_time_zone,
 )
+from whenabouts.scheduling.participation import Participation
 from whenabouts.scheduling.wording import organizer_messages
 from whenabouts.scheduling.wording.messages import (
     SERVICE_NAME,
@@ -133,10 +134,8 @@ def list_participations(participations: Sequence[Participation]) -> str:
         f"{describe_participants(participation)}, {_describe_dates(participation)}"
         for participation in participations[:MAX_LISTED_PARTICIPATION_COUNT]
     ]
-    omitted_letters = [
-        participation.participant.letter
-        for participation in participations[MAX_LISTED_PARTICIPATION_COUNT:]
-    ]
+    omitted = participations[MAX_LISTED_PARTICIPATION_COUNT:]
+    omitted_letters = sorted({participation.participant.letter for participation in omitted})
     return join_lines(*lines, f"Also {join_words(omitted_letters)}." if omitted_letters else None)
 
 
