@@ -180,3 +180,14 @@ def test_rejected_range_has_an_error_code(phrase, expected):
 
 def test_range_of_several_months_is_too_long():
     assert parse_request("in the next two months").error_code == "range_too_long"
+
+
+@pytest.mark.parametrize("name", ["Good Friday", "Black Friday", "Super Bowl Sunday"])
+def test_named_day_is_not_read_as_the_next_weekday(name):
+    request = parse_request(f"dinner with Ines on {name} 2h")
+    assert (request.range_start, list_unclear_phrases(request)) == (None, [("when", f"on {name}")])
+
+
+def test_weekday_after_a_person_is_a_date_even_if_both_form_a_name():
+    request = parse_request("dinner with Ruby Tuesday 2h")
+    assert (request.participants, request.range_start) == (["Ruby"], date(2027, 6, 15))

@@ -23,6 +23,8 @@ from tests.message_parser.support import parse_request
         "SAT prep",
         "March madness",
         "Christmas party",
+        "dinner at TGI Fridays",
+        "Easter Sunday brunch",
         "year end review",
         "help with taxes",
         "lunch @home",

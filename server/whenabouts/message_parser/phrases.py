@@ -34,6 +34,13 @@ from whenabouts.message_parser.vocabulary import FUNCTION_WORDS
 
 Term = PeopleTerm | DateTerm | TimeTerm | DurationTerm
 
+# Read as a weekday, "Good Friday" would become this Friday.
+_NAMES_WITH_WEEKDAY = (
+    "tgi friday|tgi fridays|ruby tuesday|ruby tuesdays|saturday night live"
+    "|good friday|black friday|cyber monday|easter sunday|easter monday|palm sunday"
+    "|super bowl sunday|superbowl sunday|fat tuesday|shrove tuesday|ash wednesday"
+)
+
 
 @dataclass(frozen=True)
 class Phrase:
@@ -78,6 +85,9 @@ def _scan_phrases(
         has_people = True
     while not cursor.is_at_end:
         start_index = cursor.index
+        if cursor.accept(_NAMES_WITH_WEEKDAY):
+            phrases.append(Phrase(tokens[start_index : cursor.index]))
+            continue
         term: Term | None = (
             read_introduced_people(cursor, context)
             or (read_additional_people(cursor, context) if has_people else None)
