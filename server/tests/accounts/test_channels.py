@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import httpx
 import pytest
+from structlog.testing import capture_logs
 
 from tests.support.fakes import FakeAuthorizer
 from whenabouts.providers.channels.protocol import (
@@ -166,6 +167,16 @@ def test_provider_refusal_does_not_sign_the_user_out(maya, authorizer):
     authorizer.error = PermanentChannelError("invalid_code", failure=DeliveryFailure.UNREACHABLE)
 
     assert connect_slack(maya).status_code == 422
+
+
+def test_provider_outage_is_logged_with_its_cause(maya, authorizer):
+    authorizer.error = TransientChannelError("status_code=502")
+
+    with capture_logs() as entries:
+        connect_slack(maya)
+
+    [entry] = [entry for entry in entries if entry["event"] == "service_unavailable"]
+    assert entry["exc_info"].__cause__ is authorizer.error
 
 
 def test_attempt_can_be_completed_after_a_provider_outage(maya, authorizer):

@@ -58,6 +58,8 @@ def _describe_violation(violation: Mapping[str, Any]) -> str:
 def register_error_handlers(api: FastAPI) -> None:
     @api.exception_handler(DomainError)
     async def handle_domain_error(_: Request, error: DomainError) -> JSONResponse:
+        if isinstance(error, ServiceUnavailableError):
+            logger.warning("service_unavailable", code=error.code, exc_info=error)
         return build_error_response(error)
 
     @api.exception_handler(RequestValidationError)

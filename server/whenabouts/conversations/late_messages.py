@@ -12,7 +12,7 @@ from sqlalchemy import select
 
 from whenabouts.accounts.handles import ChannelHandle, find_user_by_handle
 from whenabouts.conversations.inbound import receive_message
-from whenabouts.conversations.models import InboundMessage
+from whenabouts.conversations.models import InboundMessage, MessageError
 from whenabouts.conversations.wording.late_messages import MESSAGES_MISSED
 from whenabouts.message_parser import CommandType, parse_command_text
 from whenabouts.outbox.recipients import is_opted_out
@@ -21,8 +21,6 @@ from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.locks import acquire_locks
 
 MAX_MESSAGE_AGE = timedelta(minutes=10)
-STALE_ERROR_CODE = "stale"
-REPEATED_ERROR_CODE = "repeated"
 OPT_COMMAND_TYPES = (CommandType.OPT_OUT, CommandType.OPT_IN)
 
 
@@ -45,7 +43,7 @@ def receive_dated_messages(
         error_code = _find_skip_reason(unit_of_work, sender, message, new_messages[index + 1 :])
         if error_code:
             _record_skipped_message(unit_of_work, sender, message, error_code)
-            has_stale_message |= error_code == STALE_ERROR_CODE
+            has_stale_message |= error_code is MessageError.STALE
         else:
             receive_message(
                 unit_of_work,
@@ -76,11 +74,11 @@ def _find_skip_reason(
     sender: ChannelHandle,
     message: DatedMessage,
     later_messages: Sequence[DatedMessage],
-) -> str | None:
+) -> MessageError | None:
     """Return the error code with which `message` is skipped, or None if it is to be handled."""
     # A sender who gets no answer tries again, and one request must not become two.
     if later_messages and later_messages[0].text == message.text:
-        return REPEATED_ERROR_CODE
+        return MessageError.REPEATED
     later_stored_texts = _load_texts_after(unit_of_work, sender, message.sent_at)
     if unit_of_work.now - message.sent_at <= MAX_MESSAGE_AGE and not later_stored_texts:
         return None
@@ -88,7 +86,7 @@ def _find_skip_reason(
     is_honored = _changes_opt_out(unit_of_work, sender, message.text) and not _has_opt_command(
         later_texts
     )
-    return None if is_honored else STALE_ERROR_CODE
+    return None if is_honored else MessageError.STALE
 
 
 def _load_texts_after(
@@ -122,7 +120,7 @@ def _parse_command_type(text: str) -> CommandType | None:
 
 
 def _record_skipped_message(
-    unit_of_work: UnitOfWork, sender: ChannelHandle, message: DatedMessage, error_code: str
+    unit_of_work: UnitOfWork, sender: ChannelHandle, message: DatedMessage, error_code: MessageError
 ) -> None:
     """Store the id without the text, so that the message is not considered again."""
     channel, handle = sender

@@ -22,6 +22,8 @@ class MessageError(StrEnum):
     INVALID_REPLY = "invalid_reply"
     NO_MATCHING_PARTICIPATION = "no_matching_participation"
     NOT_UNDERSTOOD = "not_understood"
+    STALE = "stale"
+    REPEATED = "repeated"
 
 
 class InboundMessage(Entity):
