@@ -15,9 +15,10 @@ from dev.database import (
     replace_database_name,
 )
 from dev.settings import DevelopmentSettings
+from dev.task_queue import ManualTaskQueue
 from tests.support.calendars import CalendarFactory, FakeCalendarProvider
 from tests.support.codes import CodeFlows
-from tests.support.fakes import FakeChannel, FakeClock, FakeMailer, FakeTaskQueue
+from tests.support.fakes import FakeChannel, FakeClock, FakeMailer
 from tests.support.requests import RequestFactory
 from tests.support.users import UserFactory
 from whenabouts.application.api import create_api
@@ -95,7 +96,7 @@ def providers(settings, clock, channels, mailer):
 
 @pytest.fixture
 def task_queue(clock):
-    return FakeTaskQueue(clock)
+    return ManualTaskQueue(clock)
 
 
 @pytest.fixture

@@ -5,7 +5,6 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from uuid import uuid4
 
-from dev.task_queue import ManualTaskQueue
 from whenabouts.providers.channels.protocol import ChannelPerson
 
 
@@ -69,6 +68,3 @@ class FakeMailer:
 
     async def send(self, address, subject, text):
         self.texts_by_address[address].append(text)
-
-
-FakeTaskQueue = ManualTaskQueue
