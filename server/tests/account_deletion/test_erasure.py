@@ -4,12 +4,13 @@ from uuid import UUID
 
 import pytest
 from PIL import Image
-from sqlalchemy import Text, cast, select
+from sqlalchemy import Text, cast, insert, select
 
 from tests.support.requests import GUEST, GUEST_PHONE, build_local_time
 from whenabouts.account_deletion.erasure import enqueue_due_erasures, erase_account_if_due
 from whenabouts.accounts.models import ChannelLink
 from whenabouts.accounts.oauth import start_oauth_attempt
+from whenabouts.contacts.models import SavedContact
 from whenabouts.conversations.inbound import receive_message
 from whenabouts.core.database import Base
 from whenabouts.outbox.recipients import record_opt_out
@@ -140,6 +141,20 @@ def test_erasure_deletes_a_contact_that_holds_the_replaced_number(
     run_erasure(days=28)
 
     assert [contact["name"] for contact in sam.client.get("/contacts").json()] == ["Raj"]
+
+
+def test_account_with_20000_contacts_is_erased(
+    maya, delete_account, run_erasure, session_factory, clock
+):
+    contact = {"user_id": maya.id, "name": "", "channel": "sms", "last_used_at": clock.now}
+    with session_factory.begin() as session:
+        contacts = [contact | {"handle": f"+1646{index:07}"} for index in range(20_000)]
+        session.execute(insert(SavedContact), contacts)
+    delete_account(maya.client)
+
+    run_erasure(days=28)
+
+    assert find_traces(session_factory, maya) == []
 
 
 def test_erasure_deletes_the_photo_file(

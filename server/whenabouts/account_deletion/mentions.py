@@ -9,7 +9,8 @@ import re
 from collections.abc import Collection
 
 import phonenumbers
-from sqlalchemy import Text, cast, delete, select, tuple_, update
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, cast, delete, or_, select, tuple_, update
+from sqlalchemy.orm import InstrumentedAttribute
 
 from whenabouts.accounts.handles import ChannelHandle
 from whenabouts.accounts.models import ChannelLink, User
@@ -32,7 +33,7 @@ def erase_mentions(
     pattern = _build_mention_pattern(user, handles)
     peer_handles = _load_peer_handles(unit_of_work, user, handles)
 
-    is_to_peer = tuple_(OutboundMessage.channel, OutboundMessage.handle).in_(peer_handles)
+    is_to_peer = _match_handles(OutboundMessage.channel, OutboundMessage.handle, peer_handles)
     erase_messages(
         unit_of_work,
         (OutboundMessage.status != DeliveryStatus.PENDING)
@@ -40,7 +41,7 @@ def erase_mentions(
         & (is_to_peer | OutboundMessage.text.regexp_match(pattern, flags="i")),
     )
     # The rows stay, so that a provider's repeated delivery is still recognized.
-    is_from_peer = tuple_(InboundMessage.channel, InboundMessage.from_handle).in_(peer_handles)
+    is_from_peer = _match_handles(InboundMessage.channel, InboundMessage.from_handle, peer_handles)
     unit_of_work.session.execute(
         update(InboundMessage)
         .where(
@@ -53,6 +54,21 @@ def erase_mentions(
         delete(RequestDraft).where(cast(RequestDraft.parts, Text).regexp_match(pattern, flags="i"))
     )
     erase_expired_messages(unit_of_work)
+
+
+def _match_handles(
+    channel_column: InstrumentedAttribute[ChannelType],
+    handle_column: InstrumentedAttribute[str],
+    handles: Collection[ChannelHandle],
+) -> ColumnElement[bool]:
+    """Pass one array a channel. An `IN` list of thousands of pairs exceeds PostgreSQL's stack."""
+    conditions = []
+    for channel in ChannelType:
+        values = [handle for handle_channel, handle in handles if handle_channel == channel]
+        conditions.append(
+            (channel_column == channel) & (handle_column == any_(cast(values, ARRAY(Text))))
+        )
+    return or_(*conditions)
 
 
 def _build_mention_pattern(user: User, handles: Collection[ChannelHandle]) -> str:
