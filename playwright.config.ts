@@ -17,7 +17,7 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: 'e2e',
-  testIgnore: 'e2e/screenshots/**',
+  testIgnore: ['e2e/benchmarks/**', 'e2e/screenshots/**'],
   globalSetup: './e2e/support/globalSetup.mjs',
   // The API, two workers and beat share the machine with the browser.
   workers: 1,
