@@ -42,3 +42,7 @@ beforeEach(async () => {
   focusManager.setFocused(true);
   await AsyncStorage.clear();
 });
+
+// Otherwise the modules of finished files fill a worker with 1 GB of garbage, and freeing that can
+// take longer than the 500 ms that Jest allows for the exit. `npm run test:app` exposes `gc`.
+afterAll(() => globalThis.gc?.());
