@@ -28,12 +28,14 @@ export function getRegionCode(): CountryCode | undefined {
 
 /** By region and text. Parsing is slow, and a form parses each person several times per render. */
 const normalizedNumbers = new Map<string, string | undefined>();
+const MAX_NORMALIZED_NUMBER_COUNT = 10_000;
 
 /** Returns `text` in E.164, or undefined if it is not a complete phone number. */
 export function normalizePhoneNumber(text: string): string | undefined {
   const regionCode = getRegionCode();
   const cacheKey = `${regionCode}:${text}`;
   if (!normalizedNumbers.has(cacheKey)) {
+    if (normalizedNumbers.size >= MAX_NORMALIZED_NUMBER_COUNT) normalizedNumbers.clear();
     const phoneNumber = parsePhoneNumberFromString(text, regionCode);
     normalizedNumbers.set(cacheKey, phoneNumber?.isValid() ? phoneNumber.number : undefined);
   }

@@ -1,5 +1,7 @@
 """Which histories a new Gateway session reads."""
 
+from unittest.mock import DEFAULT, Mock
+
 import pytest
 
 from tests.support.chats import Chat
@@ -53,6 +55,21 @@ def test_recipients_missed_messages_are_stored_in_order(
     catch_up()
 
     assert list_inbound_messages() == [(lee, "1"), (lee, "lunch with @12")]
+
+
+def test_failure_to_store_one_history_does_not_end_the_catch_up(
+    discord, lee, add_recipient, catch_up, list_inbound_messages, monkeypatch
+):
+    jo = add_recipient("jo")
+    discord.deliver_text(jo, "1")
+    discord.deliver_text(lee, "2")
+    failing_receive = Mock(wraps=listener_module.receive_dated_messages)
+    failing_receive.side_effect = [RuntimeError, DEFAULT, DEFAULT]
+    monkeypatch.setattr(listener_module, "receive_dated_messages", failing_receive)
+
+    catch_up()
+
+    assert list_inbound_messages() == [(lee, "2"), (jo, "1")]
 
 
 def test_missed_message_of_a_linked_user_is_stored(

@@ -133,6 +133,28 @@ def test_stale_yes_confirms_nothing(open_request, organizer, write, receive, clo
     assert (open_request.get_detail()["status"], replies) == ("open", [MESSAGES_MISSED])
 
 
+def test_confirmation_after_a_stale_message_confirms_nothing(
+    open_request, organizer, write, receive, clock
+):
+    organizer.send("CALL OFF")
+    stale_answer = write("KEEP")
+    clock.advance(minutes=11)
+
+    receive(organizer, stale_answer, write("CONFIRM"))
+
+    assert open_request.get_detail()["status"] == "open"
+
+
+def test_answer_after_a_stale_message_completes_no_draft(organizer, write, receive, clock):
+    organizer.send(f"dinner with {GUEST['handle']} tomorrow")
+    stale_dismissal = write("CALL OFF")
+    clock.advance(minutes=11)
+
+    receive(organizer, stale_dismissal, write("2h"))
+
+    assert organizer.list_requests() == []
+
+
 def test_stale_messages_get_one_notice_however_often_they_are_read(lee, write, receive, clock):
     messages = [write("2"), write("hello?")]
     clock.advance(hours=1)
@@ -199,3 +221,16 @@ def test_sender_of_a_stale_stop_gets_only_its_confirmation(lee, write, receive, 
     clock.advance(hours=1)
 
     assert receive(lee, *messages) == [OPTED_OUT]
+
+
+def test_stale_start_undoes_a_stop_that_is_not_handled_yet(
+    runtime, lee, write, receive, has_opted_out, clock
+):
+    stop, start = write("STOP"), write("START")
+    clock.advance(hours=1)
+    with UnitOfWork(runtime) as unit_of_work:
+        receive_dated_messages(unit_of_work, (lee.channel, lee.handle), [stop])
+
+    receive(lee, start)
+
+    assert not has_opted_out(lee)

@@ -191,3 +191,8 @@ def test_named_day_is_not_read_as_the_next_weekday(name):
 def test_weekday_after_a_person_is_a_date_even_if_both_form_a_name():
     request = parse_request("dinner with Ruby Tuesday 2h")
     assert (request.participants, request.range_start) == (["Ruby"], date(2027, 6, 15))
+
+
+def test_weekday_in_a_restaurants_name_does_not_affect_the_date():
+    request = parse_request("dinner with Ines at TGI Fridays tomorrow 2h")
+    assert (request.range_start, request.unclear_phrases) == (date(2027, 6, 10), [])

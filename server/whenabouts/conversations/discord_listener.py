@@ -34,7 +34,7 @@ MAX_CATCH_UP_USER_COUNT = 500
 CATCH_UP_INTERVAL_SECONDS = 1.0
 """Between two users. Discord blocks a bot that opens direct channels in quick succession."""
 CATCH_UP_PASS_DELAYS_SECONDS = (0.0, 60.0, 600.0)
-"""Each later pass reads only the histories that Discord has failed to return."""
+"""Each later pass reads only the histories that could not be read or stored."""
 
 ResultT = TypeVar("ResultT")
 
@@ -88,7 +88,10 @@ class DiscordListener(discord.Client):
             for user_id in user_ids:
                 if asyncio.current_task() is not self._catch_up_task:
                     return  # A newer session has started its own.
-                await self._store_messages(user_id)
+                try:
+                    await self._store_messages(user_id)
+                except Exception as error:  # One failing user must not block the others.
+                    logger.error("discord_history_not_stored", exc_info=error)
                 await asyncio.sleep(CATCH_UP_INTERVAL_SECONDS)
             user_ids = [user_id for user_id in user_ids if user_id not in self._caught_up_user_ids]
             if not user_ids:

@@ -8,11 +8,16 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from typing import NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, delete, select
 
 from whenabouts.accounts.handles import ChannelHandle, find_user_by_handle
 from whenabouts.conversations.inbound import receive_message
-from whenabouts.conversations.models import InboundMessage, MessageError
+from whenabouts.conversations.models import (
+    InboundMessage,
+    MessageError,
+    PendingQuestion,
+    RequestDraft,
+)
 from whenabouts.conversations.wording.late_messages import MESSAGES_MISSED
 from whenabouts.message_parser import CommandType, parse_command_text
 from whenabouts.outbox.recipients import is_opted_out
@@ -43,7 +48,9 @@ def receive_dated_messages(
         error_code = _find_skip_reason(unit_of_work, sender, message, new_messages[index + 1 :])
         if error_code:
             _record_skipped_message(unit_of_work, sender, message, error_code)
-            has_stale_message |= error_code is MessageError.STALE
+            if error_code is MessageError.STALE:
+                has_stale_message = True
+                _delete_questions_before(unit_of_work, sender, message.sent_at)
         else:
             receive_message(
                 unit_of_work,
@@ -79,7 +86,9 @@ def _find_skip_reason(
     # A sender who gets no answer tries again, and one request must not become two.
     if later_messages and later_messages[0].text == message.text:
         return MessageError.REPEATED
-    later_stored_texts = _load_texts_after(unit_of_work, sender, message.sent_at)
+    later_stored_texts = _load_texts(
+        unit_of_work, sender, InboundMessage.received_at > message.sent_at
+    )
     if unit_of_work.now - message.sent_at <= MAX_MESSAGE_AGE and not later_stored_texts:
         return None
     later_texts = [*later_stored_texts, *(item.text for item in later_messages)]
@@ -89,15 +98,15 @@ def _find_skip_reason(
     return None if is_honored else MessageError.STALE
 
 
-def _load_texts_after(
-    unit_of_work: UnitOfWork, sender: ChannelHandle, time: datetime
+def _load_texts(
+    unit_of_work: UnitOfWork, sender: ChannelHandle, condition: ColumnElement[bool]
 ) -> Sequence[str]:
     channel, handle = sender
     return unit_of_work.session.scalars(
         select(InboundMessage.text).where(
             InboundMessage.channel == channel,
             InboundMessage.from_handle == handle,
-            InboundMessage.received_at > time,
+            condition,
         )
     ).all()
 
@@ -106,8 +115,15 @@ def _changes_opt_out(unit_of_work: UnitOfWork, sender: ChannelHandle, text: str)
     """YES is an opt-in only after an opt-out. Otherwise it could confirm a command."""
     command_type = _parse_command_type(text)
     return command_type is CommandType.OPT_OUT or (
-        command_type is CommandType.OPT_IN and is_opted_out(unit_of_work, *sender)
+        command_type is CommandType.OPT_IN and _has_opted_out(unit_of_work, sender)
     )
+
+
+def _has_opted_out(unit_of_work: UnitOfWork, sender: ChannelHandle) -> bool:
+    """Count an opt-out that a worker has yet to handle. It is read first, as one may do so now."""
+    unhandled_texts = _load_texts(unit_of_work, sender, InboundMessage.handled_at.is_(None))
+    has_pending_opt_out = CommandType.OPT_OUT in map(_parse_command_type, unhandled_texts)
+    return has_pending_opt_out or is_opted_out(unit_of_work, *sender)
 
 
 def _has_opt_command(texts: Iterable[str]) -> bool:
@@ -135,6 +151,20 @@ def _record_skipped_message(
             error=error_code,
         )
     )
+
+
+def _delete_questions_before(
+    unit_of_work: UnitOfWork, sender: ChannelHandle, time: datetime
+) -> None:
+    """A skipped message may have answered or replaced them, so no later one may answer them."""
+    channel, handle = sender
+    for model, asked_at in (
+        (PendingQuestion, PendingQuestion.deferred_at),
+        (RequestDraft, RequestDraft.updated_at),
+    ):
+        unit_of_work.session.execute(
+            delete(model).where(model.channel == channel, model.handle == handle, asked_at <= time)
+        )
 
 
 def _ask_to_resend(unit_of_work: UnitOfWork, sender: ChannelHandle) -> None:

@@ -29,15 +29,15 @@ from whenabouts.message_parser.time_of_day import (
     TimeTerm,
     read_time_term,
 )
-from whenabouts.message_parser.tokens import Token
+from whenabouts.message_parser.tokens import Token, TokenType, join_tokens
 from whenabouts.message_parser.vocabulary import FUNCTION_WORDS
 
 Term = PeopleTerm | DateTerm | TimeTerm | DurationTerm
 
+_PROPER_NAMES_WITH_WEEKDAY = "tgi friday|tgi fridays|ruby tuesday|ruby tuesdays|saturday night live"
 # Read as a weekday, "Good Friday" would become this Friday.
-_NAMES_WITH_WEEKDAY = (
-    "tgi friday|tgi fridays|ruby tuesday|ruby tuesdays|saturday night live"
-    "|good friday|black friday|cyber monday|easter sunday|easter monday|palm sunday"
+_NAMED_DAYS = (
+    "good friday|black friday|cyber monday|easter sunday|easter monday|palm sunday"
     "|super bowl sunday|superbowl sunday|fat tuesday|shrove tuesday|ash wednesday"
 )
 
@@ -85,8 +85,8 @@ def _scan_phrases(
         has_people = True
     while not cursor.is_at_end:
         start_index = cursor.index
-        if cursor.accept(_NAMES_WITH_WEEKDAY):
-            phrases.append(Phrase(tokens[start_index : cursor.index]))
+        if name_tokens := _read_name_with_weekday(cursor):
+            phrases.append(Phrase(name_tokens))
             continue
         term: Term | None = (
             read_introduced_people(cursor, context)
@@ -99,6 +99,15 @@ def _scan_phrases(
         has_people = has_people or isinstance(term, PeopleTerm)
         phrases.append(Phrase(tokens[start_index : cursor.index], term))
     return phrases
+
+
+def _read_name_with_weekday(cursor: Cursor) -> list[Token] | None:
+    """A named day keeps its weekday token, which marks it as an unclear date outside a title."""
+    start_index = cursor.index
+    if value := cursor.accept(_PROPER_NAMES_WITH_WEEKDAY):
+        tokens = cursor.tokens[start_index : cursor.index]
+        return [Token(TokenType.WORD, join_tokens(tokens), value, tokens[0].is_attached)]
+    return cursor.tokens[start_index : cursor.index] if cursor.accept(_NAMED_DAYS) else None
 
 
 @restore_on_failure

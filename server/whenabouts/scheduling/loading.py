@@ -1,4 +1,4 @@
-"""Loads requests with their participants and slots, in a constant number of queries."""
+"""Loads requests with their participants and slots, with no query for each person or slot."""
 
 from collections.abc import Iterator, Sequence
 from datetime import datetime
