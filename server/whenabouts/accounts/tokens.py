@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from whenabouts.accounts.models import AuthSession, User
 from whenabouts.core.errors import UnauthenticatedError
@@ -13,6 +13,14 @@ from whenabouts.runtime.unit_of_work import UnitOfWork
 
 TOKEN_LIFETIME = timedelta(days=60)
 SIGNING_ALGORITHM = "HS256"
+
+# Every call and every event runs one of these, and building one takes longer than running it.
+_CALLER_QUERY = (
+    select(User, AuthSession).join(AuthSession).where(AuthSession.id == bindparam("session_id"))
+)
+_ACTIVE_SESSION_QUERY = select(AuthSession.id).where(
+    AuthSession.id.in_(bindparam("session_ids")), AuthSession.expires_at > bindparam("now")
+)
 
 
 def _load_signing_key(unit_of_work: UnitOfWork) -> jwt.Key:
@@ -50,9 +58,8 @@ def authenticate_token(unit_of_work: UnitOfWork, token: str) -> tuple[User, Auth
         raise UnauthenticatedError(f"error_type={type(error).__name__}") from None
     if claims["exp"] <= unit_of_work.now.timestamp():
         raise UnauthenticatedError(f"exp={claims['exp']} has passed")
-    row = unit_of_work.session.execute(
-        select(User, AuthSession).join(AuthSession).where(AuthSession.id == UUID(claims["sid"]))
-    ).one_or_none()
+    parameters = {"session_id": UUID(claims["sid"])}
+    row = unit_of_work.session.execute(_CALLER_QUERY, parameters).one_or_none()
     if row is None:
         raise UnauthenticatedError(f"sid={claims['sid']} is revoked")
     return row.User, row.AuthSession
@@ -69,7 +76,5 @@ def revoke_all_sessions(unit_of_work: UnitOfWork, user_id: UUID) -> None:
 
 def load_active_session_ids(unit_of_work: UnitOfWork, session_ids: Iterable[UUID]) -> set[UUID]:
     """Return those of `session_ids` that are neither revoked nor expired."""
-    query = select(AuthSession.id).where(
-        AuthSession.id.in_(list(session_ids)), AuthSession.expires_at > unit_of_work.now
-    )
-    return set(unit_of_work.session.scalars(query))
+    parameters = {"session_ids": list(session_ids), "now": unit_of_work.now}
+    return set(unit_of_work.session.scalars(_ACTIVE_SESSION_QUERY, parameters))

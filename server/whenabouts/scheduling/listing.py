@@ -25,6 +25,8 @@ from whenabouts.scheduling.view_loading import ViewQuery, build_view_query, load
 
 PAGE_SIZE = 20
 
+_NOW: BindParameter[datetime] = bindparam("now")
+
 
 def load_active_summaries(unit_of_work: UnitOfWork, user_id: UUID) -> list[RequestSummary]:
     """Return the undecided requests, newest first, and then the upcoming ones, soonest first."""
@@ -38,21 +40,8 @@ def load_ended_page(
     unit_of_work: UnitOfWork, user_id: UUID, cursor: UUID | None
 ) -> EndedRequestPage:
     """Return the requests that ended before the one whose id is `cursor`, latest first."""
-    order = (SchedulingRequest.ends_at.desc(), SchedulingRequest.id.desc())
-    page_ids = (
-        _select_viewer_request_ids()
-        .where(~build_active_condition(unit_of_work.now))
-        .order_by(*order)
-        .limit(PAGE_SIZE + 1)
-    )
-    if cursor:
-        last = aliased(SchedulingRequest)
-        last_key = select(last.ends_at, last.id).where(last.id == cursor).scalar_subquery()
-        page_ids = page_ids.where(
-            tuple_(SchedulingRequest.ends_at, SchedulingRequest.id) < last_key
-        )
-    query = build_view_query(page_ids, SchedulingRequest.chosen_slot_id).order_by(*order)
-    summaries = _load_summaries(unit_of_work, query, user_id)
+    query = _build_ended_query(has_cursor=cursor is not None)
+    summaries = _load_summaries(unit_of_work, query, user_id, cursor)
     items = summaries[:PAGE_SIZE]
     return EndedRequestPage(
         items=items, next_cursor=items[-1].id if len(summaries) > PAGE_SIZE else None
@@ -61,22 +50,45 @@ def load_ended_page(
 
 @cache
 def _build_active_query() -> ViewQuery:
-    now: BindParameter[datetime] = bindparam("now")
     slot = aliased(CandidateSlot)
     best_slot_id = (
         select(slot.id)
-        .where(slot.request_id == SchedulingRequest.id, slot.start >= now)
+        .where(slot.request_id == SchedulingRequest.id, slot.start >= _NOW)
         .order_by(slot.rank)
         .limit(1)
         .scalar_subquery()
     )
     active_ids = _select_viewer_request_ids().where(
-        build_active_condition(now),
+        build_active_condition(_NOW),
         or_(SchedulingRequest.status != RequestStatus.FAILED, Participant.position == 0),
     )
     shown_slot_id = func.coalesce(SchedulingRequest.chosen_slot_id, best_slot_id)
-    return build_view_query(active_ids, shown_slot_id).order_by(
-        SchedulingRequest.created_at.desc(), SchedulingRequest.id
+    return (
+        build_view_query(shown_slot_id)
+        .where(SchedulingRequest.id.in_(active_ids))
+        .order_by(SchedulingRequest.created_at.desc(), SchedulingRequest.id)
+    )
+
+
+@cache
+def _build_ended_query(*, has_cursor: bool) -> ViewQuery:
+    order = (SchedulingRequest.ends_at.desc(), SchedulingRequest.id.desc())
+    page_ids = (
+        _select_viewer_request_ids()
+        .where(~build_active_condition(_NOW))
+        .order_by(*order)
+        .limit(PAGE_SIZE + 1)
+    )
+    if has_cursor:
+        last = aliased(SchedulingRequest)
+        last_key = select(last.ends_at, last.id).where(last.id == bindparam("cursor"))
+        page_ids = page_ids.where(
+            tuple_(SchedulingRequest.ends_at, SchedulingRequest.id) < last_key.scalar_subquery()
+        )
+    return (
+        build_view_query(SchedulingRequest.chosen_slot_id)
+        .where(SchedulingRequest.id.in_(page_ids))
+        .order_by(*order)
     )
 
 
@@ -90,9 +102,8 @@ def _select_viewer_request_ids() -> Select[UUID]:
 
 
 def _load_summaries(
-    unit_of_work: UnitOfWork, query: ViewQuery, user_id: UUID
+    unit_of_work: UnitOfWork, query: ViewQuery, user_id: UUID, cursor: UUID | None = None
 ) -> list[RequestSummary]:
-    return [
-        build_summary(request, viewer, unit_of_work.now)
-        for request, viewer in load_views(unit_of_work, query, user_id)
-    ]
+    now = unit_of_work.now
+    views = load_views(unit_of_work, query, user_id=user_id, now=now, cursor=cursor)
+    return [build_summary(request, viewer, now) for request, viewer in views]

@@ -42,25 +42,18 @@ _PARTICIPANT_QUERY = (
 )
 
 
-def build_view_query(
-    request_ids: Select[UUID], slot_id: ColumnExpressionArgument[UUID | None]
-) -> ViewQuery:
+def build_view_query(slot_id: ColumnExpressionArgument[UUID | None]) -> ViewQuery:
     """A list shows one slot, so each request's `slots` holds only the one with `slot_id`."""
-    return (
-        select(_REQUEST_COLUMNS, _SLOT_COLUMNS)
-        .outerjoin_from(SchedulingRequest, CandidateSlot, CandidateSlot.id == slot_id)
-        .where(SchedulingRequest.id.in_(request_ids))
+    return select(_REQUEST_COLUMNS, _SLOT_COLUMNS).outerjoin_from(
+        SchedulingRequest, CandidateSlot, CandidateSlot.id == slot_id
     )
 
 
 def load_views(
-    unit_of_work: UnitOfWork, query: ViewQuery, user_id: UUID
+    unit_of_work: UnitOfWork, query: ViewQuery, *, user_id: UUID, **parameters: object
 ) -> list[tuple[AnyRequestView, ParticipantView]]:
-    """Return each request with the participant who is the user.
-
-    `query` can use the parameters `user_id` and `now`.
-    """
-    rows = unit_of_work.session.execute(query, {"user_id": user_id, "now": unit_of_work.now}).all()
+    """Return each request with the participant who is the user. `query` can bind `user_id` too."""
+    rows = unit_of_work.session.execute(query, {"user_id": user_id, **parameters}).all()
     participants = _load_participants(unit_of_work, [request.id for request, _ in rows])
     requests = [
         RequestView(
