@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import (
     BindParameter,
     Select,
+    Uuid,
     bindparam,
     func,
     or_,
@@ -94,10 +95,13 @@ def _build_ended_query(*, has_cursor: bool) -> ViewQuery:
 
 def _select_viewer_request_ids() -> Select[UUID]:
     """The ids are selected first, since PostgreSQL can then filter in the indexes alone."""
+    # For an id that its statistics show to be frequent, PostgreSQL would scan every user's
+    # requests instead of this user's. A subquery keeps the id from the planner.
+    user_id = select(bindparam("user_id", type_=Uuid)).scalar_subquery()
     return (
         select(SchedulingRequest.id)
         .join(SchedulingRequest.participants)
-        .where(Participant.user_id == bindparam("user_id"), HAS_ACCESS)
+        .where(Participant.user_id == user_id, HAS_ACCESS)
     )
 
 
