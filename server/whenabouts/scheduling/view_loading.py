@@ -6,8 +6,17 @@ from dataclasses import fields
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnExpressionArgument, Select, Uuid, any_, bindparam, select
-from sqlalchemy.orm import Bundle
+from sqlalchemy import (
+    ARRAY,
+    ColumnExpressionArgument,
+    Connection,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    select,
+)
+from sqlalchemy.orm import InstrumentedAttribute
 
 from whenabouts.accounts.models import User, UserView
 from whenabouts.runtime.unit_of_work import UnitOfWork
@@ -19,23 +28,20 @@ from whenabouts.scheduling.read_models import (
     SlotView,
 )
 
-ViewQuery = Select[Any, Any]
+ViewQuery = Select[*tuple[Any, ...]]
 
 
-def _bundle_columns(model: type, view_type: type) -> Bundle[Any]:
-    """Select the columns of `model` that are the positional arguments of `view_type`."""
-    names = [field.name for field in fields(view_type) if not field.kw_only]
-    return Bundle(view_type.__name__, *(getattr(model, name) for name in names))
+def _list_columns(model: type, view_type: type) -> list[InstrumentedAttribute[Any]]:
+    """Return the columns of `model` that are the positional arguments of `view_type`."""
+    return [getattr(model, field.name) for field in fields(view_type) if not field.kw_only]
 
 
-_REQUEST_COLUMNS = _bundle_columns(SchedulingRequest, RequestView)
-_SLOT_COLUMNS = _bundle_columns(CandidateSlot, SlotView)
+_REQUEST_COLUMNS = _list_columns(SchedulingRequest, RequestView)
+_SLOT_COLUMNS = _list_columns(CandidateSlot, SlotView)
+_PARTICIPANT_COLUMNS = _list_columns(Participant, ParticipantView)
+_USER_COLUMNS = _list_columns(User, UserView)
 _PARTICIPANT_QUERY = (
-    select(
-        Participant.request_id,
-        _bundle_columns(Participant, ParticipantView),
-        _bundle_columns(User, UserView),
-    )
+    select(Participant.request_id, *_PARTICIPANT_COLUMNS, *_USER_COLUMNS)
     .outerjoin(Participant.user)
     .where(Participant.request_id == any_(bindparam("request_ids", type_=ARRAY(Uuid))))
     .order_by(Participant.position)
@@ -44,7 +50,7 @@ _PARTICIPANT_QUERY = (
 
 def build_view_query(slot_id: ColumnExpressionArgument[UUID | None]) -> ViewQuery:
     """A list shows one slot, so each request's `slots` holds only the one with `slot_id`."""
-    return select(_REQUEST_COLUMNS, _SLOT_COLUMNS).outerjoin_from(
+    return select(*_REQUEST_COLUMNS, *_SLOT_COLUMNS).outerjoin_from(
         SchedulingRequest, CandidateSlot, CandidateSlot.id == slot_id
     )
 
@@ -53,16 +59,15 @@ def load_views(
     unit_of_work: UnitOfWork, query: ViewQuery, *, user_id: UUID, **parameters: object
 ) -> list[tuple[AnyRequestView, ParticipantView]]:
     """Return each request with the participant who is the user. `query` can bind `user_id` too."""
-    rows = unit_of_work.session.execute(query, {"user_id": user_id, **parameters}).all()
-    participants = _load_participants(unit_of_work, [request.id for request, _ in rows])
-    requests = [
-        RequestView(
-            *request,
-            participants=participants[request.id],
-            slots=[SlotView(*slot)] if slot.id else [],
-        )
-        for request, slot in rows
-    ]
+    # The session would copy each row once more. Unlike it, the connection flushes nothing first.
+    connection = unit_of_work.session.connection()
+    rows = connection.execute(query, {"user_id": user_id, **parameters}).all()
+    participants = _load_participants(connection, [row.id for row in rows])
+    requests = []
+    for row in rows:
+        request, slot = row[: len(_REQUEST_COLUMNS)], row[len(_REQUEST_COLUMNS) :]
+        slots = [SlotView(*slot)] if any(slot) else []
+        requests.append(RequestView(*request, participants=participants[row.id], slots=slots))
     return [
         (request, participant)
         for request in requests
@@ -72,11 +77,12 @@ def load_views(
 
 
 def _load_participants(
-    unit_of_work: UnitOfWork, request_ids: list[UUID]
+    connection: Connection, request_ids: list[UUID]
 ) -> Mapping[UUID, list[ParticipantView]]:
     participants_by_request_id = defaultdict(list)
-    rows = unit_of_work.session.execute(_PARTICIPANT_QUERY, {"request_ids": request_ids})
-    for request_id, participant, user in rows:
-        view = ParticipantView(*participant, user=UserView(*user) if user.id else None)
+    rows = connection.execute(_PARTICIPANT_QUERY, {"request_ids": request_ids}).all()
+    for request_id, *values in rows:
+        participant, user = values[: len(_PARTICIPANT_COLUMNS)], values[len(_PARTICIPANT_COLUMNS) :]
+        view = ParticipantView(*participant, user=UserView(*user) if any(user) else None)
         participants_by_request_id[request_id].append(view)
     return participants_by_request_id
