@@ -107,6 +107,28 @@ def test_guest_handle_is_erased_30_days_after_the_request_ends(
         assert session.scalar(select(Participant.handle).filter_by(name="Raj")) == expected_handle
 
 
+@pytest.mark.parametrize(("day_count", "expected_values"), [(29, {False}), (30, {True})])
+def test_participants_are_archived_with_the_erasure_of_handles(
+    create_request, session_factory, clock, run_job, maya, day_count, expected_values
+):
+    create_request(maya, GUEST).cancel()
+    clock.advance(days=day_count)
+
+    run_job(TaskName.ERASE_GUEST_HANDLES)
+
+    with session_factory() as session:
+        assert set(session.scalars(select(Participant.is_archived))) == expected_values
+
+
+def test_archived_request_stays_in_the_ended_list(create_request, clock, run_job, maya):
+    create_request(maya, GUEST).cancel()
+    clock.advance(days=30)
+
+    run_job(TaskName.ERASE_GUEST_HANDLES)
+
+    assert len(maya.client.get("/requests/ended").json()["items"]) == 1
+
+
 def test_erased_invitees_names_leave_the_location_and_note(
     create_request, create_user, erase, maya
 ):

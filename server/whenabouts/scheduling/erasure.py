@@ -10,7 +10,7 @@ from whenabouts.accounts.models import User
 from whenabouts.runtime.runtime import Runtime
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.inputs import DEFAULT_TITLE
-from whenabouts.scheduling.loading import build_active_condition, lock_requests
+from whenabouts.scheduling.loading import build_active_participant_condition, lock_requests
 from whenabouts.scheduling.models import Participant, SchedulingRequest, generate_token
 from whenabouts.scheduling.outcomes import cancel_request
 from whenabouts.scheduling.participation import Participation
@@ -22,7 +22,7 @@ ERASED_NAME = "Former member"
 
 def withdraw_user(unit_of_work: UnitOfWork, user: User) -> None:
     """Cancel the user's active requests with notice, and decline their other participations."""
-    is_active = build_active_condition(unit_of_work.now)
+    is_active = build_active_participant_condition(unit_of_work.now)
     for request, participant in _lock_participations(unit_of_work, user, is_active):
         if request.ends_at <= unit_of_work.now:
             continue
@@ -75,7 +75,7 @@ def erase_guest_handles(runtime: Runtime) -> None:
         unit_of_work.session.execute(
             update(Participant)
             .where(Participant.request_id.in_(select(erased_requests.c.id)))
-            .values(handle=None),
+            .values(handle=None, is_archived=True),
             execution_options={"synchronize_session": False},
         )
 

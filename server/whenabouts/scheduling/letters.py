@@ -9,7 +9,7 @@ from sqlalchemy import and_, or_, select
 
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.enums import RequestStatus
-from whenabouts.scheduling.loading import HAS_ACCESS, build_active_condition
+from whenabouts.scheduling.loading import HAS_ACCESS, build_active_participant_condition
 from whenabouts.scheduling.locks import acquire_locks
 from whenabouts.scheduling.models import Participant, SchedulingRequest
 from whenabouts.scheduling.names import build_person_key, get_person_key
@@ -82,7 +82,7 @@ def _load_other_requests(
                 ),
             ),
             SchedulingRequest.id != request.id,
-            build_active_condition(unit_of_work.now),
+            build_active_participant_condition(unit_of_work.now),
         )
     )
     other_requests = defaultdict(list)

@@ -18,7 +18,11 @@ from sqlalchemy.orm import aliased
 
 from whenabouts.runtime.unit_of_work import UnitOfWork
 from whenabouts.scheduling.enums import RequestStatus
-from whenabouts.scheduling.loading import HAS_ACCESS, build_active_condition
+from whenabouts.scheduling.loading import (
+    HAS_ACCESS,
+    build_active_condition,
+    build_active_participant_condition,
+)
 from whenabouts.scheduling.models import CandidateSlot, Participant, SchedulingRequest
 from whenabouts.scheduling.response_schemas import EndedRequestPage, RequestSummary
 from whenabouts.scheduling.summaries import build_summary
@@ -60,7 +64,7 @@ def _build_active_query() -> ViewQuery:
         .scalar_subquery()
     )
     active_ids = _select_viewer_request_ids().where(
-        build_active_condition(_NOW),
+        build_active_participant_condition(_NOW),
         or_(SchedulingRequest.status != RequestStatus.FAILED, Participant.position == 0),
     )
     shown_slot_id = func.coalesce(SchedulingRequest.chosen_slot_id, best_slot_id)

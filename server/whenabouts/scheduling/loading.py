@@ -35,6 +35,13 @@ def build_active_condition(now: datetime | ColumnElement[datetime]) -> ColumnEle
     )
 
 
+def build_active_participant_condition(
+    now: datetime | ColumnElement[datetime],
+) -> ColumnElement[bool]:
+    """Like `build_active_condition`, for a join with participants. It skips their history."""
+    return and_(~Participant.is_archived, build_active_condition(now))
+
+
 def build_sender_condition(
     user_id: UUID | None, channel: ChannelType, handle: str
 ) -> ColumnElement[bool]:
@@ -143,7 +150,7 @@ def list_active_participations(
     query = (
         select(SchedulingRequest, Participant)
         .join(SchedulingRequest.participants)
-        .where(is_sender, HAS_ACCESS, build_active_condition(unit_of_work.now))
+        .where(is_sender, HAS_ACCESS, build_active_participant_condition(unit_of_work.now))
         .order_by(SchedulingRequest.created_at, Participant.letter)
         .options(
             lazyload(SchedulingRequest.slots),

@@ -10,6 +10,7 @@ from sqlalchemy import (
     UniqueConstraint,
     Uuid,
     exists,
+    false,
     select,
 )
 from sqlalchemy.dialects.postgresql import JSONB
@@ -118,6 +119,12 @@ class Participant(Entity, ParticipantView):
         Index(
             None, "user_id", postgresql_include=["request_id", "position", "invited_at", "attends"]
         ),
+        Index(
+            "ix_participants_unarchived_user_id",
+            "user_id",
+            postgresql_include=["request_id", "position", "invited_at"],
+            postgresql_where="NOT is_archived",
+        ),
         Index(None, "channel", "handle", postgresql_where="user_id IS NULL AND handle IS NOT NULL"),
     )
 
@@ -154,6 +161,8 @@ class Participant(Entity, ParticipantView):
         ForeignKey("outbound_messages.id", ondelete="SET NULL"), index=True
     )
     is_reminded: Mapped[bool] = mapped_column(default=False)
+    is_archived: Mapped[bool] = mapped_column(default=False, server_default=false())
+    """A copy of the request's `are_handles_erased`, after which it can never be active again."""
 
     has_blocked_organizer: Mapped[bool] = column_property(
         exists()
