@@ -145,6 +145,18 @@ def test_confirmation_after_a_stale_message_confirms_nothing(
     assert open_request.get_detail()["status"] == "open"
 
 
+def test_stale_message_ends_a_question_that_a_worker_has_yet_to_ask(
+    open_request, organizer, write, receive, clock
+):
+    organizer.deliver("CALL OFF")
+    stale_answer = write("KEEP")
+    clock.advance(minutes=11)
+
+    receive(organizer, stale_answer, write("CONFIRM"))
+
+    assert open_request.get_detail()["status"] == "open"
+
+
 def test_answer_after_a_stale_message_completes_no_draft(organizer, write, receive, clock):
     organizer.send(f"dinner with {GUEST['handle']} tomorrow")
     stale_dismissal = write("CALL OFF")

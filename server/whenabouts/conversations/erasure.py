@@ -21,6 +21,13 @@ def erase_messages_from(unit_of_work: UnitOfWork, handles: Collection[ChannelHan
         unit_of_work.session.execute(delete(model).where(is_sender))
 
 
+def delete_open_questions(unit_of_work: UnitOfWork, sender: ChannelHandle) -> None:
+    """Delete the sender's draft and pending question."""
+    channel, handle = sender
+    for model in (RequestDraft, PendingQuestion):
+        unit_of_work.session.execute(delete(model).filter_by(channel=channel, handle=handle))
+
+
 def erase_expired_messages(unit_of_work: UnitOfWork) -> None:
     session, now = unit_of_work.session, unit_of_work.now
     session.execute(

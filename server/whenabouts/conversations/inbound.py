@@ -19,22 +19,24 @@ def receive_message(
     text: str,
     provider_message_id: str,
     received_at: datetime | None = None,
+    skip_reason: MessageError | None = None,
 ) -> None:
     """Store the message and enqueue its handling, unless `provider_message_id` is known.
 
     This refuses nothing and needs no Redis, since some providers never retry. The worker applies
     the limits and tells the sender. `received_at` defaults to now, and decides which list of
-    options the message's numbers refer to.
+    options the message's numbers refer to. With `skip_reason`, only its id is stored.
     """
     is_too_long = len(text) > unit_of_work.settings.max_inbound_message_length
+    error = skip_reason or (MessageError.TOO_LONG if is_too_long else None)
     message_id = unit_of_work.session.scalar(
         insert(InboundMessage)
         .values(
             channel=channel,
             from_handle=normalize_line(handle),
             provider_message_id=normalize_line(provider_message_id),
-            text="" if is_too_long else _normalize_lines(text),
-            error=MessageError.TOO_LONG if is_too_long else None,
+            text="" if error else _normalize_lines(text),
+            error=error,
             received_at=received_at or unit_of_work.now,
         )
         .on_conflict_do_nothing(index_elements=["channel", "provider_message_id"])

@@ -8,15 +8,13 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, select
 
 from whenabouts.accounts.handles import ChannelHandle, find_user_by_handle
 from whenabouts.conversations.inbound import receive_message
 from whenabouts.conversations.models import (
     InboundMessage,
     MessageError,
-    PendingQuestion,
-    RequestDraft,
 )
 from whenabouts.conversations.wording.late_messages import MESSAGES_MISSED
 from whenabouts.message_parser import CommandType, parse_command_text
@@ -45,22 +43,18 @@ def receive_dated_messages(
     new_messages = _list_new_messages(unit_of_work, sender, messages)
     has_stale_message = has_opt_out = False
     for index, message in enumerate(new_messages):
-        error_code = _find_skip_reason(unit_of_work, sender, message, new_messages[index + 1 :])
-        if error_code:
-            _record_skipped_message(unit_of_work, sender, message, error_code)
-            if error_code is MessageError.STALE:
-                has_stale_message = True
-                _delete_questions_before(unit_of_work, sender, message.sent_at)
-        else:
-            receive_message(
-                unit_of_work,
-                channel=channel,
-                handle=handle,
-                text=message.text,
-                provider_message_id=message.provider_message_id,
-                received_at=message.sent_at,
-            )
-            has_opt_out |= _parse_command_type(message.text) is CommandType.OPT_OUT
+        skip_reason = _find_skip_reason(unit_of_work, sender, message, new_messages[index + 1 :])
+        receive_message(
+            unit_of_work,
+            channel=channel,
+            handle=handle,
+            text=message.text,
+            provider_message_id=message.provider_message_id,
+            received_at=message.sent_at,
+            skip_reason=skip_reason,
+        )
+        has_stale_message |= skip_reason is MessageError.STALE
+        has_opt_out |= not skip_reason and _parse_command_type(message.text) is CommandType.OPT_OUT
     if has_stale_message and not has_opt_out:
         _ask_to_resend(unit_of_work, sender)
 
@@ -103,11 +97,13 @@ def _load_texts(
 ) -> Sequence[str]:
     channel, handle = sender
     return unit_of_work.session.scalars(
-        select(InboundMessage.text).where(
+        select(InboundMessage.text)
+        .where(
             InboundMessage.channel == channel,
             InboundMessage.from_handle == handle,
             condition,
         )
+        .order_by(InboundMessage.sequence_number)
     ).all()
 
 
@@ -120,10 +116,12 @@ def _changes_opt_out(unit_of_work: UnitOfWork, sender: ChannelHandle, text: str)
 
 
 def _has_opted_out(unit_of_work: UnitOfWork, sender: ChannelHandle) -> bool:
-    """Count an opt-out that a worker has yet to handle. It is read first, as one may do so now."""
+    """Count the commands that a worker has yet to handle. They are read first, as one may do so."""
     unhandled_texts = _load_texts(unit_of_work, sender, InboundMessage.handled_at.is_(None))
-    has_pending_opt_out = CommandType.OPT_OUT in map(_parse_command_type, unhandled_texts)
-    return has_pending_opt_out or is_opted_out(unit_of_work, *sender)
+    for command_type in map(_parse_command_type, reversed(unhandled_texts)):
+        if command_type in OPT_COMMAND_TYPES:
+            return command_type is CommandType.OPT_OUT
+    return is_opted_out(unit_of_work, *sender)
 
 
 def _has_opt_command(texts: Iterable[str]) -> bool:
@@ -133,38 +131,6 @@ def _has_opt_command(texts: Iterable[str]) -> bool:
 def _parse_command_type(text: str) -> CommandType | None:
     command = parse_command_text(text)
     return command.command_type if command else None
-
-
-def _record_skipped_message(
-    unit_of_work: UnitOfWork, sender: ChannelHandle, message: DatedMessage, error_code: MessageError
-) -> None:
-    """Store the id without the text, so that the message is not considered again."""
-    channel, handle = sender
-    unit_of_work.session.add(
-        InboundMessage(
-            channel=channel,
-            from_handle=handle,
-            provider_message_id=message.provider_message_id,
-            text="",
-            received_at=message.sent_at,
-            handled_at=unit_of_work.now,
-            error=error_code,
-        )
-    )
-
-
-def _delete_questions_before(
-    unit_of_work: UnitOfWork, sender: ChannelHandle, time: datetime
-) -> None:
-    """A skipped message may have answered or replaced them, so no later one may answer them."""
-    channel, handle = sender
-    for model, asked_at in (
-        (PendingQuestion, PendingQuestion.deferred_at),
-        (RequestDraft, RequestDraft.updated_at),
-    ):
-        unit_of_work.session.execute(
-            delete(model).where(model.channel == channel, model.handle == handle, asked_at <= time)
-        )
 
 
 def _ask_to_resend(unit_of_work: UnitOfWork, sender: ChannelHandle) -> None:

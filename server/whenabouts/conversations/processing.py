@@ -9,6 +9,7 @@ from sqlalchemy import select
 from whenabouts.accounts.handles import ChannelHandle, find_user_by_handle
 from whenabouts.conversations.context import MessageContext, Reply
 from whenabouts.conversations.dispatch import build_reply
+from whenabouts.conversations.erasure import delete_open_questions
 from whenabouts.conversations.limits import check_limits
 from whenabouts.conversations.models import InboundMessage, MessageError
 from whenabouts.conversations.sent_options import record_delivered_options
@@ -83,6 +84,12 @@ def _handle_message(unit_of_work: UnitOfWork, message: InboundMessage) -> Reply:
     if not _record_attempt_start(unit_of_work, message):
         logger.error("inbound_message_abandoned", message_id=str(message.id))
         return INTERNAL_ERROR_REPLY
+
+    if message.error == MessageError.STALE:
+        # It may have answered or replaced the open question, so no later message may answer that.
+        delete_open_questions(unit_of_work, (channel, handle))
+    if message.error in (MessageError.STALE, MessageError.REPEATED):
+        return Reply(None, error=message.error)
 
     user = find_user_by_handle(unit_of_work, channel, handle)
     gets_no_messages = user is not None and user.deletion_requested_at is not None
