@@ -12,12 +12,9 @@ from sqlalchemy import ColumnElement, select
 
 from whenabouts.accounts.handles import ChannelHandle, find_user_by_handle
 from whenabouts.conversations.inbound import receive_message
-from whenabouts.conversations.models import (
-    InboundMessage,
-    MessageError,
-)
+from whenabouts.conversations.models import InboundMessage, MessageError
 from whenabouts.conversations.wording.late_messages import MESSAGES_MISSED
-from whenabouts.message_parser import CommandType, parse_command_text
+from whenabouts.message_parser import CommandType, parse_command_type
 from whenabouts.outbox.recipients import is_opted_out
 from whenabouts.outbox.service import queue_message
 from whenabouts.runtime.unit_of_work import UnitOfWork
@@ -54,7 +51,7 @@ def receive_dated_messages(
             skip_reason=skip_reason,
         )
         has_stale_message |= skip_reason is MessageError.STALE
-        has_opt_out |= not skip_reason and _parse_command_type(message.text) is CommandType.OPT_OUT
+        has_opt_out |= not skip_reason and parse_command_type(message.text) is CommandType.OPT_OUT
     if has_stale_message and not has_opt_out:
         _ask_to_resend(unit_of_work, sender)
 
@@ -109,7 +106,7 @@ def _load_texts(
 
 def _changes_opt_out(unit_of_work: UnitOfWork, sender: ChannelHandle, text: str) -> bool:
     """YES is an opt-in only after an opt-out. Otherwise it could confirm a command."""
-    command_type = _parse_command_type(text)
+    command_type = parse_command_type(text)
     return command_type is CommandType.OPT_OUT or (
         command_type is CommandType.OPT_IN and _has_opted_out(unit_of_work, sender)
     )
@@ -118,19 +115,14 @@ def _changes_opt_out(unit_of_work: UnitOfWork, sender: ChannelHandle, text: str)
 def _has_opted_out(unit_of_work: UnitOfWork, sender: ChannelHandle) -> bool:
     """Count the commands that a worker has yet to handle. They are read first, as one may do so."""
     unhandled_texts = _load_texts(unit_of_work, sender, InboundMessage.handled_at.is_(None))
-    for command_type in map(_parse_command_type, reversed(unhandled_texts)):
+    for command_type in map(parse_command_type, reversed(unhandled_texts)):
         if command_type in OPT_COMMAND_TYPES:
             return command_type is CommandType.OPT_OUT
     return is_opted_out(unit_of_work, *sender)
 
 
 def _has_opt_command(texts: Iterable[str]) -> bool:
-    return any(_parse_command_type(text) in OPT_COMMAND_TYPES for text in texts)
-
-
-def _parse_command_type(text: str) -> CommandType | None:
-    command = parse_command_text(text)
-    return command.command_type if command else None
+    return any(parse_command_type(text) in OPT_COMMAND_TYPES for text in texts)
 
 
 def _ask_to_resend(unit_of_work: UnitOfWork, sender: ChannelHandle) -> None:

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from whenabouts.conversations.context import Reply
 from whenabouts.conversations.models import InboundMessage, MessageError
 from whenabouts.conversations.wording import general as wording
-from whenabouts.message_parser import CommandType, parse_command_text
+from whenabouts.message_parser import CommandType, parse_command_type
 from whenabouts.runtime.unit_of_work import UnitOfWork
 
 
@@ -26,15 +26,11 @@ def check_limits(unit_of_work: UnitOfWork, message: InboundMessage) -> Reply | N
             InboundMessage.sequence_number < message.sequence_number,
         )
     ).one()
-    if message_count - refused_count >= rate_limit.amount and not _is_opt_out(message.text):
+    is_over_limit = message_count - refused_count >= rate_limit.amount
+    if is_over_limit and parse_command_type(message.text) is not CommandType.OPT_OUT:
         text = None if refused_count else wording.TOO_MANY_MESSAGES
         return Reply(text, error=MessageError.RATE_LIMIT_EXCEEDED)
     if message.error == MessageError.TOO_LONG:
         text = wording.build_too_long_text(settings.max_inbound_message_length)
         return Reply(text, error=MessageError.TOO_LONG)
     return None
-
-
-def _is_opt_out(text: str) -> bool:
-    command = parse_command_text(text)
-    return command is not None and command.command_type is CommandType.OPT_OUT

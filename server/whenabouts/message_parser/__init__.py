@@ -1,6 +1,10 @@
 """Rule-based parsers for inbound messages. They are pure and accept any text."""
 
-from whenabouts.message_parser.commands import parse_command_text, split_request_letter
+from whenabouts.message_parser.commands import (
+    parse_command_text,
+    parse_command_type,
+    split_request_letter,
+)
 from whenabouts.message_parser.contact_answers import parse_contact_answer
 from whenabouts.message_parser.presets import (
     DEFAULT_START_TIME_RANGE,
@@ -41,6 +45,7 @@ __all__ = [
     "get_implied_start_time_range",
     "get_implied_time_of_day",
     "parse_command_text",
+    "parse_command_type",
     "parse_contact_answer",
     "parse_reply_text",
     "parse_request_text",

@@ -43,6 +43,11 @@ def parse_command_text(text: str) -> ParsedCommand | None:
     return replace(command, request_letter=request_letter) if command else None
 
 
+def parse_command_type(text: str) -> CommandType | None:
+    command = parse_command_text(text)
+    return command.command_type if command else None
+
+
 def split_request_letter(text: str) -> tuple[str | None, str]:
     """Return the uppercase request letter that starts `text`, if any, and the remaining text.
 
